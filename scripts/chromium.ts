@@ -27,7 +27,7 @@ function findChromiumExecutable(): string {
     return configuredPath;
   }
 
-  const directories = process.env.PATH?.split(path.delimiter) ?? [];
+  const directories: string[] = process.env.PATH?.split(path.delimiter) ?? [];
   const candidatePaths = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   );
