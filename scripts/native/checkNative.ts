@@ -1,0 +1,88 @@
+// Checks the production bundles and the generated native projects. See docs/release.md.
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { getLinkedAndroidModuleNames, getLinkedAppleModules } from './autolinking';
+import { findAndroidBackupErrors } from './checks/findAndroidBackupErrors';
+import { findAndroidPermissionErrors } from './checks/findAndroidPermissionErrors';
+import { findAndroidAutolinkingErrors, findAppleAutolinkingErrors } from './checks/findAutolinkingErrors';
+import { findBundleErrors } from './checks/findBundleErrors';
+import { findIosPermissionErrors } from './checks/findIosPermissionErrors';
+import { findPrivacyManifestErrors } from './checks/findPrivacyManifestErrors';
+import { findSwiftSyntaxErrors } from './checks/findSwiftSyntaxErrors';
+import { exportBundle } from './exportBundle';
+import { generateNativeProjects } from './generateNativeProjects';
+import { readAndroidProject } from './readAndroidProject';
+import { readIosProject } from './readIosProject';
+import { readLocalModules } from './readLocalModules';
+import { runCheck } from './runCheck';
+
+async function checkBundles(outputDirectory: string): Promise<boolean[]> {
+  return [
+    await runCheck('iOS Hermes bundle builds without development code', () =>
+      findBundleErrors(exportBundle('ios', path.join(outputDirectory, 'ios'))),
+    ),
+    await runCheck('Android Hermes bundle builds without development code', () =>
+      findBundleErrors(exportBundle('android', path.join(outputDirectory, 'android'))),
+    ),
+  ];
+}
+
+async function checkNativeProjects(prebuildDirectory: string): Promise<boolean[]> {
+  const isGenerated = await runCheck('Prebuild generates both native projects', () => {
+    generateNativeProjects(prebuildDirectory);
+    return [];
+  });
+  if (!isGenerated) return [false];
+
+  const android = await readAndroidProject(prebuildDirectory);
+  const ios = readIosProject(prebuildDirectory);
+  return [
+    await runCheck('Android backup and device transfer are off', () =>
+      findAndroidBackupErrors(android.mainManifest, android.dataExtractionRules),
+    ),
+    await runCheck('Android release permissions are on the allowlist', () =>
+      findAndroidPermissionErrors(android),
+    ),
+    await runCheck('iOS release usage descriptions are on the allowlist', () =>
+      findIosPermissionErrors(ios.infoPlist, ios.xcodeProject),
+    ),
+    await runCheck('iOS privacy manifest declares no tracking and no collected data', () =>
+      findPrivacyManifestErrors(ios.privacyManifest),
+    ),
+  ];
+}
+
+async function checkLocalModules(): Promise<boolean[]> {
+  const localModules = readLocalModules();
+  const appleModules = getLinkedAppleModules();
+  const androidModuleNames = getLinkedAndroidModuleNames();
+  return [
+    await runCheck('Local modules are autolinked', () =>
+      localModules.flatMap((module) => [
+        ...findAppleAutolinkingErrors(module, appleModules),
+        ...findAndroidAutolinkingErrors(module, androidModuleNames),
+      ]),
+    ),
+    await runCheck('Local Swift files have valid syntax', () =>
+      localModules.flatMap((module) => module.swiftFiles).flatMap(findSwiftSyntaxErrors),
+    ),
+  ];
+}
+
+async function checkNative(): Promise<void> {
+  const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'check-native-'));
+  try {
+    const results = [
+      ...(await checkBundles(path.join(temporaryDirectory, 'bundles'))),
+      ...(await checkNativeProjects(path.join(temporaryDirectory, 'prebuild'))),
+      ...(await checkLocalModules()),
+    ];
+    if (results.includes(false)) process.exitCode = 1;
+  } finally {
+    rmSync(temporaryDirectory, { recursive: true, force: true });
+  }
+}
+
+void checkNative();
