@@ -1,6 +1,6 @@
+import { withDangerousMod, XML, type ConfigPlugin } from 'expo/config-plugins';
 import path from 'node:path';
 
-import { withDangerousMod, XML, type ConfigPlugin } from 'expo/config-plugins';
 
 /**
  * Removes `permissions` from Android release builds, through the release source set's manifest, which has

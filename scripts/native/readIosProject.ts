@@ -1,7 +1,7 @@
+import plist from '@expo/plist';
 import { globSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import plist from '@expo/plist';
 
 export type PropertyList = Record<string, unknown>;
 
