@@ -7,7 +7,6 @@ import {
 } from 'expo/config-plugins';
 import path from 'node:path';
 
-
 const RESOURCE_NAME = 'data_extraction_rules';
 
 // Android traverses each domain separately, so excluding "root" does not exclude the others.

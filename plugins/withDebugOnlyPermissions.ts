@@ -1,7 +1,6 @@
 import { withDangerousMod, XML, type ConfigPlugin } from 'expo/config-plugins';
 import path from 'node:path';
 
-
 /**
  * Removes `permissions` from Android release builds, through the release source set's manifest, which has
  * priority over the main and library manifests. `android.blockedPermissions` would also remove them from

@@ -2,7 +2,6 @@ import plist from '@expo/plist';
 import { globSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-
 export type PropertyList = Record<string, unknown>;
 
 export interface IosProject {
