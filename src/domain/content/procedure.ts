@@ -1,0 +1,121 @@
+import type { ContentRef } from './contentRef';
+import type { FlightDataField } from '../flightData/flightData';
+
+export const SEVERITY_TAGS = ['WARNING', 'CAUTION'] as const;
+export type SeverityTag = (typeof SEVERITY_TAGS)[number];
+
+export const CREW_ROLES = ['PF', 'PM', 'CAPT', 'FO', 'BOTH'] as const;
+export type CrewRole = (typeof CREW_ROLES)[number];
+
+/** In the order of the abnormal list's sections. */
+export const AIRCRAFT_SYSTEMS = [
+  'flight-path',
+  'engines',
+  'fire',
+  'air',
+  'emergency',
+  'electrical',
+  'hydraulics',
+  'flight-controls',
+  'gear',
+  'fuel',
+  'navigation',
+] as const;
+export type AircraftSystem = (typeof AIRCRAFT_SYSTEMS)[number];
+
+export interface ItemStep {
+  type: 'item';
+  id: string;
+  challenge: string;
+  response: string;
+  explanation: string;
+  role?: CrewRole;
+  isMemoryItem?: boolean;
+  timerSeconds?: number;
+  flightDataFields?: FlightDataField[];
+}
+
+export interface Branch {
+  id: string;
+  label: string;
+  steps: Step[];
+}
+
+export interface ConditionStep {
+  type: 'condition';
+  id: string;
+  question: string;
+  branches: Branch[];
+  timerSeconds?: number;
+}
+
+export interface TextStep {
+  type: 'heading' | 'note' | 'caution';
+  id: string;
+  text: string;
+}
+
+export interface LinkStep {
+  type: 'link';
+  id: string;
+  procedureId: string;
+  text: string;
+}
+
+/** A step that the user must complete: an item to tick or a condition to answer. */
+export type TaskStep = ItemStep | ConditionStep;
+export type Step = TaskStep | TextStep | LinkStep;
+
+interface ProcedureBase {
+  id: string;
+  title: string;
+  sourceIds: string[];
+  steps: Step[];
+}
+
+export interface NormalProcedure extends ProcedureBase {
+  type: 'checklist' | 'flow' | 'supplementary';
+  summary: string;
+  isAppOriginal?: boolean;
+}
+
+export interface AbnormalProcedure extends ProcedureBase {
+  type: 'abnormal';
+  tag: SeverityTag;
+  system: AircraftSystem;
+  ecamTitle?: string;
+  aliases: string[];
+  condition: string;
+  objective: string;
+}
+
+export type Procedure = NormalProcedure | AbnormalProcedure;
+
+export function isTaskStep(step: Step): step is TaskStep {
+  return step.type === 'item' || step.type === 'condition';
+}
+
+export function getTaskLabel(task: TaskStep): string {
+  return task.type === 'item' ? task.challenge : task.question;
+}
+
+/** Returns every step in document order, with the steps of all branches. */
+export function flattenSteps(steps: Step[]): Step[] {
+  return steps.flatMap((step) =>
+    step.type === 'condition'
+      ? [step, ...step.branches.flatMap((branch) => flattenSteps(branch.steps))]
+      : [step],
+  );
+}
+
+export function getProcedureRef(
+  procedure: Pick<Procedure, 'id' | 'type'>,
+  itemId: string | null = null,
+): ContentRef {
+  return { kind: procedure.type === 'abnormal' ? 'abnormal' : 'normal', id: procedure.id, itemId };
+}
+
+/** A phase's flow and checklist share a title, so this appends the procedure type to both. */
+export function getQualifiedTitle({ title, type }: Pick<Procedure, 'title' | 'type'>): string {
+  return type === 'checklist' || type === 'flow' ? `${title} ${type}` : title;
+}

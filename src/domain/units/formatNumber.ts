@@ -1,0 +1,11 @@
+/** Formats `value` with comma thousands separators, independent of the device locale. */
+export function formatNumber(value: number): string {
+  const [integerPart = '', fractionPart] = String(value).split('.');
+  const groupedPart = integerPart.replace(/\B(?=(\d{3})+$)/g, ',');
+  return fractionPart === undefined ? groupedPart : `${groupedPart}.${fractionPart}`;
+}
+
+/** Joins `value` and `unit` with a no-break space, so that a line never wraps between them. */
+export function formatQuantity(value: number, unit: string): string {
+  return `${formatNumber(value)}\u00A0${unit}`;
+}

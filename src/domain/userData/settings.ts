@@ -1,0 +1,68 @@
+import { WEIGHT_UNITS, type WeightUnit } from '../units/weight';
+
+export const SPEECH_RATES = [1, 1.25, 1.5, 1.75, 2] as const;
+export const TEXT_SCALES = [1, 1.15, 1.3, 1.5] as const;
+export const THEME_PREFERENCES = ['system', 'dark', 'light'] as const;
+export const READ_ALOUD_MODES = ['readThrough', 'challengeAndWait'] as const;
+
+export type ReadAloudMode = (typeof READ_ALOUD_MODES)[number];
+
+export interface Settings {
+  speechRate: (typeof SPEECH_RATES)[number];
+  voiceId: string | null;
+  readAloudMode: ReadAloudMode;
+  haptics: boolean;
+  textScale: (typeof TEXT_SCALES)[number];
+  theme: (typeof THEME_PREFERENCES)[number];
+  weightUnit: WeightUnit;
+  glanceMode: boolean;
+  recallMode: boolean;
+  disclaimerAcceptedVersion: number;
+  lastRunId: string | null;
+}
+
+export const DEFAULT_SETTINGS: Settings = {
+  speechRate: 1,
+  voiceId: null,
+  readAloudMode: 'readThrough',
+  haptics: true,
+  textScale: 1,
+  theme: 'system',
+  weightUnit: 'kg',
+  glanceMode: false,
+  recallMode: false,
+  disclaimerAcceptedVersion: 0,
+  lastRunId: null,
+};
+
+type Validator = (value: unknown) => boolean;
+
+const isBoolean: Validator = (value) => typeof value === 'boolean';
+const isNullableString: Validator = (value) => value === null || typeof value === 'string';
+
+function createEnumValidator(allowedValues: readonly unknown[]): Validator {
+  return (value) => allowedValues.includes(value);
+}
+
+// Plain predicates: this runs at launch, where loading a schema library would exceed the startup budget.
+const VALIDATORS: Record<keyof Settings, Validator> = {
+  speechRate: createEnumValidator(SPEECH_RATES),
+  voiceId: isNullableString,
+  readAloudMode: createEnumValidator(READ_ALOUD_MODES),
+  haptics: isBoolean,
+  textScale: createEnumValidator(TEXT_SCALES),
+  theme: createEnumValidator(THEME_PREFERENCES),
+  weightUnit: createEnumValidator(WEIGHT_UNITS),
+  glanceMode: isBoolean,
+  recallMode: isBoolean,
+  disclaimerAcceptedVersion: Number.isInteger,
+  lastRunId: isNullableString,
+};
+
+/** A missing or invalid value takes its default and leaves the other settings intact. */
+export function parseSettings(storedValues: Record<string, unknown>): Settings {
+  const validEntries = Object.entries(VALIDATORS)
+    .filter(([key, isValid]) => isValid(storedValues[key]))
+    .map(([key]) => [key, storedValues[key]]);
+  return { ...DEFAULT_SETTINGS, ...Object.fromEntries(validEntries) };
+}

@@ -1,0 +1,63 @@
+import type { Settings } from './settings';
+import type { Bookmark, Note, UserData, WriteStamp } from './userData';
+import { EMPTY_PROGRESS, type ChecklistRun, type RunProgress } from '../checklist/run';
+import { getRunState } from '../checklist/runState';
+import { getContentRefKey, type ContentRef } from '../content/contentRef';
+import type { Procedure } from '../content/procedure';
+
+export type BookmarkInput = Omit<Bookmark, 'id' | 'createdAt'>;
+export type NoteInput = Omit<Note, 'id' | 'updatedAt'>;
+
+function omitKeys<Value>(record: Record<string, Value>, omittedKeys: string[]): Record<string, Value> {
+  return Object.fromEntries(Object.entries(record).filter(([key]) => !omittedKeys.includes(key)));
+}
+
+export function updateSettings(data: UserData, changes: Partial<Settings>): UserData {
+  return { ...data, settings: { ...data.settings, ...changes } };
+}
+
+export function updateRun(
+  data: UserData,
+  procedure: Procedure,
+  updateProgress: (progress: RunProgress) => RunProgress,
+  { newId, timestamp }: WriteStamp,
+): UserData {
+  const previousRun = data.runs[procedure.id];
+  const progress = updateProgress(previousRun ?? EMPTY_PROGRESS);
+  const run: ChecklistRun = {
+    ...progress,
+    id: previousRun?.id ?? newId,
+    checklistId: procedure.id,
+    status: getRunState(procedure.steps, progress).status,
+    updatedAt: timestamp,
+  };
+  return updateSettings({ ...data, runs: { ...data.runs, [procedure.id]: run } }, { lastRunId: run.id });
+}
+
+export function deleteRuns(data: UserData, procedureIds: string[]): UserData {
+  return { ...data, runs: omitKeys(data.runs, procedureIds) };
+}
+
+export function addBookmark(
+  data: UserData,
+  input: BookmarkInput,
+  { newId, timestamp }: WriteStamp,
+): UserData {
+  const key = getContentRefKey(input.contentRef);
+  const bookmark = data.bookmarks[key] ?? { ...input, id: newId, createdAt: timestamp };
+  return { ...data, bookmarks: { ...data.bookmarks, [key]: bookmark } };
+}
+
+export function deleteBookmark(data: UserData, contentRef: ContentRef): UserData {
+  return { ...data, bookmarks: omitKeys(data.bookmarks, [getContentRefKey(contentRef)]) };
+}
+
+export function saveNote(data: UserData, input: NoteInput, { newId, timestamp }: WriteStamp): UserData {
+  const key = getContentRefKey(input.contentRef);
+  const note = { ...input, id: data.notes[key]?.id ?? newId, updatedAt: timestamp };
+  return { ...data, notes: { ...data.notes, [key]: note } };
+}
+
+export function deleteNote(data: UserData, contentRef: ContentRef): UserData {
+  return { ...data, notes: omitKeys(data.notes, [getContentRefKey(contentRef)]) };
+}

@@ -1,0 +1,39 @@
+import type { Settings } from './settings';
+import type { ChecklistRun } from '../checklist/run';
+import type { ContentRef } from '../content/contentRef';
+import type { FlightData } from '../flightData/flightData';
+
+/** `contentTitle` is stored so that the record stays readable after its content is removed. */
+export interface Bookmark {
+  id: string;
+  contentRef: ContentRef;
+  contentTitle: string;
+  createdAt: string;
+}
+
+export interface Note {
+  id: string;
+  contentRef: ContentRef;
+  contentTitle: string;
+  itemTitle: string | null;
+  text: string;
+  updatedAt: string;
+}
+
+/** Everything that the user stores. Immutable: an update replaces only the records that it changes. */
+export interface UserData {
+  settings: Settings;
+  flightData: FlightData;
+  /** Keyed by procedure id. */
+  runs: Record<string, ChecklistRun>;
+  /** Keyed by `getContentRefKey`. */
+  bookmarks: Record<string, Bookmark>;
+  /** Keyed by `getContentRefKey`. */
+  notes: Record<string, Note>;
+}
+
+/** The id and ISO 8601 time that an update gives to the record it writes. */
+export interface WriteStamp {
+  newId: string;
+  timestamp: string;
+}
