@@ -1,0 +1,54 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { z } from 'zod';
+
+import * as schemas from './schemas';
+import type { Limit } from '../../src/domain/content/limit';
+import type { Phase } from '../../src/domain/content/manifest';
+import type { AbnormalProcedure, NormalProcedure } from '../../src/domain/content/procedure';
+
+export interface ContentFile<Data> {
+  /** Relative to the content directory, with forward slashes. */
+  filePath: string;
+  data: Data;
+}
+
+export interface ContentFiles {
+  contentVersion: number;
+  phases: Phase[];
+  sourceIds: string[];
+  pronunciations: Record<string, string>;
+  limitFiles: ContentFile<Limit[]>[];
+  normalFiles: ContentFile<NormalProcedure>[];
+  abnormalFiles: ContentFile<AbnormalProcedure>[];
+}
+
+/** Reads every content file. Throws at the first one that does not match its schema. */
+export function readContent(contentDirectory = 'content'): ContentFiles {
+  function readFile<Data>(filePath: string, schema: z.ZodType<Data>): Data {
+    try {
+      return schema.parse(JSON.parse(readFileSync(path.join(contentDirectory, filePath), 'utf8')));
+    } catch (error) {
+      const reason = error instanceof z.ZodError ? z.prettifyError(error) : String(error);
+      throw new Error(`Invalid content file "${filePath}":\n${reason}`);
+    }
+  }
+
+  function readDirectory<Data>(directory: string, schema: z.ZodType<Data>): ContentFile<Data>[] {
+    return readdirSync(path.join(contentDirectory, directory))
+      .filter((fileName) => fileName.endsWith('.json'))
+      .sort()
+      .map((fileName) => `${directory}/${fileName}`)
+      .map((filePath) => ({ filePath, data: readFile(filePath, schema) }));
+  }
+
+  return {
+    contentVersion: readFile('version.json', schemas.versionSchema).contentVersion,
+    phases: readFile('phases.json', schemas.phasesSchema),
+    sourceIds: readFile('sources.json', schemas.sourcesSchema).map((source) => source.id),
+    pronunciations: readFile('pronunciations.json', schemas.pronunciationsSchema),
+    limitFiles: readDirectory('limits', schemas.limitsSchema),
+    normalFiles: readDirectory('normal', schemas.normalProcedureSchema),
+    abnormalFiles: readDirectory('abnormal', schemas.abnormalProcedureSchema),
+  };
+}

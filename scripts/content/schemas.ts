@@ -1,0 +1,101 @@
+import { z } from 'zod';
+
+import { LIMIT_UNITS, type Limit } from '../../src/domain/content/limit';
+import type { Phase } from '../../src/domain/content/manifest';
+import {
+  AIRCRAFT_SYSTEMS,
+  CREW_ROLES,
+  SEVERITY_TAGS,
+  type AbnormalProcedure,
+  type NormalProcedure,
+  type Step,
+} from '../../src/domain/content/procedure';
+import { FLIGHT_DATA_FIELDS } from '../../src/domain/flightData/flightData';
+
+const idSchema = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, 'Expected a lower-case slug');
+const textSchema = z.string().regex(/^\S(.*\S)?$/, 'Expected one line without outer whitespace');
+const literalTextSchema = textSchema.regex(/^[^{}]*$/, 'Expected no limit reference');
+const timerSecondsSchema = z.int().positive().optional();
+
+const stepSchema: z.ZodType<Step> = z.lazy(() =>
+  z.discriminatedUnion('type', [
+    z.strictObject({
+      type: z.literal('item'),
+      id: idSchema,
+      challenge: textSchema,
+      response: textSchema,
+      explanation: textSchema,
+      role: z.enum(CREW_ROLES).optional(),
+      isMemoryItem: z.boolean().optional(),
+      timerSeconds: timerSecondsSchema,
+      flightDataFields: z.array(z.enum(FLIGHT_DATA_FIELDS)).min(1).optional(),
+    }),
+    z.strictObject({
+      type: z.literal('condition'),
+      id: idSchema,
+      question: textSchema,
+      timerSeconds: timerSecondsSchema,
+      branches: z
+        .array(z.strictObject({ id: idSchema, label: textSchema, steps: z.array(stepSchema) }))
+        .min(2)
+        .max(4),
+    }),
+    z.strictObject({ type: z.enum(['heading', 'note', 'caution']), id: idSchema, text: textSchema }),
+    z.strictObject({ type: z.literal('link'), id: idSchema, procedureId: idSchema, text: textSchema }),
+  ]),
+);
+
+const procedureShape = {
+  id: idSchema,
+  title: literalTextSchema,
+  sourceIds: z.array(idSchema).min(1),
+  steps: z.array(stepSchema).min(1),
+};
+
+export const normalProcedureSchema: z.ZodType<NormalProcedure> = z.strictObject({
+  ...procedureShape,
+  type: z.enum(['checklist', 'flow', 'supplementary']),
+  summary: textSchema,
+  isAppOriginal: z.boolean().optional(),
+});
+
+export const abnormalProcedureSchema: z.ZodType<AbnormalProcedure> = z.strictObject({
+  ...procedureShape,
+  type: z.literal('abnormal'),
+  tag: z.enum(SEVERITY_TAGS),
+  system: z.enum(AIRCRAFT_SYSTEMS),
+  ecamTitle: literalTextSchema.optional(),
+  aliases: z.array(literalTextSchema),
+  condition: textSchema,
+  objective: textSchema,
+});
+
+export const phasesSchema: z.ZodType<Phase[]> = z
+  .array(
+    z.strictObject({
+      id: idSchema,
+      title: literalTextSchema,
+      summary: literalTextSchema,
+      flowId: idSchema,
+      checklistId: idSchema,
+      supplementaryId: idSchema.optional(),
+    }),
+  )
+  .length(12);
+
+export const limitsSchema: z.ZodType<Limit[]> = z.array(
+  z.strictObject({
+    id: idSchema,
+    label: literalTextSchema,
+    value: z.number(),
+    unit: z.enum(LIMIT_UNITS),
+    variant: z.literal('a320ceo'),
+    sourceId: idSchema,
+  }),
+);
+
+export const sourcesSchema = z.array(
+  z.strictObject({ id: idSchema, title: textSchema, location: textSchema }),
+);
+export const pronunciationsSchema = z.record(textSchema, textSchema);
+export const versionSchema = z.strictObject({ contentVersion: z.int().positive() });
