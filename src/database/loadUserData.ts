@@ -1,0 +1,38 @@
+import { convertRowToRun, nestContentRef } from './rowConverters';
+import type { Database } from './schema';
+import { getContentRefKey, type ContentRef } from '../domain/content/contentRef';
+import { parseSettings } from '../domain/userData/settings';
+import type { UserData } from '../domain/userData/userData';
+
+/** Returns undefined for invalid JSON, so that only that setting takes its default. */
+function parseSettingValue(json: string): unknown {
+  try {
+    return JSON.parse(json);
+  } catch {
+    return undefined;
+  }
+}
+
+function indexByContentRef<Entry extends { contentRef: ContentRef }>(
+  entries: Entry[],
+): Record<string, Entry> {
+  return Object.fromEntries(entries.map((entry) => [getContentRefKey(entry.contentRef), entry]));
+}
+
+export async function loadUserData(database: Database): Promise<UserData> {
+  const settingRows = await database.selectFrom('settings').selectAll().execute();
+  const flightDataRows = await database.selectFrom('flightData').selectAll().execute();
+  const runRows = await database.selectFrom('checklistRuns').selectAll().execute();
+  const bookmarkRows = await database.selectFrom('bookmarks').selectAll().execute();
+  const noteRows = await database.selectFrom('notes').selectAll().execute();
+
+  return {
+    settings: parseSettings(
+      Object.fromEntries(settingRows.map((row) => [row.key, parseSettingValue(row.value)])),
+    ),
+    flightData: Object.fromEntries(flightDataRows.map((row) => [row.key, row.value])),
+    runs: Object.fromEntries(runRows.map((row) => [row.checklistId, convertRowToRun(row)])),
+    bookmarks: indexByContentRef(bookmarkRows.map(nestContentRef)),
+    notes: indexByContentRef(noteRows.map(nestContentRef)),
+  };
+}

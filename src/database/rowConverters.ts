@@ -1,0 +1,38 @@
+import type { ChecklistRunRow, ContentRefColumns } from './schema';
+import type { ChecklistRun } from '../domain/checklist/run';
+import type { ContentRef } from '../domain/content/contentRef';
+
+export function convertRunToRow(run: ChecklistRun): ChecklistRunRow {
+  return {
+    ...run,
+    tickedItemIds: JSON.stringify(run.tickedItemIds),
+    skippedStepIds: JSON.stringify(run.skippedStepIds),
+    branchSelections: JSON.stringify(run.branchSelections),
+  };
+}
+
+export function convertRowToRun(row: ChecklistRunRow): ChecklistRun {
+  return {
+    ...row,
+    tickedItemIds: JSON.parse(row.tickedItemIds),
+    skippedStepIds: JSON.parse(row.skippedStepIds),
+    branchSelections: JSON.parse(row.branchSelections),
+  };
+}
+
+/** Replaces the `contentRef` of a bookmark or note by its three columns. */
+export function flattenContentRef<Fields extends { contentRef: ContentRef }>({
+  contentRef,
+  ...fields
+}: Fields): Omit<Fields, 'contentRef'> & ContentRefColumns {
+  return { ...fields, contentKind: contentRef.kind, contentId: contentRef.id, itemId: contentRef.itemId };
+}
+
+export function nestContentRef<Row extends ContentRefColumns>({
+  contentKind,
+  contentId,
+  itemId,
+  ...fields
+}: Row): Omit<Row, keyof ContentRefColumns> & { contentRef: ContentRef } {
+  return { ...fields, contentRef: { kind: contentKind, id: contentId, itemId } };
+}

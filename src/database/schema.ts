@@ -1,0 +1,51 @@
+import type { Kysely } from 'kysely';
+
+import type { RunStatus } from '../domain/checklist/run';
+import type { ContentKind } from '../domain/content/contentRef';
+
+export interface KeyValueRow {
+  key: string;
+  value: string;
+}
+
+/** The last three columns hold JSON. */
+export interface ChecklistRunRow {
+  id: string;
+  checklistId: string;
+  status: RunStatus;
+  updatedAt: string;
+  tickedItemIds: string;
+  skippedStepIds: string;
+  branchSelections: string;
+}
+
+export interface ContentRefColumns {
+  contentKind: ContentKind;
+  contentId: string;
+  itemId: string | null;
+}
+
+export interface BookmarkRow extends ContentRefColumns {
+  id: string;
+  contentTitle: string;
+  createdAt: string;
+}
+
+export interface NoteRow extends ContentRefColumns {
+  id: string;
+  contentTitle: string;
+  itemTitle: string | null;
+  text: string;
+  updatedAt: string;
+}
+
+export interface Schema {
+  /** Each value is JSON. */
+  settings: KeyValueRow;
+  flightData: KeyValueRow;
+  checklistRuns: ChecklistRunRow;
+  bookmarks: BookmarkRow;
+  notes: NoteRow;
+}
+
+export type Database = Kysely<Schema>;

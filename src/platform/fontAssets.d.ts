@@ -1,0 +1,5 @@
+declare module '*.ttf' {
+  /** The id of the file in Metro's asset registry. */
+  const assetId: number;
+  export default assetId;
+}

@@ -1,0 +1,48 @@
+import type { Dialect } from 'kysely';
+
+import type { Voice } from '../domain/speech/voice';
+
+export interface SpeechOptions {
+  /** A multiple of normal speed, from 1 to 2. The adapter maps it to the engine's scale. */
+  rate: number;
+  voiceId: string;
+}
+
+export interface SpeechService {
+  /** Returns the installed English voices that work offline, the preferred one first. */
+  getVoices: () => Promise<Voice[]>;
+  /** Resolves when the utterance ends, and rejects on an engine error. */
+  speak: (text: string, options: SpeechOptions) => Promise<'finished' | 'stopped'>;
+  stop: () => void;
+}
+
+export interface HapticsService {
+  /** Does nothing on a device without a haptic motor. */
+  play: (feedback: 'tick' | 'complete' | 'timer') => void;
+}
+
+export interface DisplayService {
+  /** Never rejects: without the fonts, text is drawn in the system typeface. */
+  loadFonts: () => Promise<void>;
+  hideSplashScreen: () => void;
+  /** Sets the colour behind the app, which shows during a rotation. */
+  setWindowColor: (color: string) => void;
+  /** Keeps the screen on until the returned function is called. */
+  acquireWakeLock: () => () => void;
+}
+
+export interface LifecycleService {
+  /** Calls `listener` each time the app leaves the foreground. Returns the function that unsubscribes. */
+  subscribeToBackground: (listener: () => void) => () => void;
+}
+
+/** Everything that the app needs from the device. An entry point constructs it and passes it to `App`. */
+export interface Services {
+  openDatabaseDialect: () => Promise<Dialect>;
+  speech: SpeechService;
+  haptics: HapticsService;
+  display: DisplayService;
+  lifecycle: LifecycleService;
+  getTimeMs: () => number;
+  createId: () => string;
+}

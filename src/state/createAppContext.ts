@@ -1,0 +1,42 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import { createNoticeStore, type NoticeState } from './createNoticeStore';
+import { createUserActions, type UserActions } from './createUserActions';
+import { createUserDataStore, type UserDataStore } from './createUserDataStore';
+import { createVoiceStore, type VoiceState } from './createVoiceStore';
+import { createContentLibrary, type ContentLibrary } from '../content/createContentLibrary';
+import { loadUserData } from '../database/loadUserData';
+import { openDatabase } from '../database/openDatabase';
+import { saveUserData } from '../database/saveUserData';
+import type { ContentManifest } from '../domain/content/manifest';
+import type { Services } from '../services/services';
+
+/** The stores and dependencies of one `App` instance. */
+export interface AppContext {
+  services: Services;
+  content: ContentLibrary;
+  userDataStore: UserDataStore;
+  actions: UserActions;
+  voiceStore: StoreApi<VoiceState>;
+  noticeStore: StoreApi<NoticeState>;
+}
+
+export async function createAppContext(services: Services, manifest: ContentManifest): Promise<AppContext> {
+  const database = await openDatabase(await services.openDatabaseDialect());
+  const content = createContentLibrary(manifest);
+  const noticeStore = createNoticeStore();
+  const userDataStore = createUserDataStore({
+    initialData: await loadUserData(database),
+    save: (previous, next) => saveUserData(database, previous, next),
+    onSaveError: () => noticeStore.getState().setNotice('saveFailed'),
+  });
+
+  return {
+    services,
+    content,
+    userDataStore,
+    actions: createUserActions(userDataStore, content, services),
+    voiceStore: createVoiceStore(services.speech),
+    noticeStore,
+  };
+}
