@@ -1,0 +1,63 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo, type ReactElement } from 'react';
+
+import { AbnormalListScreen } from '../features/abnormalList/AbnormalListScreen';
+import { BookmarksScreen } from '../features/bookmarks/BookmarksScreen';
+import { DisclaimerGateScreen } from '../features/disclaimer/DisclaimerGateScreen';
+import { DisclaimerScreen } from '../features/disclaimer/DisclaimerScreen';
+import { FlightDataScreen } from '../features/flightData/FlightDataScreen';
+import { HomeScreen } from '../features/home/HomeScreen';
+import { NormalListScreen } from '../features/normalList/NormalListScreen';
+import { NoteEditorScreen } from '../features/noteEditor/NoteEditorScreen';
+import { ProcedureRunScreen } from '../features/procedureRun/ProcedureRunScreen';
+import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { VoiceScreen } from '../features/settings/VoiceScreen';
+import type { RouteParams } from '../navigation/routes';
+import { useAppContext, useSetting } from '../state/hooks';
+import { useReducedMotion, useTheme } from '../ui/theme';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+export function Navigator(): ReactElement {
+  const { content, services } = useAppContext();
+  const { colors, colorScheme } = useTheme();
+  const animation = useReducedMotion() ? 'fade' : 'default';
+  const isDisclaimerAccepted = useSetting('disclaimerAcceptedVersion') === content.contentVersion;
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: colorScheme === 'dark',
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [colors, colorScheme],
+  );
+
+  useEffect(() => services.display.setWindowColor(colors.background), [services, colors]);
+
+  // With Metro's inline requires, getComponent defers a screen's module until the screen is opened.
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        {isDisclaimerAccepted ? (
+          <>
+            <Stack.Screen name="Home" getComponent={() => HomeScreen} />
+            <Stack.Screen name="NormalList" getComponent={() => NormalListScreen} />
+            <Stack.Screen name="AbnormalList" getComponent={() => AbnormalListScreen} />
+            <Stack.Screen name="ProcedureRun" getComponent={() => ProcedureRunScreen} />
+            <Stack.Screen name="FlightData" getComponent={() => FlightDataScreen} />
+            <Stack.Screen name="NoteEditor" getComponent={() => NoteEditorScreen} />
+            <Stack.Screen name="Bookmarks" getComponent={() => BookmarksScreen} />
+            <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+            <Stack.Screen name="Voice" getComponent={() => VoiceScreen} />
+            <Stack.Screen name="Disclaimer" getComponent={() => DisclaimerScreen} />
+          </>
+        ) : (
+          <Stack.Screen name="DisclaimerGate" getComponent={() => DisclaimerGateScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

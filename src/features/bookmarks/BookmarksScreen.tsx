@@ -1,0 +1,72 @@
+import { useMemo, type ReactElement } from 'react';
+import { SectionList, View } from 'react-native';
+
+import { SavedEntryCard } from './SavedEntryCard';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useNoteDeletion } from '../../components/useNoteDeletion';
+import type { Bookmark, Note } from '../../domain/userData/userData';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAppContext, useUserData } from '../../state/hooks';
+import { EmptyState } from '../../ui/EmptyState';
+import { Screen, useScrollContentStyle } from '../../ui/Screen';
+import { SectionTitle } from '../../ui/SectionTitle';
+import { SPACING } from '../../ui/tokens';
+
+interface SavedSection {
+  key: string;
+  data: (Bookmark | Note)[];
+}
+
+function getSections(bookmarks: Bookmark[], notes: Note[]): SavedSection[] {
+  return [
+    {
+      key: 'Bookmarked',
+      data: bookmarks.sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt)),
+    },
+    {
+      key: 'Notes',
+      data: notes.sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt)),
+    },
+  ].filter((section) => section.data.length > 0);
+}
+
+export function BookmarksScreen({ navigation }: ScreenProps<'Bookmarks'>): ReactElement {
+  const { actions } = useAppContext();
+  const bookmarks = useUserData((data) => data.bookmarks);
+  const notes = useUserData((data) => data.notes);
+  const sections = useMemo(
+    () => getSections(Object.values(bookmarks), Object.values(notes)),
+    [bookmarks, notes],
+  );
+  const { requestNoteDeletion, noteDeletionDialog } = useNoteDeletion();
+
+  function deleteEntry(entry: Bookmark | Note): void {
+    if ('text' in entry) requestNoteDeletion(() => actions.deleteNote(entry.contentRef));
+    else void actions.deleteBookmark(entry.contentRef);
+  }
+
+  return (
+    <Screen header={<ScreenHeader title="Bookmarks" breadcrumb="Home" />}>
+      <SectionList
+        sections={sections}
+        stickySectionHeadersEnabled={false}
+        contentContainerStyle={useScrollContentStyle()}
+        ListEmptyComponent={
+          <EmptyState
+            icon="bookmark"
+            title="Nothing saved yet"
+            message="Tap the bookmark at the top of a procedure, or the note icon beside an item."
+            action={{ label: 'Open the checklists', onPress: () => navigation.navigate('NormalList') }}
+          />
+        }
+        renderSectionHeader={({ section }) => (
+          <View style={{ marginBottom: SPACING.sm }}>
+            <SectionTitle title={section.key} />
+          </View>
+        )}
+        renderItem={({ item }) => <SavedEntryCard entry={item} onDelete={() => deleteEntry(item)} />}
+      />
+      {noteDeletionDialog}
+    </Screen>
+  );
+}

@@ -1,0 +1,113 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { SeverityChip } from '../../components/SeverityChip';
+import type { ContentLibrary } from '../../content/createContentLibrary';
+import type { ContentRef } from '../../domain/content/contentRef';
+import { flattenSteps } from '../../domain/content/procedure';
+import type { Bookmark, Note } from '../../domain/userData/userData';
+import { getContentRoute } from '../../navigation/getContentRoute';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppContext } from '../../state/hooks';
+import { Chip } from '../../ui/Chip';
+import { IconButton } from '../../ui/IconButton';
+import { layout } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { createStylesHook } from '../../ui/theme';
+import { RADIUS, SPACING } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+
+interface SavedEntryCardProps {
+  entry: Bookmark | Note;
+  onDelete: () => void;
+}
+
+function isContentAvailable(content: ContentLibrary, { id, itemId }: ContentRef): boolean {
+  if (!content.findSummary(id)) return false;
+  return itemId === null || flattenSteps(content.getProcedure(id).steps).some((step) => step.id === itemId);
+}
+
+export function SavedEntryCard({ entry, onDelete }: SavedEntryCardProps): ReactElement {
+  const styles = useStyles();
+  const { content } = useAppContext();
+  const navigation = useAppNavigation();
+  const { contentRef, contentTitle } = entry;
+  const note = 'text' in entry ? entry : undefined;
+  const itemTitle = note?.itemTitle ?? null;
+  const title = itemTitle ?? contentTitle;
+  const summary = content.findSummary(contentRef.id);
+  const isAvailable = isContentAvailable(content, contentRef);
+
+  const editNote = (): void => navigation.navigate('NoteEditor', { contentRef, contentTitle, itemTitle });
+  const openContent = (): void => navigation.navigate(...getContentRoute(contentRef));
+
+  return (
+    <View style={styles.card}>
+      <View style={styles.header}>
+        <Touchable
+          aria-label={`Open ${title}`}
+          onPress={isAvailable ? openContent : editNote}
+          style={styles.titles}
+        >
+          <Text variant="bodyStrong">{title}</Text>
+          {itemTitle && (
+            <Text variant="caption" color="textSecondary">
+              {contentTitle}
+            </Text>
+          )}
+          {!isAvailable && (
+            <View style={layout.row}>
+              <Chip icon="archive" label="No longer in the guide" />
+            </View>
+          )}
+          {!note && summary && (
+            <View style={layout.row}>
+              {summary.type === 'abnormal' ? (
+                <SeverityChip tag={summary.tag} />
+              ) : (
+                <Chip icon="list-checks" label="NORMAL" />
+              )}
+            </View>
+          )}
+        </Touchable>
+        <IconButton
+          icon="pencil"
+          label={note ? `Edit note on ${title}` : `Write a note on ${title}`}
+          color="textSecondary"
+          onPress={editNote}
+        />
+        <IconButton
+          icon="trash-2"
+          label={note ? `Delete note on ${title}` : `Delete bookmark ${title}`}
+          color="textSecondary"
+          onPress={onDelete}
+        />
+      </View>
+      {note && (
+        <Text numberOfLines={6} style={styles.noteText}>
+          {note.text}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  card: { marginBottom: SPACING.sm, borderRadius: RADIUS.lg, backgroundColor: colors.surface },
+  header: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
+  titles: {
+    flex: 1,
+    minHeight: 56,
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingLeft: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  noteText: {
+    marginHorizontal: SPACING.lg,
+    marginBottom: SPACING.lg,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));

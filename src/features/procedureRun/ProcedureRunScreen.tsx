@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { RunFooter } from './footer/RunFooter';
+import { GlanceView } from './GlanceView';
+import { RunContext, useRunView } from './runContext';
+import { RunHeader } from './RunHeader';
+import { StepList } from './StepList';
+import { useRunSession } from './useRunSession';
+import type { RouteParams, ScreenProps } from '../../navigation/routes';
+import { useSetting } from '../../state/hooks';
+import { Screen } from '../../ui/Screen';
+
+function RunBody({ initialStepId }: { initialStepId?: string }): ReactElement {
+  const isGlanceMode = useSetting('glanceMode');
+  const glanceTask = useRunView((view) => (isGlanceMode ? view.currentTask : undefined));
+  return glanceTask ? <GlanceView task={glanceTask} /> : <StepList initialStepId={initialStepId} />;
+}
+
+function ProcedureRun({ procedureId, itemId }: RouteParams['ProcedureRun']): ReactElement {
+  return (
+    <RunContext value={useRunSession(procedureId)}>
+      <Screen header={<RunHeader />} footer={<RunFooter />}>
+        <RunBody initialStepId={itemId} />
+      </Screen>
+    </RunContext>
+  );
+}
+
+export function ProcedureRunScreen({ route }: ScreenProps<'ProcedureRun'>): ReactElement {
+  return <ProcedureRun key={route.params.procedureId} {...route.params} />;
+}

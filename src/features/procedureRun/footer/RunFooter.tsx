@@ -1,0 +1,106 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { useStore } from 'zustand';
+
+import { SHORT_DISCLAIMER } from '../../../components/disclaimerText';
+import { SPEECH_UNAVAILABLE_MESSAGE } from '../../../components/ReadAloudSettings';
+import { useVoices } from '../../../state/hooks';
+import { BottomBar } from '../../../ui/BottomBar';
+import { IconButton } from '../../../ui/IconButton';
+import { Text } from '../../../ui/Text';
+import { useTheme } from '../../../ui/theme';
+import { SPACING } from '../../../ui/tokens';
+import { useRun, useRunView } from '../runContext';
+import { CheckButton } from './CheckButton';
+import { ContinueButton } from './ContinueButton';
+import { RunOptionsSheet } from './RunOptionsSheet';
+import { ShortcutStrip } from './ShortcutStrip';
+
+function PlayButton({ disabled, style }: { disabled: boolean; style: ViewStyle }): ReactElement {
+  const { store, play, pause } = useRun().readAloud;
+  return useStore(store, (state) => state.isPlaying) ? (
+    <IconButton
+      icon="pause"
+      label="Pause"
+      caption="Pause"
+      color="accent"
+      fill="accentTint"
+      onPress={pause}
+      style={style}
+    />
+  ) : (
+    <IconButton
+      icon="play"
+      label="Read aloud"
+      caption="Read"
+      fill="surfaceRaised"
+      disabled={disabled}
+      onPress={play}
+      style={style}
+    />
+  );
+}
+
+export function RunFooter(): ReactElement {
+  const { procedure, store, skipCurrentTask } = useRun();
+  const { isNarrow } = useTheme();
+  const voices = useVoices();
+  const isComplete = useRunView((view) => view.status === 'complete');
+  const [isInitiallyComplete] = useState(store.getState().status === 'complete');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isSpeechUnavailable = voices?.length === 0;
+  const buttonStyle = { width: isNarrow ? 50 : 56 };
+  const footnotes = [
+    isSpeechUnavailable && SPEECH_UNAVAILABLE_MESSAGE,
+    procedure.type === 'abnormal' && SHORT_DISCLAIMER,
+  ].filter((footnote) => footnote !== false);
+
+  return (
+    <BottomBar>
+      <ShortcutStrip />
+      <View style={styles.buttons}>
+        {/* Disabled until the engine has listed its voices: speech queued earlier cannot be stopped. */}
+        {!isSpeechUnavailable && <PlayButton disabled={!voices || isComplete} style={buttonStyle} />}
+        <IconButton
+          icon="sliders-horizontal"
+          label="Run options"
+          caption="Options"
+          fill="surfaceRaised"
+          onPress={() => setIsSheetOpen(true)}
+          style={buttonStyle}
+        />
+        {isComplete ? (
+          <ContinueButton isDelayed={!isInitiallyComplete} />
+        ) : (
+          <>
+            <IconButton
+              icon="chevrons-right"
+              label="Skip"
+              caption="Skip"
+              fill="surfaceRaised"
+              onPress={skipCurrentTask}
+              style={buttonStyle}
+            />
+            <CheckButton />
+          </>
+        )}
+      </View>
+      {footnotes.length > 0 && (
+        <View style={styles.footnotes}>
+          {footnotes.map((footnote) => (
+            <Text key={footnote} variant="footnote" color="textSecondary" style={styles.footnote}>
+              {footnote}
+            </Text>
+          ))}
+        </View>
+      )}
+      {isSheetOpen && <RunOptionsSheet onClose={() => setIsSheetOpen(false)} />}
+    </BottomBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  footnotes: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACING.xl },
+  footnote: { flexShrink: 1, textAlign: 'center', letterSpacing: -0.15 },
+});

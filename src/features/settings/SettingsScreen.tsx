@@ -1,0 +1,101 @@
+import type { ReactElement } from 'react';
+
+import { DISCLAIMER_SUMMARY } from '../../components/disclaimerText';
+import { ReadAloudSettings } from '../../components/ReadAloudSettings';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SettingSelector, SettingSwitch } from '../../components/SettingControl';
+import { selectVoice } from '../../domain/speech/voice';
+import { WEIGHT_UNITS } from '../../domain/units/weight';
+import { TEXT_SCALES } from '../../domain/userData/settings';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAppContext, useSetting, useUserData, useVoices } from '../../state/hooks';
+import { Card, ListCard } from '../../ui/Card';
+import { ListRow } from '../../ui/ListRow';
+import { Screen, ScreenScrollView } from '../../ui/Screen';
+import { SectionTitle } from '../../ui/SectionTitle';
+import { useConfirmation } from '../../ui/useConfirmation';
+
+const THEME_OPTIONS = [
+  { value: 'system', label: 'System' },
+  { value: 'dark', label: 'Dark' },
+  { value: 'light', label: 'Light' },
+] as const;
+const TEXT_SCALE_OPTIONS = TEXT_SCALES.map((value) => ({ value, label: `${Math.round(value * 100)}%` }));
+const WEIGHT_UNIT_OPTIONS = WEIGHT_UNITS.map((value) => ({ value, label: value }));
+
+function ResetProgressRow(): ReactElement {
+  const { actions } = useAppContext();
+  const hasProgress = useUserData((data) => Object.keys(data.runs).length > 0);
+  const { requestConfirmation, confirmationDialog } = useConfirmation();
+
+  function requestReset(): void {
+    requestConfirmation({
+      title: 'Reset all progress?',
+      message:
+        'Every flow, checklist and abnormal procedure starts again. Bookmarks, notes and flight data stay.',
+      confirmLabel: 'Reset all',
+      onConfirm: actions.resetAllProgress,
+    });
+  }
+
+  return (
+    <>
+      <ListRow
+        icon="rotate-ccw"
+        color="warning"
+        title="Reset all progress"
+        description={hasProgress ? 'Keeps bookmarks and notes' : 'There is no progress to reset'}
+        accessory={null}
+        onPress={requestReset}
+      />
+      {confirmationDialog}
+    </>
+  );
+}
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+  const voice = selectVoice(useVoices() ?? [], useSetting('voiceId'));
+  return (
+    <Screen header={<ScreenHeader title="Settings" breadcrumb="Home" />}>
+      <ScreenScrollView>
+        <SectionTitle title="Read aloud" />
+        <ReadAloudSettings />
+        {voice && (
+          <ListCard>
+            <ListRow
+              icon="speech"
+              title="Voice"
+              description={voice.name}
+              onPress={() => navigation.navigate('Voice')}
+            />
+          </ListCard>
+        )}
+        <SectionTitle title="Display" />
+        <Card>
+          <SettingSelector settingKey="theme" label="Theme" options={THEME_OPTIONS} />
+          <SettingSelector settingKey="textScale" label="Text size" options={TEXT_SCALE_OPTIONS} />
+          <SettingSelector settingKey="weightUnit" label="Weight" options={WEIGHT_UNIT_OPTIONS} />
+        </Card>
+        <SectionTitle title="Checklists" />
+        <ListCard>
+          <SettingSwitch
+            settingKey="haptics"
+            icon="vibrate"
+            title="Haptics"
+            description="A tap for each tick"
+          />
+          <ResetProgressRow />
+        </ListCard>
+        <SectionTitle title="About" />
+        <ListCard>
+          <ListRow
+            icon="scroll-text"
+            title="Disclaimer"
+            description={DISCLAIMER_SUMMARY}
+            onPress={() => navigation.navigate('Disclaimer')}
+          />
+        </ListCard>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { ContentRef } from '../domain/content/contentRef';
+
+// A type alias, because React Navigation's ParamListBase constraint needs an implicit index signature.
+export type RouteParams = {
+  DisclaimerGate: undefined;
+  Home: undefined;
+  NormalList: undefined;
+  /** From a run, the chosen procedure replaces the list, so that one Back returns to that run. */
+  AbnormalList: { isOpenedFromRun: boolean } | undefined;
+  /** `itemId` is the step to scroll to, instead of the current one. */
+  ProcedureRun: { procedureId: string; itemId?: string };
+  FlightData: undefined;
+  NoteEditor: { contentRef: ContentRef; contentTitle: string; itemTitle: string | null };
+  Bookmarks: undefined;
+  Settings: undefined;
+  Voice: undefined;
+  Disclaimer: undefined;
+};
+
+export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;
+export type AppNavigation = NativeStackNavigationProp<RouteParams>;
