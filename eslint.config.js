@@ -10,6 +10,7 @@ const LAYERS = [
   'components',
   'navigation',
   'state',
+  'instruments',
   'ui',
   'database',
   'content',

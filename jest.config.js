@@ -7,7 +7,7 @@ const transformIgnorePatterns = [
 ];
 
 // Tests that render the app or call an Expo adapter run once for each platform.
-const PLATFORM_TEST_DIRECTORIES = ['acceptance', 'app', 'database', 'features', 'platform'];
+const PLATFORM_TEST_DIRECTORIES = ['acceptance', 'app', 'database', 'features', 'instruments', 'platform'];
 
 function createPlatformProject(platform) {
   return {
