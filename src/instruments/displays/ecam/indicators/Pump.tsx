@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import type { Point } from '../../../../domain/geometry/rect';
+import { getStatusColor } from '../colorRules';
+import { getRectPath } from '../paths';
+import { Label } from './Label';
+import { Stroke } from './Stroke';
+
+const SIZE = 36;
+
+/** `standby` is a pump that its automatic control has stopped; `off` is one that is switched off. */
+export type PumpState = 'running' | 'standby' | 'off' | 'lowPressure';
+
+interface PumpProps extends Point {
+  state: PumpState;
+}
+
+/** The symbol is opaque, so draw it after the pipe. */
+export function Pump({ x, y, state }: PumpProps): ReactElement {
+  const crossBarPath = `M${x - 10} ${y}h20`;
+  const barPath = {
+    running: `M${x} ${y - SIZE / 2}v${SIZE}`,
+    standby: crossBarPath,
+    off: crossBarPath,
+    lowPressure: '',
+  }[state];
+  const color = getStatusColor(state === 'running' || state === 'standby');
+  return (
+    <>
+      <Stroke
+        path={getRectPath(x - SIZE / 2, y - SIZE / 2, SIZE, SIZE) + barPath}
+        color={color}
+        fill="background"
+      />
+      {state === 'lowPressure' && <Label text="LO" x={x} y={y + 7} color={color} />}
+    </>
+  );
+}
