@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { idSchema, literalTextSchema, textSchema } from './fieldSchemas';
 import { LIMIT_UNITS, type Limit } from '../../src/domain/content/limit';
 import type { Phase } from '../../src/domain/content/manifest';
 import {
@@ -12,9 +13,6 @@ import {
 } from '../../src/domain/content/procedure';
 import { FLIGHT_DATA_FIELDS } from '../../src/domain/flightData/flightData';
 
-const idSchema = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, 'Expected a lower-case slug');
-const textSchema = z.string().regex(/^\S(.*\S)?$/, 'Expected one line without outer whitespace');
-const literalTextSchema = textSchema.regex(/^[^{}]*$/, 'Expected no limit reference');
 const timerSecondsSchema = z.int().positive().optional();
 
 const stepSchema: z.ZodType<Step> = z.lazy(() =>
