@@ -1,0 +1,5 @@
+export interface ScreenAppearance {
+  type: 'screen';
+}
+
+export type ConsoleAppearance = ScreenAppearance;
