@@ -2,7 +2,7 @@ const expoPreset = require('jest-expo/jest-preset');
 
 // Packages that ship ES modules only, in addition to those that the Expo preset transforms.
 const transformIgnorePatterns = [
-  expoPreset.transformIgnorePatterns[0].replace('(?!(', '(?!(kysely|'),
+  expoPreset.transformIgnorePatterns[0].replace('(?!(', '(?!(kysely|fast-check|pure-rand|'),
   ...expoPreset.transformIgnorePatterns.slice(1),
 ];
 
@@ -15,6 +15,7 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: PLATFORM_TEST_DIRECTORIES.map((directory) => `<rootDir>/test/${directory}/**/*.test.ts?(x)`),
     transformIgnorePatterns,
+    resolver: 'react-native-reanimated/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/fixtures/setUpPlatformTests.ts'],
   };
 }

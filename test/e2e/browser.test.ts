@@ -1,0 +1,78 @@
+import { launchChromium } from '../../scripts/chromium';
+import { getControl, openApp, pressCheck, pressControls } from '../../scripts/preview/appPage';
+import { startPreviewServer } from '../../scripts/preview/startPreviewServer';
+
+let server;
+let browser;
+let page;
+
+beforeAll(async () => {
+  server = await startPreviewServer();
+  browser = await launchChromium();
+}, 600_000);
+
+beforeEach(async () => {
+  page = await openApp(browser, server.url);
+  await pressControls(page, 'Accept');
+});
+
+afterEach(() => page.context().close());
+
+afterAll(async () => {
+  await browser?.close();
+  await server?.close();
+});
+
+/** Saves run in order, so once this editor has closed, every earlier action is stored too. */
+async function waitForPendingSaves() {
+  await pressControls(page, 'Flight data', 'Save');
+  await getControl(page, 'Save').waitFor({ state: 'hidden' });
+}
+
+async function waitUntilAboveFooter(label) {
+  await page.waitForFunction(
+    ([row, checkButton]) => {
+      const { top, bottom } = row.getBoundingClientRect();
+      return top > 100 && bottom < checkButton.getBoundingClientRect().top;
+    },
+    [await label.elementHandle(), await getControl(page, 'Check').elementHandle()],
+  );
+}
+
+describe('in Chromium', () => {
+  it('acceptance check 2: three ticks and the Resume card survive a reload', async () => {
+    await pressControls(page, 'Normal', /^Before start checklist/);
+    await pressCheck(page, 3);
+    await pressControls(page, 'Back', 'Back');
+    await waitForPendingSaves();
+
+    await page.reload();
+
+    await pressControls(page, /^RESUME: Before start, 3 of/);
+    await getControl(page, 'Check').waitFor();
+    expect(await page.getByRole('checkbox', { checked: true }).count()).toBe(3);
+  });
+
+  it('keeps Check in one position while the list scrolls to the current item', async () => {
+    await pressControls(page, /^START/);
+    const initialBox = await getControl(page, 'Check').boundingBox();
+    await pressCheck(page, 30);
+    await waitUntilAboveFooter(page.getByRole('checkbox', { checked: false }).first());
+    expect(await getControl(page, 'Check').boundingBox()).toEqual(initialBox);
+  });
+
+  it('opens a resumed run at its current item', async () => {
+    await pressControls(page, /^START/);
+    await pressCheck(page, 30);
+    await pressControls(page, 'Back', /^RESUME/);
+    await expect(
+      waitUntilAboveFooter(page.getByRole('checkbox', { checked: false }).first()),
+    ).resolves.toBeUndefined();
+  });
+
+  it('opens a procedure with the network off', async () => {
+    await page.context().setOffline(true);
+    await pressControls(page, 'Abnormal', /^Stall recovery/, 'Check');
+    expect(await page.getByRole('checkbox', { checked: true }).count()).toBe(1);
+  });
+});

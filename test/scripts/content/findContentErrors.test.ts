@@ -1,0 +1,30 @@
+import { findContentErrors } from '../../../scripts/content/findContentErrors';
+import { readContent } from '../../../scripts/content/readContent';
+import { createCondition, createItem } from '../../fixtures/testContent';
+
+const content = readContent();
+
+function findErrorsWithSteps(steps) {
+  const [firstFile, ...otherFiles] = content.abnormalFiles;
+  return findContentErrors({
+    ...content,
+    abnormalFiles: [{ ...firstFile, data: { ...firstFile.data, steps } }, ...otherFiles],
+  });
+}
+
+describe('findContentErrors', () => {
+  it.each([
+    ['Duplicate stepId "alpha"', [createItem('alpha'), createCondition('fire', [createItem('alpha')])]],
+    [
+      'Unknown linked procedureId "absent"',
+      [{ type: 'link', id: 'link', procedureId: 'absent', text: 'Text' }],
+    ],
+    ['Unknown limitId "absent"', [createItem('alpha', { explanation: '{{limit:absent}}' })]],
+    ['Malformed limit reference', [createItem('alpha', { explanation: '{{limit: vmo}}' })]],
+    ['Literal weight', [createItem('alpha', { explanation: 'At least 1,500 kg' })]],
+    ['exceeds maxLength 32', [createItem('alpha', { challenge: 'x'.repeat(33) })]],
+    ['Branch depth 3', [createCondition('one', [createCondition('two', [createCondition('three', [])])])]],
+  ])('reports %s', (expectedMessage, steps) => {
+    expect(findErrorsWithSteps(steps)).toEqual([expect.stringContaining(expectedMessage)]);
+  });
+});
