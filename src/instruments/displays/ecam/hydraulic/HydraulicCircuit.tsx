@@ -8,7 +8,7 @@ import { Stroke } from '../indicators/Stroke';
 import { Triangle } from '../indicators/Triangle';
 import { Valve } from '../indicators/Valve';
 import { getSideX, type Side } from '../sides';
-import { isReservoirLevelNormal, Reservoir, type ReservoirState } from './Reservoir';
+import { isReservoirLevelNormal, Reservoir, RESERVOIR_TOP_Y, type ReservoirState } from './Reservoir';
 
 const LOW_PRESSURE_PSI = 1450;
 const FIRE_VALVE_Y = 360;
@@ -44,7 +44,10 @@ export function HydraulicCircuit({ name, x, pumpY, circuit }: HydraulicCircuitPr
       <Label text={name} x={x} y={94} size={22} color={getLabelColor(isPressurized(circuit))} />
       <Label text={circuit.pressurePsi.toFixed(0)} x={x} y={126} size={24} color={pressureColor} />
       <Stroke path={`M${x} 138V${pumpY}`} color={pressureColor} />
-      <Stroke path={`M${x} ${pumpY}V408`} color={getStatusColor(isReservoirLevelNormal(circuit.reservoir))} />
+      <Stroke
+        path={`M${x} ${pumpY}V${RESERVOIR_TOP_Y}`}
+        color={getStatusColor(isReservoirLevelNormal(circuit.reservoir))}
+      />
       <Pump x={x} y={pumpY} state={circuit.pump} />
       <Reservoir x={x} reservoir={circuit.reservoir} />
     </>

@@ -5,9 +5,9 @@ import { Label, SMALL_LABEL_SIZE } from '../indicators/Label';
 import { Stroke } from '../indicators/Stroke';
 import { getRectPath } from '../paths';
 
-const TOP_Y = 408;
+export const RESERVOIR_TOP_Y = 408;
 const HEIGHT = 100;
-const BOTTOM_Y = TOP_Y + HEIGHT;
+const BOTTOM_Y = RESERVOIR_TOP_Y + HEIGHT;
 const LOW_LEVEL_RATIO = 0.22;
 const NORMAL_BAND_HEIGHT = 20;
 
@@ -28,8 +28,8 @@ export function Reservoir({ x, reservoir }: { x: number; reservoir: ReservoirSta
   const cautionProps = { x: x + 18, size: SMALL_LABEL_SIZE, color: 'amber', anchor: 'start' } as const;
   return (
     <>
-      <Stroke path={`M${x} ${TOP_Y}V${BOTTOM_Y}`} color="white" />
-      <Stroke path={getRectPath(x, TOP_Y, 7, NORMAL_BAND_HEIGHT)} color="green" />
+      <Stroke path={`M${x} ${RESERVOIR_TOP_Y}V${BOTTOM_Y}`} color="white" />
+      <Stroke path={getRectPath(x, RESERVOIR_TOP_Y, 7, NORMAL_BAND_HEIGHT)} color="green" />
       <Stroke path={getRectPath(x, BOTTOM_Y - lowBandHeight, 7, lowBandHeight)} color="amber" />
       <Stroke
         path={`M${x} ${BOTTOM_Y}h-11V${levelY}h11l-11 -10`}

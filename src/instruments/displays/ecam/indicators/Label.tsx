@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { CHARACTER_WIDTH_RATIO, DisplayText, type DisplayTextProps } from '../../DisplayText';
 import { Stroke } from './Stroke';
+import { CHARACTER_WIDTH_RATIO, DisplayText, type DisplayTextProps } from '../../DisplayText';
 
 export const LABEL_SIZE = 20;
 export const SMALL_LABEL_SIZE = 17;

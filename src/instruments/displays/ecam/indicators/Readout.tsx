@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { Label, UnitLabel } from './Label';
 import type { DisplayColor } from '../../displayDrawing';
 import { CHARACTER_WIDTH_RATIO } from '../../DisplayText';
-import { Label, UnitLabel } from './Label';
 
 const DECIMAL_SIZE_RATIO = 0.78;
 const UNIT_GAP = 6;
