@@ -1,4 +1,4 @@
-export const SHORT_DISCLAIMER = 'Study and simulator use only. Not an approved QRH.';
+export const SHORT_DISCLAIMER = 'Study and simulator use only. Not a QRH.';
 
 export const DISCLAIMER_SUMMARY =
   'For study and simulator use only. Independent of Airbus, and not endorsed by it.';

@@ -31,7 +31,7 @@ export function Button({
   disabled,
   style,
 }: ButtonProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isNarrow } = useTheme();
   const variantColors = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -40,7 +40,7 @@ export function Button({
       onPress={onPress}
       style={[styles.button, { backgroundColor: colors[variantColors.fill] }, style]}
     >
-      {icon && <Icon name={icon} color={variantColors.label} />}
+      {icon && !isNarrow && <Icon name={icon} color={variantColors.label} />}
       <Text variant="button" color={variantColors.label} style={styles.label}>
         {label}
       </Text>

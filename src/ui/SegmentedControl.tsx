@@ -72,5 +72,5 @@ const useStyles = createStylesHook(({ colors, isNarrow }) => ({
     borderColor: 'transparent',
   },
   selectedSegment: { borderColor: colors.accent, backgroundColor: colors.surface },
-  label: { textAlign: 'center', ...(isNarrow && { fontSize: 15 }) },
+  label: { textAlign: 'center', ...(isNarrow && { fontSize: 14 }) },
 }));

@@ -67,7 +67,7 @@ export function AbnormalListScreen({ navigation, route }: ScreenProps<'AbnormalL
     <View style={styles.controls}>
       <SearchInput
         label="Search procedures"
-        placeholder="Try “eng fire” or “RTO”"
+        placeholder="Eng fire, RTO…"
         value={query}
         onChange={setQuery}
       />

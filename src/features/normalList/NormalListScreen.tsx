@@ -17,11 +17,10 @@ import { ListRow } from '../../ui/ListRow';
 import { Screen, ScreenScrollView } from '../../ui/Screen';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Text } from '../../ui/Text';
-import { useTheme } from '../../ui/theme';
 
 export function NormalListScreen({ navigation }: ScreenProps<'NormalList'>): ReactElement {
   const { content } = useAppContext();
-  const { isNarrow } = useTheme();
+
   const runs = useFocusedUserData('runs');
   const openProcedure = useOpenProcedure();
   const { requestNewFlight, newFlightDialog } = useNewFlight();
@@ -34,14 +33,14 @@ export function NormalListScreen({ navigation }: ScreenProps<'NormalList'>): Rea
       <View style={layout.row}>
         <Button
           label="Flight data"
-          icon={isNarrow ? undefined : 'gauge'}
+          icon="gauge"
           variant="secondary"
           onPress={() => navigation.navigate('FlightData')}
           style={layout.fill}
         />
         <Button
           label="New flight"
-          icon={isNarrow ? undefined : 'plane-takeoff'}
+          icon="plane-takeoff"
           variant="secondary"
           onPress={requestNewFlight}
           style={layout.fill}

@@ -33,7 +33,7 @@ describe('ticking items', () => {
     const items = ['alpha', 'bravo', 'charlie', 'delta', 'echo', 'foxtrot'].map((id) => createItem(id));
     const tappedItems = [
       ...Array(5).fill(items[0]),
-      ...fc.sample(fc.constantFrom(...items), { numRuns: 45, seed: 320 }),
+      ...(await fc.sample(fc.constantFrom(...items), { numRuns: 45, seed: 320 })),
     ];
     const expectedItems = items.filter(
       (item) => tappedItems.filter((tapped) => tapped === item).length % 2 === 1,
