@@ -9,7 +9,7 @@ export const CHARACTER_WIDTH_RATIO = 0.65;
 /** B612 Mono draws these glyphs at the left of their cell, so they get a narrower one. */
 const NARROW_CHARACTERS = '.,:';
 const NARROW_CELL_RATIO = 0.55;
-const ANCHOR_FRACTIONS = { start: 0, middle: 0.5, end: 1 };
+export const ANCHOR_FRACTIONS = { start: 0, middle: 0.5, end: 1 };
 
 export interface DisplayTextProps {
   text: string;
@@ -21,6 +21,14 @@ export interface DisplayTextProps {
   anchor?: keyof typeof ANCHOR_FRACTIONS;
 }
 
+export function measureTextWidth(text: string, size: number): number {
+  const cellCount = [...text].reduce(
+    (sum, character) => sum + (NARROW_CHARACTERS.includes(character) ? NARROW_CELL_RATIO : 1),
+    0,
+  );
+  return cellCount * size * CHARACTER_WIDTH_RATIO;
+}
+
 /** Positions each character explicitly, so that the layout is the same on every platform. */
 export function DisplayText({ text, x, y, size, color, anchor = 'start' }: DisplayTextProps): ReactElement {
   const glyphs: { character: string; offset: number }[] = [];
@@ -28,7 +36,7 @@ export function DisplayText({ text, x, y, size, color, anchor = 'start' }: Displ
   for (const character of text) {
     // SVG collapses spaces, which would shift the position list.
     if (character !== ' ') glyphs.push({ character, offset: width });
-    width += size * CHARACTER_WIDTH_RATIO * (NARROW_CHARACTERS.includes(character) ? NARROW_CELL_RATIO : 1);
+    width += measureTextWidth(character, size);
   }
   const left = x - width * ANCHOR_FRACTIONS[anchor];
 
