@@ -59,6 +59,7 @@ export const controlAppearanceSchema: z.ZodType<ControlAppearance> = z.discrimin
     text: literalTextSchema,
     color: z.enum(['white', 'amber']).optional(),
   }),
+  z.strictObject({ type: z.literal('markedArea') }),
   consoleAppearanceSchema,
 ]);
 
@@ -99,6 +100,7 @@ export const panelMarkingSchema: z.ZodType<PanelMarking> = z.discriminatedUnion(
     isFilled: flagSchema,
     cornerRadius: lengthSchema.optional(),
   }),
+  z.strictObject({ type: z.literal('outline'), points: pointsSchema.min(3) }),
   z.strictObject({ type: z.literal('screws'), points: pointsSchema.min(1) }),
   z.strictObject({
     type: z.literal('breakers'),

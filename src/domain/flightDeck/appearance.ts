@@ -85,6 +85,11 @@ export interface ReadoutAppearance extends PrintedLabels {
   color?: 'white' | 'amber';
 }
 
+/** A region that the panel's markings draw, such as a field of circuit breakers. */
+export interface MarkedAreaAppearance {
+  type: 'markedArea';
+}
+
 export type ControlAppearance =
   | PushbuttonAppearance
   | AnnunciatorAppearance
@@ -94,6 +99,7 @@ export type ControlAppearance =
   | RotaryAppearance
   | KnobAppearance
   | ReadoutAppearance
+  | MarkedAreaAppearance
   | ConsoleAppearance;
 
 export const MARKING_COLORS = ['white', 'green', 'amber', 'red', 'black', 'grey'] as const;
@@ -152,5 +158,11 @@ export interface BreakersMarking extends Point {
   pattern: string;
 }
 
+/** Gives the plate the shape of a convex polygon instead of a rectangle. */
+export interface OutlineMarking {
+  type: 'outline';
+  points: Coordinates[];
+}
+
 export type PanelMarking =
-  LabelMarking | LineMarking | BracketMarking | BoxMarking | ScrewsMarking | BreakersMarking;
+  LabelMarking | LineMarking | BracketMarking | BoxMarking | ScrewsMarking | BreakersMarking | OutlineMarking;

@@ -1,31 +1,16 @@
 import { getCurrentPosition } from './controlState';
 import { drawControl } from './drawControl';
 import { drawMarking } from './drawMarking';
-import { PANEL_COLORS } from './panelColors';
-import { createRectPath, offsetPoint } from './paths';
+import { drawPlate } from './drawPlate';
 import { placeMarking } from './placeMarking';
-import { fillPath, LAYERS, mergePaths, type PanelShape, type PathShape, type TextShape } from './shapes';
-import { getControlRect, getPanelRect } from '../../domain/flightDeck/deckGeometry';
+import { mergePaths, type PathShape, type TextShape } from './shapes';
+import { getControlRect } from '../../domain/flightDeck/deckGeometry';
 import type { ControlPositions, Panel, PanelPlacement } from '../../domain/flightDeck/panel';
-import { expandRect, type Rect } from '../../domain/geometry/rect';
 
 /** In deck coordinates, with one path for each layer and paint. */
 export interface PanelGeometry {
   paths: PathShape[];
   texts: TextShape[];
-}
-
-function drawPlate(rect: Rect): PanelShape[] {
-  return [
-    fillPath(LAYERS.seam, PANEL_COLORS.seam, createRectPath(rect, 1)),
-    fillPath(LAYERS.plateShade, PANEL_COLORS.plateShade, createRectPath(expandRect(rect, -0.3), 1.6)),
-    fillPath(
-      LAYERS.plateHighlight,
-      PANEL_COLORS.plateHighlight,
-      createRectPath(offsetPoint(expandRect(rect, -0.6), -0.3, -0.3), 1.4),
-    ),
-    fillPath(LAYERS.plate, PANEL_COLORS.plate, createRectPath(expandRect(rect, -0.8), 1.2)),
-  ];
 }
 
 export function buildPanelGeometry(
@@ -34,7 +19,7 @@ export function buildPanelGeometry(
   positions: ControlPositions,
 ): PanelGeometry {
   const shapes = [
-    ...drawPlate(getPanelRect(panel, placement)),
+    ...drawPlate(panel, placement),
     ...panel.markings.flatMap((marking) => drawMarking(placeMarking(marking, panel, placement))),
     ...panel.controls.flatMap((control) =>
       drawControl({

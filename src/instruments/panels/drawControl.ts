@@ -26,6 +26,8 @@ export function drawControl(state: ControlState): PanelShape[] {
       return drawKnob(appearance, state);
     case 'readout':
       return drawReadout(appearance, state);
+    case 'markedArea':
+      return [];
     default:
       return drawConsoleControl(appearance, state);
   }

@@ -80,7 +80,7 @@ function drawBox(marking: BoxMarking): PanelShape {
   return isFilled ? fillPath(LAYERS.inlay, PRINT_COLORS[color], path) : drawPrintedLine(path, color);
 }
 
-/** `marking` is in deck coordinates. */
+/** `marking` is in deck coordinates. An outline is drawn by `drawPlate`. */
 export function drawMarking(marking: PanelMarking): PanelShape[] {
   switch (marking.type) {
     case 'label':
@@ -95,5 +95,7 @@ export function drawMarking(marking: PanelMarking): PanelShape[] {
       return marking.points.flatMap(([x, y]) => drawScrew({ x, y }));
     case 'breakers':
       return drawBreakers(marking);
+    case 'outline':
+      return [];
   }
 }

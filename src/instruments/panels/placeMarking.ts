@@ -7,7 +7,7 @@ const OPPOSITE_ANCHORS = { start: 'end', end: 'start' } as const;
 export function placeMarking(marking: PanelMarking, panel: Panel, placement: PanelPlacement): PanelMarking {
   const { isMirrored } = placement;
   const placeX = (x: number, width = 0): number => placement.x + (isMirrored ? panel.width - x - width : x);
-  if (marking.type === 'line' || marking.type === 'screws') {
+  if ('points' in marking) {
     return { ...marking, points: marking.points.map(([x, y]): Coordinates => [placeX(x), placement.y + y]) };
   }
 

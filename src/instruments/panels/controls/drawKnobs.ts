@@ -3,11 +3,18 @@ import type { KnobAppearance, RotaryAppearance } from '../../../domain/flightDec
 import { getCenter, type Rect } from '../../../domain/geometry/rect';
 import { getPositionIndex, type ControlState } from '../controlState';
 import { PANEL_COLORS } from '../panelColors';
-import { createCapsulePath, createCirclePath, createLinePath, getPolarPoint, offsetPoint } from '../paths';
+import {
+  createArcPath,
+  createCapsulePath,
+  createCirclePath,
+  createLinePath,
+  getPolarPoint,
+  offsetPoint,
+} from '../paths';
 import { fillPath, LAYERS, strokePath, type PanelShape, type TextShape } from '../shapes';
 import { drawText, LABEL_SIZE, measureTextHeight, measureTextWidth } from '../text';
 
-const TICK_START = 0.7;
+const TICK_START = 1.3;
 const TICK_END = 2.6;
 const TICK_LABEL_GAP = 0.8;
 
@@ -76,8 +83,13 @@ function drawDial(
       [TICK_START, TICK_END].map((offset) => getPolarPoint(center, frame.width / 2 + offset, tick.angleDeg)),
     ),
   );
+  const tickAngles = ticks.map((tick) => tick.angleDeg);
+  const arcPath =
+    ticks.length < 2
+      ? ''
+      : createArcPath(center, frame.width / 2 + TICK_START, Math.min(...tickAngles), Math.max(...tickAngles));
   return [
-    strokePath(LAYERS.print, PANEL_COLORS.print, 0.6, tickPaths.join('')),
+    strokePath(LAYERS.print, PANEL_COLORS.print, 0.6, arcPath + tickPaths.join('')),
     ...drawPointerKnob(frame, angleDeg),
     ...drawPrintedLabels(
       appearance,

@@ -1,5 +1,5 @@
 import type { Legends } from '../../../domain/flightDeck/appearance';
-import { getCenter, type Point, type Rect } from '../../../domain/geometry/rect';
+import { expandRect, getCenter, type Point, type Rect } from '../../../domain/geometry/rect';
 import { isLegendLit, type ControlState } from '../controlState';
 import { LIT_COLORS, PANEL_COLORS } from '../panelColors';
 import { createCenteredRect, createCirclePath, createRectPath, offsetPoint } from '../paths';
@@ -11,6 +11,7 @@ const UNLIT_SIZE = 3.3;
 const LIT_SIZE = 3.7;
 const GLOW_ALPHA_HEX = '2E';
 const OUTLINE_WIDTH = 0.35;
+const MIN_SPLIT_FACE_HEIGHT = 10;
 
 function drawLegend(legend: string, cell: Rect, isBoxed: boolean, state: ControlState): PanelShape[] {
   const light = state.control.lights.find((candidate) => candidate.legend === legend);
@@ -26,29 +27,26 @@ function drawLegend(legend: string, cell: Rect, isBoxed: boolean, state: Control
   ];
 }
 
-/** The two dots that mark a button without any light. */
+/** The two dots that mark an unused half of a button. */
 function drawBlankDots(center: Point): PanelShape {
   const path = [-2.6, 2.6].map((deltaX) => createCirclePath(offsetPoint(center, deltaX, 0), 0.8)).join('');
   return fillPath(LAYERS.detail, PANEL_COLORS.unlitLegend, path);
 }
 
-/** Draws the legends in the upper and lower halves of `face`. */
+/** Draws the legends in the upper and lower halves of `face`. A lone lower legend fills a shallow face. */
 export function drawLegends(
   { upperLegend, lowerLegend, isUnboxed }: Legends,
   face: Rect,
   state: ControlState,
 ): PanelShape[] {
-  const createCell = (direction: number): Rect =>
-    createCenteredRect(
-      offsetPoint(getCenter(face), 0, direction * face.height * 0.23),
-      face.width - 2,
-      face.height * 0.37,
-    );
-  if (upperLegend === undefined && lowerLegend === undefined) {
-    return [drawBlankDots(getCenter(createCell(1)))];
+  if (face.height < MIN_SPLIT_FACE_HEIGHT && upperLegend === undefined && lowerLegend !== undefined) {
+    return drawLegend(lowerLegend, expandRect(face, -1), !isUnboxed, state);
   }
-  return [
-    ...(upperLegend === undefined ? [] : drawLegend(upperLegend, createCell(-1), false, state)),
-    ...(lowerLegend === undefined ? [] : drawLegend(lowerLegend, createCell(1), !isUnboxed, state)),
-  ];
+  const drawHalf = (legend: string | undefined, direction: number, isBoxed: boolean): PanelShape[] => {
+    const center = offsetPoint(getCenter(face), 0, direction * face.height * 0.23);
+    return legend === undefined
+      ? [drawBlankDots(center)]
+      : drawLegend(legend, createCenteredRect(center, face.width - 2, face.height * 0.37), isBoxed, state);
+  };
+  return [...drawHalf(upperLegend, -1, false), ...drawHalf(lowerLegend, 1, !isUnboxed)];
 }
