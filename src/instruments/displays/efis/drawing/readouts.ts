@@ -2,6 +2,7 @@ import { listTickValues } from './scales';
 import type { TextSpan } from './TextRun';
 import type { DisplayColor } from '../../displayDrawing';
 
+export const MIN_AIRSPEED_KT = 30;
 const SMALL_TEXT_RATIO = 0.78;
 const MIN_DISPLAYED_MACH = 0.5;
 const MIN_WHOLE_DISTANCE_NM = 20;

@@ -14,6 +14,7 @@ import type { AttitudeProps, PfdProps } from './pfdProps';
 import { PitchScale } from './PitchScale';
 import { DisplayText } from '../../DisplayText';
 import { createTransform } from '../drawing/angles';
+import { getSideslipOffset } from '../drawing/attitudeMarks';
 import { Cover } from '../drawing/Cover';
 import { createCirclePath, ORIGIN } from '../drawing/paths';
 import { clamp, listTickValues } from '../drawing/scales';
@@ -28,7 +29,6 @@ const SIDE_COVERS = [-SPHERE_RADIUS - 4, SPHERE_HALF_WIDTH].map((offset) => ({
   height: 2 * SPHERE_RADIUS,
 }));
 const ROLL_INDEX = 'M0 -152l11 16h-22Z';
-const MAX_SIDESLIP_G = 0.3;
 
 function getHalfChord(y: number): number {
   return Math.sqrt(SPHERE_RADIUS ** 2 - y ** 2);
@@ -63,7 +63,7 @@ export function AttitudeSphere(props: AttitudeSphereProps): ReactElement {
   const headingTicks = listTickValues(headingDeg, getHalfChord(horizonY + 7) / UNITS_PER_HEADING_DEG, 10).map(
     (tickDeg) => `M${(tickDeg - headingDeg) * UNITS_PER_HEADING_DEG} ${horizonY}v7`,
   );
-  const sideslipX = clamp(lateralAccelerationG, -MAX_SIDESLIP_G, MAX_SIDESLIP_G) * 190;
+  const sideslipX = getSideslipOffset(lateralAccelerationG);
   const radioHeight = getRadioHeightReading(radioHeightFt, minimum);
 
   return (

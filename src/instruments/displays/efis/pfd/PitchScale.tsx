@@ -4,6 +4,7 @@ import { getPitchOffset, PITCH_WINDOW_HALF_HEIGHT } from './pfdLayout';
 import type { AttitudeProps, PfdProps } from './pfdProps';
 import { ProtectionMarks } from './ProtectionMarks';
 import { DisplayText } from '../../DisplayText';
+import { getPitchMarkHalfWidth } from '../drawing/attitudeMarks';
 import { getCenteredBaseline } from '../drawing/readouts';
 import { listTickValues } from '../drawing/scales';
 import { Shape } from '../drawing/Shape';
@@ -13,11 +14,6 @@ const MARKS_DEG = [-80, -50, -30, -20, -15, ...listTickValues(10, 20, 2.5), 50, 
 );
 const PITCH_LIMITS_DEG = [-15, 30];
 const LABEL_SIZE = 18;
-
-export function getPitchMarkHalfWidth(markDeg: number): number {
-  if (markDeg % 10 === 0) return 36;
-  return markDeg % 5 === 0 ? 18 : 10;
-}
 
 /** Drawn in the sphere's rolled axes, with the origin at the aircraft symbol. */
 export function PitchScale({

@@ -18,11 +18,10 @@ import { SpeedLimitStrips } from './SpeedLimitStrips';
 import { DisplayText } from '../../DisplayText';
 import { Cover } from '../drawing/Cover';
 import { createRectPath } from '../drawing/paths';
-import { formatMach, getCenteredBaseline } from '../drawing/readouts';
+import { formatMach, getCenteredBaseline, MIN_AIRSPEED_KT } from '../drawing/readouts';
 import { listTickValues } from '../drawing/scales';
 import { Shape } from '../drawing/Shape';
 
-export const MIN_AIRSPEED_KT = 30;
 const LABEL_SIZE = 21;
 const MIN_TREND_KT = 2;
 const TAPE = createRectPath({ x: 7, y: TAPE_TOP, width: 64, height: 2 * TAPE_HALF_HEIGHT });

@@ -53,7 +53,7 @@ export const CLIMB_PFD: PfdProps = {
     autopilot: 'AP1',
     autothrust: 'active',
   },
-  attitude: { pitchDeg: 12.5, rollDeg: 15 },
+  attitude: { pitchDeg: 10, rollDeg: 20 },
   speed: {
     airspeedKt: 183,
     trendKt: 10,
@@ -61,7 +61,7 @@ export const CLIMB_PFD: PfdProps = {
     marks: { vmaxKt: getLimit('vfe-1f').value, vfeNextKt: getLimit('vfe-2').value, slatRetractionKt: 196 },
   },
   altitude: { ...TAKEOFF_PFD.altitude, altitudeFt: 2160 },
-  verticalSpeedFpm: 1800,
+  verticalSpeedFpm: 1300,
   headingDeg: 284,
   trackDeg: 287,
   law: 'normal',
