@@ -1,0 +1,55 @@
+import type { Point } from '../../../domain/geometry/rect';
+import { createArcPath, createLinePath, createPolygonPath, getPolarPoint } from '../paths';
+
+/** Returns `count` evenly spaced values from `first` to `last`. */
+export function createSeries(first: number, last: number, count: number): number[] {
+  const step = (last - first) / Math.max(count - 1, 1);
+  return Array.from({ length: count }, (_, index) => first + index * step);
+}
+
+export function createTicksPath(
+  center: Point,
+  startRadius: number,
+  endRadius: number,
+  anglesDeg: number[],
+): string {
+  return anglesDeg
+    .map((angleDeg) =>
+      createLinePath([
+        getPolarPoint(center, startRadius, angleDeg),
+        getPolarPoint(center, endRadius, angleDeg),
+      ]),
+    )
+    .join('');
+}
+
+/** An open chevron whose tip points along `angleDeg`. */
+export function createChevronPath(tip: Point, length: number, angleDeg: number): string {
+  return createLinePath([
+    getPolarPoint(tip, length, angleDeg + 145),
+    tip,
+    getPolarPoint(tip, length, angleDeg - 145),
+  ]);
+}
+
+/** A clockwise arc that ends in a chevron. */
+export function createArcArrowPath(
+  center: Point,
+  radius: number,
+  startAngleDeg: number,
+  endAngleDeg: number,
+): string {
+  const tip = getPolarPoint(center, radius, endAngleDeg);
+  return (
+    createArcPath(center, radius, startAngleDeg, endAngleDeg) + createChevronPath(tip, 2, endAngleDeg + 84)
+  );
+}
+
+/** The outline of a knob with `fluteCount` grooves. */
+export function createFlutedPath(center: Point, radius: number, fluteCount: number): string {
+  const pointCount = fluteCount * 4;
+  const points = Array.from({ length: pointCount }, (_, index) =>
+    getPolarPoint(center, index % 4 < 2 ? radius : radius * 0.88, ((index - 0.5) * 360) / pointCount),
+  );
+  return createPolygonPath(points);
+}
