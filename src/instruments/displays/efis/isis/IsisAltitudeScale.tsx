@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { getIsisScaleCovers, ISIS_BOUNDS, ISIS_CENTER } from './isisLayout';
 import type { IsisProps } from './isisProps';
-import { DISPLAY_SIZE } from '../../../../domain/content/displayGuide';
 import { DisplayText } from '../../DisplayText';
 import { AltitudeWindow } from '../drawing/AltitudeWindow';
 import { Cover } from '../drawing/Cover';
@@ -40,7 +39,7 @@ export function IsisAltitudeScale({ altitudeFt }: Pick<IsisProps, 'altitudeFt'>)
             color="white"
           />
         ))}
-      <Cover rects={getIsisScaleCovers(right, DISPLAY_SIZE - right)} />
+      <Cover rects={getIsisScaleCovers(right - 2, 100)} />
       <AltitudeWindow
         altitudeFt={altitudeFt}
         color="green"

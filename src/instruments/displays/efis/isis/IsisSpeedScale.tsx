@@ -51,7 +51,7 @@ export function IsisSpeedScale({
         stroke="cyan"
         strokeWidth={8}
       />
-      <Cover rects={getIsisScaleCovers(0, left)} />
+      <Cover rects={getIsisScaleCovers(0, left + 2)} />
       <Shape
         path={`M${left} ${ISIS_CENTER.y}l42 -24v48Z`}
         fill="yellow"

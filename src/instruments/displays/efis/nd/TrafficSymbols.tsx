@@ -33,7 +33,7 @@ function createRangeRingPath({ center, unitsPerNm }: MapProjection): string[] {
 }
 
 /** Hundreds of feet, signed. */
-export function formatRelativeAltitude(relativeAltitudeFt: number): string {
+function formatRelativeAltitude(relativeAltitudeFt: number): string {
   const hundreds = String(Math.round(Math.abs(relativeAltitudeFt) / 100)).padStart(2, '0');
   return `${relativeAltitudeFt < 0 ? '-' : '+'}${hundreds}`;
 }

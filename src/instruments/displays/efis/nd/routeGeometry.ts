@@ -12,7 +12,7 @@ const HOLD_RADIUS_NM = 1.2;
 const LABEL_GAP = 11;
 
 /** Returns the runs of points that are joined by legs. */
-export function splitAtDiscontinuities(points: RoutePoint[]): RoutePoint[][] {
+function splitAtDiscontinuities(points: RoutePoint[]): RoutePoint[][] {
   const runs: RoutePoint[][] = [];
   for (const point of points) {
     const currentRun = runs.at(-1);

@@ -117,9 +117,9 @@ export const ROSE_NAV_ND: NdProps = {
   traffic: [
     { ...locate(345, 8), threat: 'other', relativeAltitudeFt: 2100 },
     { ...locate(140, 3.5), threat: 'proximate', relativeAltitudeFt: -1000, verticalTrend: 'descending' },
-    { ...locate(56, 3.6), threat: 'trafficAdvisory', relativeAltitudeFt: 700 },
+    { ...locate(46, 6), threat: 'trafficAdvisory', relativeAltitudeFt: 700 },
     {
-      ...locate(352, 3.6),
+      ...locate(354, 3.3),
       threat: 'resolutionAdvisory',
       relativeAltitudeFt: 300,
       verticalTrend: 'descending',
