@@ -56,8 +56,8 @@ export const controlAppearanceSchema: z.ZodType<ControlAppearance> = z.discrimin
   z.strictObject({
     type: z.literal('readout'),
     ...printedLabelsShape,
-    text: literalTextSchema,
-    color: z.enum(['white', 'amber']).optional(),
+    value: z.string().regex(/^[\d.]+$/, 'Expected digits'),
+    unit: literalTextSchema,
   }),
   z.strictObject({ type: z.literal('markedArea') }),
   consoleAppearanceSchema,
@@ -101,11 +101,12 @@ export const panelMarkingSchema: z.ZodType<PanelMarking> = z.discriminatedUnion(
     cornerRadius: lengthSchema.optional(),
   }),
   z.strictObject({ type: z.literal('outline'), points: pointsSchema.min(3) }),
-  z.strictObject({ type: z.literal('screws'), points: pointsSchema.min(1) }),
+  z.strictObject({ type: z.literal('screws'), points: pointsSchema.min(1), isRecessed: flagSchema }),
+  z.strictObject({ type: z.literal('lamp'), ...pointShape, radius: lengthSchema }),
   z.strictObject({
     type: z.literal('breakers'),
     ...pointShape,
     pitch: lengthSchema,
-    pattern: z.string().regex(/^[gbr.]+$/, 'Expected only "g", "b", "r" and "."'),
+    pattern: z.string().regex(/^[gb.]+$/, 'Expected only "g", "b" and "."'),
   }),
 ]);

@@ -79,10 +79,11 @@ export interface KnobAppearance extends PrintedLabels {
   angles?: number[];
 }
 
+/** Seven-segment digits followed by a unit symbol. */
 export interface ReadoutAppearance extends PrintedLabels {
   type: 'readout';
-  text: string;
-  color?: 'white' | 'amber';
+  value: string;
+  unit: string;
 }
 
 /** A region that the panel's markings draw, such as a field of circuit breakers. */
@@ -148,13 +149,21 @@ export interface BoxMarking extends Rect {
 export interface ScrewsMarking {
   type: 'screws';
   points: Coordinates[];
+  /** Sinks them in a dark recess, like the quarter-turn fasteners at the edge of a panel. */
+  isRecessed?: boolean;
+}
+
+/** A round lens in a black housing, centred on `x` and `y`. */
+export interface LampMarking extends Point {
+  type: 'lamp';
+  radius: number;
 }
 
 /** A row of circuit breakers; `x` and `y` are the centre of the first. */
 export interface BreakersMarking extends Point {
   type: 'breakers';
   pitch: number;
-  /** One letter for each hole: "g" green, "b" black, "r" red collar, "." blanked. */
+  /** One letter for each hole: "g" green, "b" black, "." blanked. */
   pattern: string;
 }
 
@@ -165,4 +174,11 @@ export interface OutlineMarking {
 }
 
 export type PanelMarking =
-  LabelMarking | LineMarking | BracketMarking | BoxMarking | ScrewsMarking | BreakersMarking | OutlineMarking;
+  | LabelMarking
+  | LineMarking
+  | BracketMarking
+  | BoxMarking
+  | ScrewsMarking
+  | LampMarking
+  | BreakersMarking
+  | OutlineMarking;

@@ -1,4 +1,4 @@
-import { drawBreakers, drawScrew } from './drawFasteners';
+import { drawBreakers, drawLamp, drawScrew } from './drawHardware';
 import { PRINT_COLORS } from './panelColors';
 import {
   createCenteredRect,
@@ -92,7 +92,9 @@ export function drawMarking(marking: PanelMarking): PanelShape[] {
     case 'box':
       return [drawBox(marking)];
     case 'screws':
-      return marking.points.flatMap(([x, y]) => drawScrew({ x, y }));
+      return marking.points.flatMap(([x, y]) => drawScrew({ x, y }, marking.isRecessed));
+    case 'lamp':
+      return drawLamp(marking);
     case 'breakers':
       return drawBreakers(marking);
     case 'outline':

@@ -7,8 +7,6 @@ export const PANEL_COLORS = {
   plateShade: '#3F5764',
   seam: '#131B21',
   print: '#F4F6F2',
-  /** A bar that replaces text too small to draw. */
-  faintPrint: 'rgba(244,246,242,0.5)',
   shadow: 'rgba(6,14,20,0.3)',
   black: '#07090B',
   blackFace: '#191C20',
@@ -23,6 +21,7 @@ export const PANEL_COLORS = {
   redShade: '#8E1519',
   red: '#D3282C',
   redHighlight: '#F0605A',
+  breakerGreen: '#238550',
   copper: '#D9A05B',
 };
 

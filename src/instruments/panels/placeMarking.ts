@@ -18,6 +18,7 @@ export function placeMarking(marking: PanelMarking, panel: Panel, placement: Pan
       return { ...marking, x: placeX(marking.x), y, anchor };
     }
     case 'bracket':
+    case 'lamp':
       return { ...marking, x: placeX(marking.x), y };
     case 'box':
       return { ...marking, x: placeX(marking.x, marking.width), y };

@@ -1,4 +1,4 @@
-import { drawGuard, drawLockWire } from './drawGuard';
+import { drawGuard, drawLockWire, GUARD_MARGIN } from './drawGuard';
 import { drawLegends } from './drawLegends';
 import { drawPrintedLabels } from './drawPrintedLabels';
 import type {
@@ -38,7 +38,7 @@ export function drawPushbutton(appearance: PushbuttonAppearance, state: ControlS
     ...(isHidden ? [] : drawLegends(appearance, face, state)),
     ...(guard ? drawGuard(guard, frame, isGuardOpen) : []),
     ...(isWireLocked && !isGuardOpen ? drawLockWire(frame) : []),
-    ...drawPrintedLabels(appearance, state),
+    ...drawPrintedLabels(appearance, guard ? { ...state, frame: expandRect(frame, GUARD_MARGIN) } : state),
   ];
 }
 

@@ -1,5 +1,5 @@
 import { drawBezel } from './drawButtons';
-import { drawGuard } from './drawGuard';
+import { drawFireGuard, drawGuard } from './drawGuard';
 import { drawPrintedLabels } from './drawPrintedLabels';
 import type { FireButtonAppearance } from '../../../domain/flightDeck/appearance';
 import { expandRect, getCenter } from '../../../domain/geometry/rect';
@@ -16,7 +16,7 @@ export function drawFireButton(appearance: FireButtonAppearance, state: ControlS
   const { frame } = state;
   const isReleased = isOperated(state);
   const colors = isLegendLit(state, appearance.legend) ? LIT_LENS_COLORS : UNLIT_COLORS;
-  const lens = offsetPoint(expandRect(frame, isReleased ? -1.8 : -3), 0, isReleased ? 1.2 : 0.4);
+  const lens = offsetPoint(expandRect(frame, isReleased ? -1.8 : -4), 0, isReleased ? 1.2 : 0.2);
   const center = getCenter(lens);
   const rivetsPath = [-1, 1]
     .map((side) => createCirclePath(offsetPoint(center, side * (lens.width / 2 - 3), 0), 1.2))
@@ -34,7 +34,7 @@ export function drawFireButton(appearance: FireButtonAppearance, state: ControlS
     fillPath(LAYERS.detail, PANEL_COLORS.copper, rivetsPath),
     ...drawText(appearance.legend, offsetPoint(center, 0, -2.6), { ...textStyle, size: 8 }),
     ...drawText('PUSH', offsetPoint(center, 0, 4.6), { ...textStyle, size: 4 }),
-    ...drawGuard('redCage', frame, isReleased),
+    ...(isReleased ? drawGuard('redCage', frame, true) : drawFireGuard(frame)),
     ...drawPrintedLabels(appearance, state),
   ];
 }

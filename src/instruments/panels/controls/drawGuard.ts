@@ -1,8 +1,18 @@
 import type { GuardType } from '../../../domain/flightDeck/appearance';
 import { expandRect, getCenter, type Rect } from '../../../domain/geometry/rect';
 import { PANEL_COLORS } from '../panelColors';
-import { createCenteredRect, createCirclePath, createLinePath, createRectPath, offsetPoint } from '../paths';
+import {
+  createCenteredRect,
+  createCirclePath,
+  createLinePath,
+  createPolygonPath,
+  createRectPath,
+  offsetPoint,
+} from '../paths';
 import { fillPath, LAYERS, strokePath, type PanelShape } from '../shapes';
+
+/** How far a closed guard extends beyond the frame of its button. */
+export const GUARD_MARGIN = 0.6;
 
 interface GuardColors {
   shade: string;
@@ -44,18 +54,51 @@ function drawFlap(outline: Rect, colors: GuardColors): PanelShape[] {
 }
 
 function drawCage(outline: Rect, colors: GuardColors): PanelShape[] {
-  const path = createRectPath(expandRect(outline, -0.9), 0.8);
+  const rim = expandRect(outline, -0.9);
+  const barY = getCenter(rim).y;
+  const path = createRectPath(rim, 0.8);
+  const barPath = createLinePath([
+    { x: rim.x, y: barY },
+    { x: rim.x + rim.width, y: barY },
+  ]);
   return [
     strokePath(LAYERS.handleBase, colors.shade, 2.2, path),
     strokePath(LAYERS.handleBody, colors.body, 1.4, path),
-    strokePath(LAYERS.handleFace, colors.highlight, 0.35, createRectPath(expandRect(outline, -0.6), 0.8)),
+    strokePath(
+      LAYERS.handleFace,
+      colors.highlight,
+      0.35,
+      createRectPath(expandRect(outline, -0.6), 0.8) + barPath,
+    ),
+  ];
+}
+
+/** The closed guard of a FIRE pushbutton: a heavy red frame with a finger loop. */
+export function drawFireGuard(frame: Rect): PanelShape[] {
+  const rimPath = createRectPath(expandRect(frame, -1.4), 1.5);
+  const bottom = { x: getCenter(frame).x, y: frame.y + frame.height };
+  const loopCenter = offsetPoint(bottom, 0, 2.4);
+  const loopPath =
+    createPolygonPath([
+      offsetPoint(bottom, -8, -1),
+      offsetPoint(bottom, 8, -1),
+      offsetPoint(loopCenter, 3, 2),
+      offsetPoint(loopCenter, -3, 2),
+    ]) + createCirclePath(loopCenter, 3.6);
+  return [
+    strokePath(LAYERS.handleBase, RED.shade, 4, rimPath),
+    strokePath(LAYERS.handleBody, RED.body, 3, rimPath),
+    fillPath(LAYERS.handleBody, RED.body, loopPath),
+    strokePath(LAYERS.handleFace, RED.highlight, 0.35, createRectPath(expandRect(frame, -0.4), 2.2)),
+    fillPath(LAYERS.handleFace, PANEL_COLORS.black, createCirclePath(loopCenter, 1.8)),
+    ...drawHinge(bottom.x, frame.y + 0.3, frame.width * 0.5),
   ];
 }
 
 /** An open guard stands on its hinge, so it is seen edge-on along the top of `frame`. */
 export function drawGuard(guard: GuardType, frame: Rect, isOpen: boolean): PanelShape[] {
   const colors = guard === 'redFlap' || guard === 'redCage' ? RED : BLACK;
-  const outline = expandRect(frame, 0.6);
+  const outline = expandRect(frame, GUARD_MARGIN);
   const centerX = getCenter(frame).x;
   if (isOpen) {
     const edge = { x: outline.x - 0.5, y: frame.y - 1.1, width: outline.width + 1, height: 3.6 };

@@ -1,6 +1,6 @@
 import { drawPrintedLabels } from './drawPrintedLabels';
 import type { KnobAppearance, RotaryAppearance } from '../../../domain/flightDeck/appearance';
-import { getCenter, type Rect } from '../../../domain/geometry/rect';
+import { expandRect, getCenter, type Rect } from '../../../domain/geometry/rect';
 import { getPositionIndex, type ControlState } from '../controlState';
 import { PANEL_COLORS } from '../panelColors';
 import {
@@ -93,7 +93,7 @@ function drawDial(
     ...drawPointerKnob(frame, angleDeg),
     ...drawPrintedLabels(
       appearance,
-      state,
+      { ...state, frame: expandRect(frame, TICK_START) },
       ticks.flatMap((tick) => drawTickLabel(tick, frame)),
     ),
   ];

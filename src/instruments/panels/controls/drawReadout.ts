@@ -1,26 +1,25 @@
 import { drawBezel } from './drawButtons';
 import { drawPrintedLabels } from './drawPrintedLabels';
 import type { ReadoutAppearance } from '../../../domain/flightDeck/appearance';
-import { expandRect, getCenter } from '../../../domain/geometry/rect';
+import { expandRect } from '../../../domain/geometry/rect';
+import { drawSegments } from '../console/drawSegmentWindow';
 import type { ControlState } from '../controlState';
-import { LIT_COLORS, PANEL_COLORS } from '../panelColors';
+import { PANEL_COLORS } from '../panelColors';
 import { createRectPath } from '../paths';
 import { fillPath, LAYERS, type PanelShape } from '../shapes';
-import { drawText, MONOSPACE_ADVANCE } from '../text';
+import { drawText } from '../text';
+
+const UNIT_WIDTH = 4;
 
 export function drawReadout(appearance: ReadoutAppearance, state: ControlState): PanelShape[] {
-  const { text, color = 'white' } = appearance;
-  const glass = expandRect(state.frame, -1);
-  const size = Math.min(glass.height * 0.75, (glass.width - 2) / (text.length * MONOSPACE_ADVANCE));
+  const { x, y, width, height } = expandRect(state.frame, -3.2);
+  const digits = drawSegments(appearance.value, { x, y, width: width - UNIT_WIDTH, height });
+  const unitCenter = { x: x + width - UNIT_WIDTH / 2, y: y + height / 4 };
   return [
     ...drawBezel(state.frame),
-    fillPath(LAYERS.face, PANEL_COLORS.blackFace, createRectPath(glass, 0.5)),
-    ...drawText(text, getCenter(glass), {
-      layer: LAYERS.detail,
-      color: LIT_COLORS[color],
-      size,
-      isMonospace: true,
-    }),
+    fillPath(LAYERS.face, PANEL_COLORS.blackFace, createRectPath(expandRect(state.frame, -1), 0.5)),
+    digits,
+    ...drawText(appearance.unit, unitCenter, { layer: LAYERS.detail, color: digits.color, size: UNIT_WIDTH }),
     ...drawPrintedLabels(appearance, state),
   ];
 }
