@@ -48,8 +48,11 @@ function drawControlSilhouette(appearance: ControlAppearance, frame: Rect): Path
       return fillCircle(PANEL_COLORS.black);
     case 'keypad':
     case 'audioKnobs':
-    case 'trimWheel':
       return fillRect(PANEL_COLORS.blackEdge);
+    case 'trimWheel':
+      return [0, appearance.secondWheelOffset].map((deltaX) =>
+        fillPath(LAYERS.base, PANEL_COLORS.blackEdge, createRectPath(offsetPoint(frame, deltaX, 0))),
+      );
     case 'pedals':
     case 'oxygenMask':
       return fillRect(PANEL_COLORS.metalShade);
