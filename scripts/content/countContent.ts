@@ -9,11 +9,17 @@ export function countContent(content: ContentFiles): Record<string, number> {
       .flatMap((procedure) => flattenSteps(procedure.steps))
       .filter((step) => step.type === 'item').length;
 
+  // A blanking plate has no controls and no guide.
+  const panels = content.panelFiles.map(({ data }) => data).filter((panel) => panel.controls.length > 0);
+
   return {
     checklistItemCount: countItems('checklist'),
     flowStepCount: countItems('flow'),
     abnormalProcedureCount: content.abnormalFiles.length,
     abnormalItemCount: countItems('abnormal'),
+    panelCount: panels.length,
+    controlCount: panels.flatMap((panel) => panel.controls).length,
+    displayGuideCount: content.displayFiles.length,
     limitCount: content.limitFiles.flatMap(({ data }) => data).length,
   };
 }

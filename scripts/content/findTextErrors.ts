@@ -1,7 +1,7 @@
 import { resolveLimitReferences, type LimitLookup } from '../../src/domain/content/limit';
 import { flattenSteps, type Procedure, type Step } from '../../src/domain/content/procedure';
 
-type TextField = [text: string, maxLength: number];
+export type TextField = [text: string, maxLength: number];
 
 function getStepTextFields(step: Step): TextField[] {
   switch (step.type) {
@@ -22,7 +22,7 @@ function getStepTextFields(step: Step): TextField[] {
   }
 }
 
-function getTextFields(procedure: Procedure): TextField[] {
+export function getProcedureTextFields(procedure: Procedure): TextField[] {
   const introTexts =
     procedure.type === 'abnormal' ? [procedure.condition, procedure.objective] : [procedure.summary];
   return [
@@ -44,7 +44,7 @@ function findTextError([text, maxLength]: TextField, getLimit: LimitLookup): str
   }
 }
 
-/** Checks the limit references and the displayed length of every text in `procedure`. */
-export function findTextErrors(procedure: Procedure, getLimit: LimitLookup): string[] {
-  return getTextFields(procedure).flatMap((field) => findTextError(field, getLimit) ?? []);
+/** Checks the limit references and the displayed length of every text. */
+export function findTextErrors(fields: TextField[], getLimit: LimitLookup): string[] {
+  return fields.flatMap((field) => findTextError(field, getLimit) ?? []);
 }

@@ -54,6 +54,12 @@ ${formatRecords(abnormalSummaries)}
   procedureLoaders: {
 ${formatEntries(procedureLoaders)}
   },
+  loadPanels: () => [
+${formatEntries(content.panelFiles.map(({ filePath }) => formatRequire(filePath)))}
+  ],
+  loadDisplayGuides: () => [
+${formatEntries(content.displayFiles.map(({ filePath }) => formatRequire(filePath)))}
+  ],
   loadLimits: () => [
 ${formatEntries(content.limitFiles.map(({ filePath }) => `...${formatRequire(filePath)}`))}
   ],

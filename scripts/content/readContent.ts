@@ -2,10 +2,14 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 
+import { displayGuideSchema } from './displayGuideSchema';
+import { panelSchema } from './panelSchema';
 import * as schemas from './schemas';
+import type { DisplayGuide } from '../../src/domain/content/displayGuide';
 import type { Limit } from '../../src/domain/content/limit';
 import type { Phase } from '../../src/domain/content/manifest';
 import type { AbnormalProcedure, NormalProcedure } from '../../src/domain/content/procedure';
+import type { Panel } from '../../src/domain/flightDeck/panel';
 
 export interface ContentFile<Data> {
   /** Relative to the content directory, with forward slashes. */
@@ -21,6 +25,8 @@ export interface ContentFiles {
   limitFiles: ContentFile<Limit[]>[];
   normalFiles: ContentFile<NormalProcedure>[];
   abnormalFiles: ContentFile<AbnormalProcedure>[];
+  panelFiles: ContentFile<Panel>[];
+  displayFiles: ContentFile<DisplayGuide>[];
 }
 
 /** Reads every content file. Throws at the first one that does not match its schema. */
@@ -50,5 +56,7 @@ export function readContent(contentDirectory = 'content'): ContentFiles {
     limitFiles: readDirectory('limits', schemas.limitsSchema),
     normalFiles: readDirectory('normal', schemas.normalProcedureSchema),
     abnormalFiles: readDirectory('abnormal', schemas.abnormalProcedureSchema),
+    panelFiles: readDirectory('panels', panelSchema),
+    displayFiles: readDirectory('displays', displayGuideSchema),
   };
 }

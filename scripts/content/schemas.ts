@@ -23,6 +23,7 @@ const stepSchema: z.ZodType<Step> = z.lazy(() =>
       challenge: textSchema,
       response: textSchema,
       explanation: textSchema,
+      controls: z.array(z.strictObject({ controlId: idSchema, positionId: idSchema.optional() })),
       role: z.enum(CREW_ROLES).optional(),
       isMemoryItem: z.boolean().optional(),
       timerSeconds: timerSecondsSchema,
@@ -66,6 +67,8 @@ export const abnormalProcedureSchema: z.ZodType<AbnormalProcedure> = z.strictObj
   aliases: z.array(literalTextSchema),
   condition: textSchema,
   objective: textSchema,
+  precedingFlowId: idSchema,
+  panelAssumption: literalTextSchema.max(80).optional(),
 });
 
 export const phasesSchema: z.ZodType<Phase[]> = z

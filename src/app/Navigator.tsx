@@ -8,7 +8,13 @@ import { BookmarksScreen } from '../features/bookmarks/BookmarksScreen';
 import { DisclaimerGateScreen } from '../features/disclaimer/DisclaimerGateScreen';
 import { DisclaimerScreen } from '../features/disclaimer/DisclaimerScreen';
 import { FlightDataScreen } from '../features/flightData/FlightDataScreen';
+import { FlowPracticeScreen } from '../features/flowPractice/FlowPracticeScreen';
+import { PracticeListScreen } from '../features/flowPractice/PracticeListScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
+import { DeckMapScreen } from '../features/instruments/DeckMapScreen';
+import { DisplayGuideScreen } from '../features/instruments/DisplayGuideScreen';
+import { InstrumentListScreen } from '../features/instruments/InstrumentListScreen';
+import { PanelGuideScreen } from '../features/instruments/PanelGuideScreen';
 import { NormalListScreen } from '../features/normalList/NormalListScreen';
 import { NoteEditorScreen } from '../features/noteEditor/NoteEditorScreen';
 import { ProcedureRunScreen } from '../features/procedureRun/ProcedureRunScreen';
@@ -19,6 +25,9 @@ import { useAppContext, useSetting } from '../state/hooks';
 import { useReducedMotion, useTheme } from '../ui/theme';
 
 const Stack = createNativeStackNavigator<RouteParams>();
+
+// A horizontal drag pans the drawing, so on iOS only a swipe from the edge goes back.
+const DRAWING_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 export function Navigator(): ReactElement {
   const { content, services } = useAppContext();
@@ -48,6 +57,14 @@ export function Navigator(): ReactElement {
             <Stack.Screen name="AbnormalList" getComponent={() => AbnormalListScreen} />
             <Stack.Screen name="ProcedureRun" getComponent={() => ProcedureRunScreen} />
             <Stack.Screen name="FlightData" getComponent={() => FlightDataScreen} />
+            <Stack.Screen name="InstrumentList" getComponent={() => InstrumentListScreen} />
+            <Stack.Screen name="PracticeList" getComponent={() => PracticeListScreen} />
+            <Stack.Group screenOptions={DRAWING_SCREEN_OPTIONS}>
+              <Stack.Screen name="PanelGuide" getComponent={() => PanelGuideScreen} />
+              <Stack.Screen name="DisplayGuide" getComponent={() => DisplayGuideScreen} />
+              <Stack.Screen name="DeckMap" getComponent={() => DeckMapScreen} />
+              <Stack.Screen name="FlowPractice" getComponent={() => FlowPracticeScreen} />
+            </Stack.Group>
             <Stack.Screen name="NoteEditor" getComponent={() => NoteEditorScreen} />
             <Stack.Screen name="Bookmarks" getComponent={() => BookmarksScreen} />
             <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />

@@ -1,17 +1,14 @@
 import { useCallback } from 'react';
 
-import { useAppNavigation } from '../navigation/useAppNavigation';
+import { useOpenContent } from './useOpenContent';
+import { getProcedureRef } from '../domain/content/procedure';
+import { useAppContext } from '../state/hooks';
 
-/**
- * Returns the function that opens a procedure over the calling screen. It does nothing once that screen
- * has lost focus, so a double tap opens the procedure once.
- */
 export function useOpenProcedure(): (procedureId: string) => void {
-  const navigation = useAppNavigation();
+  const { content } = useAppContext();
+  const openContent = useOpenContent();
   return useCallback(
-    (procedureId) => {
-      if (navigation.isFocused()) navigation.push('ProcedureRun', { procedureId });
-    },
-    [navigation],
+    (procedureId) => openContent(getProcedureRef(content.getProcedure(procedureId))),
+    [content, openContent],
   );
 }

@@ -1,38 +1,73 @@
-import { createLimitLookup, resolveLimitReferences, type LimitLookup } from '../domain/content/limit';
+import type { ContentRef } from '../domain/content/contentRef';
+import type { DisplayGuide } from '../domain/content/displayGuide';
+import { createLimitLookup, resolveLimitReferences } from '../domain/content/limit';
 import type { ContentManifest, ProcedureSummary } from '../domain/content/manifest';
-import type { Procedure } from '../domain/content/procedure';
+import { flattenSteps, type Procedure } from '../domain/content/procedure';
+import { createFlightDeck, type FlightDeck } from '../domain/flightDeck/flightDeck';
 import type { WeightUnit } from '../domain/units/weight';
 
-export interface ContentLibrary extends Omit<ContentManifest, 'procedureLoaders' | 'loadLimits'> {
+type ManifestLists = Pick<
+  ContentManifest,
+  'contentVersion' | 'phases' | 'normalSummaries' | 'abnormalSummaries' | 'loadPronunciations'
+>;
+
+/** Every getter loads its content on first use. Texts still contain their limit references. */
+export interface ContentLibrary extends ManifestLists {
   /** Returns undefined for an id that a content update removed. Loads no body. */
   findSummary: (procedureId: string) => ProcedureSummary | undefined;
-  /** Loads the body on first use. Its texts still contain limit references. */
   getProcedure: (procedureId: string) => Procedure;
-  /** Replaces the limit references in a text, step or procedure. */
+  getFlightDeck: () => FlightDeck;
+  getDisplayGuides: () => DisplayGuide[];
+  /** False for content that an update removed. */
+  hasContent: (contentRef: ContentRef) => boolean;
+  /** Replaces the limit references in a text or JSON value. */
   resolveLimits: <Content>(content: Content, weightUnit: WeightUnit) => Content;
 }
 
-export function createContentLibrary({
-  procedureLoaders,
-  loadLimits,
-  ...lists
-}: ContentManifest): ContentLibrary {
-  const summaries: ProcedureSummary[] = [...lists.normalSummaries, ...lists.abnormalSummaries];
-  let limitLookup: LimitLookup | undefined;
+function createLazyGetter<Value>(createValue: () => Value): () => Value {
+  let value: Value | undefined;
+  return () => (value ??= createValue());
+}
 
-  const getLimit: LimitLookup = (limitId) => {
-    limitLookup ??= createLimitLookup(loadLimits());
-    return limitLookup(limitId);
-  };
+export function createContentLibrary(manifest: ContentManifest): ContentLibrary {
+  const summaries: ProcedureSummary[] = [...manifest.normalSummaries, ...manifest.abnormalSummaries];
+  const getLimitLookup = createLazyGetter(() => createLimitLookup(manifest.loadLimits()));
+  const getFlightDeck = createLazyGetter(() => createFlightDeck(manifest.loadPanels()));
+  const getDisplayGuides = createLazyGetter(manifest.loadDisplayGuides);
+
+  /** Returns the parts that an `itemId` can name, or undefined if the content does not exist. */
+  function findItems({ kind, id }: ContentRef): { id: string }[] | undefined {
+    switch (kind) {
+      case 'normal':
+      case 'abnormal': {
+        const loadProcedure = manifest.procedureLoaders[id];
+        return loadProcedure && flattenSteps(loadProcedure().steps);
+      }
+      case 'panel':
+        return getFlightDeck().panels.find((panel) => panel.id === id)?.controls;
+      case 'display':
+        return getDisplayGuides().find((guide) => guide.id === id)?.callouts;
+    }
+  }
 
   return {
-    ...lists,
+    ...manifest,
+    getFlightDeck,
+    getDisplayGuides,
     findSummary: (procedureId) => summaries.find((summary) => summary.id === procedureId),
     getProcedure(procedureId) {
-      const loadProcedure = procedureLoaders[procedureId];
+      const loadProcedure = manifest.procedureLoaders[procedureId];
       if (!loadProcedure) throw new Error(`Unknown procedureId "${procedureId}"`);
       return loadProcedure();
     },
-    resolveLimits: (content, weightUnit) => resolveLimitReferences(content, getLimit, weightUnit),
+    hasContent(contentRef) {
+      const items = findItems(contentRef);
+      return (
+        items !== undefined &&
+        (contentRef.itemId === null || items.some(({ id }) => id === contentRef.itemId))
+      );
+    },
+    resolveLimits: (content, weightUnit) =>
+      resolveLimitReferences(content, (limitId) => getLimitLookup()(limitId), weightUnit),
   };
 }

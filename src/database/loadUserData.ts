@@ -1,4 +1,4 @@
-import { convertRowToRun, nestContentRef } from './rowConverters';
+import { convertRowToResult, convertRowToRun, nestContentRef } from './rowConverters';
 import type { Database } from './schema';
 import { getContentRefKey, type ContentRef } from '../domain/content/contentRef';
 import { parseSettings } from '../domain/userData/settings';
@@ -25,6 +25,7 @@ export async function loadUserData(database: Database): Promise<UserData> {
   const runRows = await database.selectFrom('checklistRuns').selectAll().execute();
   const bookmarkRows = await database.selectFrom('bookmarks').selectAll().execute();
   const noteRows = await database.selectFrom('notes').selectAll().execute();
+  const resultRows = await database.selectFrom('practiceResults').selectAll().execute();
 
   return {
     settings: parseSettings(
@@ -34,5 +35,6 @@ export async function loadUserData(database: Database): Promise<UserData> {
     runs: Object.fromEntries(runRows.map((row) => [row.checklistId, convertRowToRun(row)])),
     bookmarks: indexByContentRef(bookmarkRows.map(nestContentRef)),
     notes: indexByContentRef(noteRows.map(nestContentRef)),
+    practiceResults: Object.fromEntries(resultRows.map((row) => [row.id, convertRowToResult(row)])),
   };
 }

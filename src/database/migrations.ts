@@ -35,5 +35,16 @@ export const MIGRATIONS: Migration[] = [
       updatedAt TEXT NOT NULL
     ) STRICT`,
     `CREATE UNIQUE INDEX notesByContent ON notes (contentKind, contentId, ifnull(itemId, ''))`,
+    `CREATE TABLE practiceResults (
+      id TEXT PRIMARY KEY,
+      contentKind TEXT NOT NULL,
+      contentId TEXT NOT NULL,
+      itemId TEXT,
+      isGuided INTEGER NOT NULL CHECK (isGuided IN (0, 1)),
+      durationMs INTEGER NOT NULL,
+      stepCount INTEGER NOT NULL,
+      errorRefs TEXT NOT NULL CHECK (json_type(errorRefs) = 'array'),
+      finishedAt TEXT NOT NULL
+    ) STRICT`,
   ],
 ];

@@ -1,6 +1,7 @@
-import type { ChecklistRunRow, ContentRefColumns } from './schema';
+import type { ChecklistRunRow, ContentRefColumns, PracticeResultRow } from './schema';
 import type { ChecklistRun } from '../domain/checklist/run';
 import type { ContentRef } from '../domain/content/contentRef';
+import type { PracticeResult } from '../domain/practice/practiceResult';
 
 export function convertRunToRow(run: ChecklistRun): ChecklistRunRow {
   return {
@@ -20,7 +21,7 @@ export function convertRowToRun(row: ChecklistRunRow): ChecklistRun {
   };
 }
 
-/** Replaces the `contentRef` of a bookmark or note by its three columns. */
+/** Replaces the `contentRef` of a record by its three columns. */
 export function flattenContentRef<Fields extends { contentRef: ContentRef }>({
   contentRef,
   ...fields
@@ -35,4 +36,16 @@ export function nestContentRef<Row extends ContentRefColumns>({
   ...fields
 }: Row): Omit<Row, keyof ContentRefColumns> & { contentRef: ContentRef } {
   return { ...fields, contentRef: { kind: contentKind, id: contentId, itemId } };
+}
+
+export function convertResultToRow(result: PracticeResult): PracticeResultRow {
+  return {
+    ...flattenContentRef(result),
+    isGuided: Number(result.isGuided),
+    errorRefs: JSON.stringify(result.errorRefs),
+  };
+}
+
+export function convertRowToResult(row: PracticeResultRow): PracticeResult {
+  return { ...nestContentRef(row), isGuided: row.isGuided === 1, errorRefs: JSON.parse(row.errorRefs) };
 }

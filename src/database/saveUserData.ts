@@ -1,4 +1,4 @@
-import { convertRunToRow, flattenContentRef } from './rowConverters';
+import { convertResultToRow, convertRunToRow, flattenContentRef } from './rowConverters';
 import type { Database } from './schema';
 import type { UserData } from '../domain/userData/userData';
 
@@ -53,6 +53,12 @@ function getStatements(database: Database, previous: UserData, next: UserData): 
       next.notes,
       (note) => database.replaceInto('notes').values(flattenContentRef(note)),
       (note) => database.deleteFrom('notes').where('id', '=', note.id),
+    ),
+    ...getChangeStatements(
+      previous.practiceResults,
+      next.practiceResults,
+      (result) => database.replaceInto('practiceResults').values(convertResultToRow(result)),
+      (result) => database.deleteFrom('practiceResults').where('id', '=', result.id),
     ),
   ];
 }

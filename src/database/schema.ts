@@ -39,6 +39,17 @@ export interface NoteRow extends ContentRefColumns {
   updatedAt: string;
 }
 
+export interface PracticeResultRow extends ContentRefColumns {
+  id: string;
+  /** 0 or 1: kysely-expo binds a boolean as text. */
+  isGuided: number;
+  durationMs: number;
+  stepCount: number;
+  /** JSON. */
+  errorRefs: string;
+  finishedAt: string;
+}
+
 export interface Schema {
   /** Each value is JSON. */
   settings: KeyValueRow;
@@ -46,6 +57,7 @@ export interface Schema {
   checklistRuns: ChecklistRunRow;
   bookmarks: BookmarkRow;
   notes: NoteRow;
+  practiceResults: PracticeResultRow;
 }
 
 export type Database = Kysely<Schema>;

@@ -1,13 +1,19 @@
 import type { RouteParams } from './routes';
 import type { ContentRef } from '../domain/content/contentRef';
 
-/** The arguments of `navigation.push`. */
-export type ContentRoute = ['ProcedureRun', RouteParams['ProcedureRun']];
+type ContentRouteName = 'ProcedureRun' | 'PanelGuide' | 'DisplayGuide';
+export type ContentRoute = {
+  [Name in ContentRouteName]: { name: Name; params: RouteParams[Name] };
+}[ContentRouteName];
 
 export function getContentRoute({ kind, id, itemId }: ContentRef): ContentRoute {
   switch (kind) {
     case 'normal':
     case 'abnormal':
-      return ['ProcedureRun', { procedureId: id, itemId: itemId ?? undefined }];
+      return { name: 'ProcedureRun', params: { procedureId: id, itemId: itemId ?? undefined } };
+    case 'panel':
+      return { name: 'PanelGuide', params: { panelId: id, controlId: itemId ?? undefined } };
+    case 'display':
+      return { name: 'DisplayGuide', params: { displayId: id, calloutId: itemId ?? undefined } };
   }
 }

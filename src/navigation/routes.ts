@@ -12,6 +12,12 @@ export type RouteParams = {
   /** `itemId` is the step to scroll to, instead of the current one. */
   ProcedureRun: { procedureId: string; itemId?: string };
   FlightData: undefined;
+  InstrumentList: undefined;
+  PanelGuide: { panelId: string; controlId?: string };
+  DisplayGuide: { displayId: string; calloutId?: string };
+  DeckMap: undefined;
+  PracticeList: undefined;
+  FlowPractice: { procedureId: string };
   NoteEditor: { contentRef: ContentRef; contentTitle: string; itemTitle: string | null };
   Bookmarks: undefined;
   Settings: undefined;

@@ -5,7 +5,7 @@ import type { HapticsService } from '../services/services';
 const FEEDBACK_PLAYERS = {
   tick: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
   complete: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Heavy),
-  timer: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
+  alert: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
 };
 
 export const expoHaptics: HapticsService = {

@@ -18,7 +18,7 @@ export interface SpeechService {
 
 export interface HapticsService {
   /** Does nothing on a device without a haptic motor. */
-  play: (feedback: 'tick' | 'complete' | 'timer') => void;
+  play: (feedback: 'tick' | 'complete' | 'alert') => void;
 }
 
 export interface DisplayService {

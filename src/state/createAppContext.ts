@@ -9,7 +9,7 @@ import { loadUserData } from '../database/loadUserData';
 import { openDatabase } from '../database/openDatabase';
 import { saveUserData } from '../database/saveUserData';
 import type { ContentManifest } from '../domain/content/manifest';
-import type { Services } from '../services/services';
+import type { HapticsService, Services } from '../services/services';
 
 /** The stores and dependencies of one `App` instance. */
 export interface AppContext {
@@ -17,6 +17,8 @@ export interface AppContext {
   content: ContentLibrary;
   userDataStore: UserDataStore;
   actions: UserActions;
+  /** Does nothing while the haptics setting is off. */
+  playHaptic: HapticsService['play'];
   voiceStore: StoreApi<VoiceState>;
   noticeStore: StoreApi<NoticeState>;
 }
@@ -36,6 +38,9 @@ export async function createAppContext(services: Services, manifest: ContentMani
     content,
     userDataStore,
     actions: createUserActions(userDataStore, content, services),
+    playHaptic(feedback) {
+      if (userDataStore.getState().settings.haptics) services.haptics.play(feedback);
+    },
     voiceStore: createVoiceStore(services.speech),
     noticeStore,
   };

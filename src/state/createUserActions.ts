@@ -21,6 +21,7 @@ export interface UserActions {
   deleteBookmark: (contentRef: ContentRef) => Promise<boolean>;
   saveNote: (input: updates.NoteInput) => Promise<boolean>;
   deleteNote: (contentRef: ContentRef) => Promise<boolean>;
+  addPracticeResult: (input: updates.PracticeResultInput) => Promise<boolean>;
 }
 
 export function createUserActions(
@@ -47,10 +48,14 @@ export function createUserActions(
     saveFlightData: (flightData) => commit((data) => ({ ...data, flightData })),
     startNewFlight,
     resetAllProgress: () =>
-      commit((data) => updates.updateSettings({ ...data, runs: {} }, { lastRunId: null })),
+      commit((data) =>
+        updates.updateSettings({ ...data, runs: {}, practiceResults: {} }, { lastRunId: null }),
+      ),
     addBookmark: (input) => commitWithStamp((data, stamp) => updates.addBookmark(data, input, stamp)),
     deleteBookmark: (contentRef) => commit((data) => updates.deleteBookmark(data, contentRef)),
     saveNote: (input) => commitWithStamp((data, stamp) => updates.saveNote(data, input, stamp)),
     deleteNote: (contentRef) => commit((data) => updates.deleteNote(data, contentRef)),
+    addPracticeResult: (input) =>
+      commitWithStamp((data, stamp) => updates.addPracticeResult(data, input, stamp)),
   };
 }

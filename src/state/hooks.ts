@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect } from 'react';
+import { createContext, useContext, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { AppContext } from './createAppContext';
@@ -27,4 +27,11 @@ export function useVoices(): Voice[] | undefined {
   const { voiceStore } = useAppContext();
   useEffect(() => void voiceStore.getState().refreshVoices(), [voiceStore]);
   return useStore(voiceStore, (state) => state.voices);
+}
+
+/** Returns `rawContent` with its limit references resolved in the user's weight unit. */
+export function useResolvedContent<Content>(rawContent: Content): Content {
+  const { content } = useAppContext();
+  const weightUnit = useSetting('weightUnit');
+  return useMemo(() => content.resolveLimits(rawContent, weightUnit), [content, rawContent, weightUnit]);
 }

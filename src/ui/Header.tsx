@@ -15,12 +15,23 @@ export interface HeaderProps {
   actions?: ReactNode;
   /** Shown above the large title. */
   badge?: ReactNode;
+  /** Omits the large title, for a screen whose drawing needs the height. */
+  isCompact?: boolean;
   tone?: { fill: ColorToken; text: ColorToken };
 }
 
 /** A navigation row over a large title. In a short window the title replaces the breadcrumb. */
-export function Header({ title, onBack, breadcrumb, actions, badge, tone }: HeaderProps): ReactElement {
+export function Header({
+  title,
+  onBack,
+  breadcrumb,
+  actions,
+  badge,
+  tone,
+  isCompact,
+}: HeaderProps): ReactElement {
   const { colors, isShort } = useTheme();
+  const hasLargeTitle = !isCompact && !isShort;
   const insets = useSafeAreaInsets();
   const containerStyle = {
     backgroundColor: colors[tone?.fill ?? 'background'],
@@ -31,20 +42,20 @@ export function Header({ title, onBack, breadcrumb, actions, badge, tone }: Head
 
   return (
     <View style={containerStyle}>
-      <View style={[layout.column, styles.navigationRow]}>
+      <View style={[!isCompact && layout.column, styles.navigationRow]}>
         <IconButton icon="chevron-left" label="Back" color={tone?.text} onPress={onBack} />
         <Text
-          variant="control"
-          color={tone?.text ?? (isShort ? 'text' : 'textSecondary')}
-          role={isShort ? 'heading' : undefined}
-          numberOfLines={isShort ? 3 : 1}
+          variant={hasLargeTitle || isShort ? 'control' : 'button'}
+          color={tone?.text ?? (hasLargeTitle ? 'textSecondary' : 'text')}
+          role={hasLargeTitle ? undefined : 'heading'}
+          numberOfLines={hasLargeTitle ? 1 : 3}
           style={styles.breadcrumb}
         >
-          {isShort ? title : breadcrumb}
+          {hasLargeTitle ? breadcrumb : title}
         </Text>
         {actions}
       </View>
-      {!isShort && (
+      {hasLargeTitle && (
         <View style={[layout.column, styles.titleBlock, tone && styles.filledTitleBlock]}>
           {badge}
           <Text variant="display" color={tone?.text} role="heading">

@@ -12,6 +12,7 @@ interface ListRowProps extends Pick<PressableProps, 'onPress' | 'role' | 'aria-c
   title: string;
   description?: string;
   icon?: IconName;
+  thumbnail?: ReactNode;
   color?: ColorToken;
   /** Replaces the chevron. */
   accessory?: ReactNode;
@@ -21,6 +22,7 @@ export function ListRow({
   title,
   description,
   icon,
+  thumbnail,
   color,
   accessory,
   ...props
@@ -29,6 +31,7 @@ export function ListRow({
   return (
     <Touchable aria-label={description ? `${title}, ${description}` : title} style={styles.row} {...props}>
       {icon && !isNarrow && <Icon name={icon} size={20} color={color ?? 'textSecondary'} />}
+      {thumbnail}
       <View style={layout.fill}>
         <Text variant="bodyStrong" color={color}>
           {title}

@@ -34,9 +34,10 @@ export function ThemeProvider({
   const textScale = appTextScale * fontScale;
   const isNarrow = width / textScale < MIN_WIDE_WIDTH;
   const isShort = height < MIN_TALL_HEIGHT;
+  const isLandscape = width > height;
   const theme = useMemo(
-    () => createTheme({ colorScheme, textScale, isNarrow, isShort }),
-    [colorScheme, textScale, isNarrow, isShort],
+    () => createTheme({ colorScheme, textScale, isNarrow, isShort, isLandscape }),
+    [colorScheme, textScale, isNarrow, isShort, isLandscape],
   );
 
   return (

@@ -12,6 +12,8 @@ export interface ThemeOptions {
   isNarrow: boolean;
   /** True when the window is too low for a pinned large title. */
   isShort: boolean;
+  /** True when the window is wider than high, so a drawing and its text stand side by side. */
+  isLandscape: boolean;
 }
 
 export interface Theme extends ThemeOptions {

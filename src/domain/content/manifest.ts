@@ -1,5 +1,7 @@
+import type { DisplayGuide } from './displayGuide';
 import type { Limit } from './limit';
 import type { AbnormalProcedure, NormalProcedure, Procedure } from './procedure';
+import type { Panel } from '../flightDeck/panel';
 
 export interface Phase {
   id: string;
@@ -33,6 +35,8 @@ export interface ContentManifest {
   normalSummaries: NormalSummary[];
   abnormalSummaries: AbnormalSummary[];
   procedureLoaders: Record<string, () => Procedure>;
+  loadPanels: () => Panel[];
+  loadDisplayGuides: () => DisplayGuide[];
   loadLimits: () => Limit[];
   loadPronunciations: () => Record<string, string>;
 }

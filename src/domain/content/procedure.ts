@@ -23,12 +23,20 @@ export const AIRCRAFT_SYSTEMS = [
 ] as const;
 export type AircraftSystem = (typeof AIRCRAFT_SYSTEMS)[number];
 
+/** Without `positionId`, the control is read, or set as the situation requires. */
+export interface ControlAction {
+  controlId: string;
+  positionId?: string;
+}
+
 export interface ItemStep {
   type: 'item';
   id: string;
   challenge: string;
   response: string;
   explanation: string;
+  /** Empty for an item that involves no control. Actions on one control are in order. */
+  controls: ControlAction[];
   role?: CrewRole;
   isMemoryItem?: boolean;
   timerSeconds?: number;
@@ -87,6 +95,10 @@ export interface AbnormalProcedure extends ProcedureBase {
   aliases: string[];
   condition: string;
   objective: string;
+  /** Practice starts with the controls as this flow leaves them. */
+  precedingFlowId: string;
+  /** Names the side or unit that the control actions take as the failed one. */
+  panelAssumption?: string;
 }
 
 export type Procedure = NormalProcedure | AbnormalProcedure;

@@ -58,3 +58,24 @@ export function getDistanceToRect(rect: Rect, point: Point): number {
   const nearestPoint = getNearestPoint(rect, point);
   return Math.hypot(nearestPoint.x - point.x, nearestPoint.y - point.y);
 }
+
+/** Grows `rect` around its centre until it is at least `minSize` wide and high. */
+export function growRect(rect: Rect, minSize: number): Rect {
+  const { x, y } = getCenter(rect);
+  const width = Math.max(rect.width, minSize);
+  const height = Math.max(rect.height, minSize);
+  return { x: x - width / 2, y: y - height / 2, width, height };
+}
+
+/** Returns the index of the rectangle nearest to `point` within `tolerance`, or -1. The smaller one wins a tie. */
+export function findNearestRectIndex(rects: Rect[], point: Point, tolerance: number): number {
+  const [nearest] = rects
+    .map((rect, index) => ({
+      index,
+      distance: getDistanceToRect(rect, point),
+      area: rect.width * rect.height,
+    }))
+    .filter(({ distance }) => distance <= tolerance)
+    .sort((first, second) => first.distance - second.distance || first.area - second.area);
+  return nearest?.index ?? -1;
+}

@@ -17,6 +17,7 @@ export interface Settings {
   weightUnit: WeightUnit;
   glanceMode: boolean;
   recallMode: boolean;
+  guidedPractice: boolean;
   disclaimerAcceptedVersion: number;
   lastRunId: string | null;
 }
@@ -31,6 +32,7 @@ export const DEFAULT_SETTINGS: Settings = {
   weightUnit: 'kg',
   glanceMode: false,
   recallMode: false,
+  guidedPractice: true,
   disclaimerAcceptedVersion: 0,
   lastRunId: null,
 };
@@ -55,6 +57,7 @@ const VALIDATORS: Record<keyof Settings, Validator> = {
   weightUnit: createEnumValidator(WEIGHT_UNITS),
   glanceMode: isBoolean,
   recallMode: isBoolean,
+  guidedPractice: isBoolean,
   disclaimerAcceptedVersion: Number.isInteger,
   lastRunId: isNullableString,
 };

@@ -4,9 +4,12 @@ import { EMPTY_PROGRESS, type ChecklistRun, type RunProgress } from '../checklis
 import { getRunState } from '../checklist/runState';
 import { getContentRefKey, type ContentRef } from '../content/contentRef';
 import type { Procedure } from '../content/procedure';
+import type { PracticeResult } from '../practice/practiceResult';
 
 export type BookmarkInput = Omit<Bookmark, 'id' | 'createdAt'>;
 export type NoteInput = Omit<Note, 'id' | 'updatedAt'>;
+
+export type PracticeResultInput = Omit<PracticeResult, 'id' | 'finishedAt'>;
 
 function omitKeys<Value>(record: Record<string, Value>, omittedKeys: string[]): Record<string, Value> {
   return Object.fromEntries(Object.entries(record).filter(([key]) => !omittedKeys.includes(key)));
@@ -60,4 +63,13 @@ export function saveNote(data: UserData, input: NoteInput, { newId, timestamp }:
 
 export function deleteNote(data: UserData, contentRef: ContentRef): UserData {
   return { ...data, notes: omitKeys(data.notes, [getContentRefKey(contentRef)]) };
+}
+
+export function addPracticeResult(
+  data: UserData,
+  input: PracticeResultInput,
+  { newId, timestamp }: WriteStamp,
+): UserData {
+  const result = { ...input, id: newId, finishedAt: timestamp };
+  return { ...data, practiceResults: { ...data.practiceResults, [newId]: result } };
 }

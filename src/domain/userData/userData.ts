@@ -2,6 +2,7 @@ import type { Settings } from './settings';
 import type { ChecklistRun } from '../checklist/run';
 import type { ContentRef } from '../content/contentRef';
 import type { FlightData } from '../flightData/flightData';
+import type { PracticeResult } from '../practice/practiceResult';
 
 /** `contentTitle` is stored so that the record stays readable after its content is removed. */
 export interface Bookmark {
@@ -30,6 +31,8 @@ export interface UserData {
   bookmarks: Record<string, Bookmark>;
   /** Keyed by `getContentRefKey`. */
   notes: Record<string, Note>;
+  /** Keyed by id. */
+  practiceResults: Record<string, PracticeResult>;
 }
 
 /** The id and ISO 8601 time that an update gives to the record it writes. */

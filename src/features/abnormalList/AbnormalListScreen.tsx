@@ -65,12 +65,7 @@ export function AbnormalListScreen({ navigation, route }: ScreenProps<'AbnormalL
 
   const controls = (
     <View style={styles.controls}>
-      <SearchInput
-        label="Search procedures"
-        placeholder="Eng fire, RTO…"
-        value={query}
-        onChange={setQuery}
-      />
+      <SearchInput label="Search procedures" placeholder="Eng fire, RTO…" value={query} onChange={setQuery} />
       <SegmentedControl label="Filter" options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
     </View>
   );

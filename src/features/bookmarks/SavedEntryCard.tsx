@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { SeverityChip } from '../../components/SeverityChip';
-import type { ContentLibrary } from '../../content/createContentLibrary';
-import type { ContentRef } from '../../domain/content/contentRef';
-import { flattenSteps } from '../../domain/content/procedure';
+import { useOpenContent } from '../../components/useOpenContent';
+import type { ContentKind } from '../../domain/content/contentRef';
 import type { Bookmark, Note } from '../../domain/userData/userData';
-import { getContentRoute } from '../../navigation/getContentRoute';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAppContext } from '../../state/hooks';
 import { Chip } from '../../ui/Chip';
+import type { IconName } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { layout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
@@ -17,36 +16,38 @@ import { createStylesHook } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 
+const KIND_CHIPS: Record<ContentKind, { icon: IconName; label: string }> = {
+  normal: { icon: 'list-checks', label: 'NORMAL' },
+  abnormal: { icon: 'triangle-alert', label: 'ABNORMAL' },
+  panel: { icon: 'toggle-right', label: 'PANEL' },
+  display: { icon: 'gauge', label: 'DISPLAY' },
+};
+
 interface SavedEntryCardProps {
   entry: Bookmark | Note;
   onDelete: () => void;
-}
-
-function isContentAvailable(content: ContentLibrary, { id, itemId }: ContentRef): boolean {
-  if (!content.findSummary(id)) return false;
-  return itemId === null || flattenSteps(content.getProcedure(id).steps).some((step) => step.id === itemId);
 }
 
 export function SavedEntryCard({ entry, onDelete }: SavedEntryCardProps): ReactElement {
   const styles = useStyles();
   const { content } = useAppContext();
   const navigation = useAppNavigation();
+  const openContent = useOpenContent();
   const { contentRef, contentTitle } = entry;
   const note = 'text' in entry ? entry : undefined;
   const itemTitle = note?.itemTitle ?? null;
   const title = itemTitle ?? contentTitle;
-  const summary = content.findSummary(contentRef.id);
-  const isAvailable = isContentAvailable(content, contentRef);
+  const summary = contentRef.kind === 'abnormal' ? content.findSummary(contentRef.id) : undefined;
+  const isAvailable = content.hasContent(contentRef);
 
   const editNote = (): void => navigation.navigate('NoteEditor', { contentRef, contentTitle, itemTitle });
-  const openContent = (): void => navigation.navigate(...getContentRoute(contentRef));
 
   return (
     <View style={styles.card}>
       <View style={styles.header}>
         <Touchable
           aria-label={`Open ${title}`}
-          onPress={isAvailable ? openContent : editNote}
+          onPress={isAvailable ? () => openContent(contentRef) : editNote}
           style={styles.titles}
         >
           <Text variant="bodyStrong">{title}</Text>
@@ -60,12 +61,12 @@ export function SavedEntryCard({ entry, onDelete }: SavedEntryCardProps): ReactE
               <Chip icon="archive" label="No longer in the guide" />
             </View>
           )}
-          {!note && summary && (
+          {!note && isAvailable && (
             <View style={layout.row}>
-              {summary.type === 'abnormal' ? (
+              {summary?.type === 'abnormal' ? (
                 <SeverityChip tag={summary.tag} />
               ) : (
-                <Chip icon="list-checks" label="NORMAL" />
+                <Chip {...KIND_CHIPS[contentRef.kind]} />
               )}
             </View>
           )}

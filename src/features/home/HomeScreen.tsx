@@ -35,6 +35,22 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
             onPress={() => navigation.navigate('AbnormalList')}
           />
         </View>
+        <View style={styles.tiles}>
+          <Tile
+            icon="gauge"
+            color="accent"
+            title="Instruments"
+            description="Every panel and display, explained"
+            onPress={() => navigation.navigate('InstrumentList')}
+          />
+          <Tile
+            icon="pointer"
+            color="accent"
+            title="Flow practice"
+            description="Find each switch and set it, in order"
+            onPress={() => navigation.navigate('PracticeList')}
+          />
+        </View>
         <FlightDataCard />
         <View style={styles.tiles}>
           <CompactTile icon="bookmark" title="Bookmarks" onPress={() => navigation.navigate('Bookmarks')} />

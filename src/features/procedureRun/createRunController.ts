@@ -4,7 +4,6 @@ import * as run from '../../domain/checklist/run';
 import { getRunState, type RunState } from '../../domain/checklist/runState';
 import type { ItemStep, Procedure, TaskStep } from '../../domain/content/procedure';
 import type { UserData } from '../../domain/userData/userData';
-import type { HapticsService } from '../../services/services';
 import type { AppContext } from '../../state/createAppContext';
 
 /** The stored run as one screen shows it, with the state that lasts only as long as the screen. */
@@ -27,7 +26,6 @@ export interface RunController {
   skipCurrentTask: () => void;
   returnToTask: (taskId: string) => void;
   startTimer: (task: TaskStep) => void;
-  playHaptic: HapticsService['play'];
 }
 
 const INITIAL_TRANSIENT_STATE = { revealedItemIds: [], timerEndTimesMs: {} };
@@ -38,7 +36,7 @@ export function isResponseHidden(view: RunView, itemId: string): boolean {
 
 export function createRunController(
   procedure: Procedure,
-  { userDataStore, actions, services }: AppContext,
+  { userDataStore, actions, services, playHaptic }: AppContext,
 ): RunController {
   function getStoredView({ runs, settings }: UserData): Pick<RunView, 'progress' | 'isRecallMode'> {
     return {
@@ -68,10 +66,6 @@ export function createRunController(
     });
   }
 
-  function playHaptic(feedback: Parameters<HapticsService['play']>[0]): void {
-    if (userDataStore.getState().settings.haptics) services.haptics.play(feedback);
-  }
-
   function startTimer({ id, timerSeconds }: TaskStep): void {
     if (!timerSeconds) return;
     const endTimeMs = services.getTimeMs() + timerSeconds * 1000;
@@ -93,7 +87,6 @@ export function createRunController(
     procedure,
     store,
     startTimer,
-    playHaptic,
     connect() {
       synchronize();
       return userDataStore.subscribe(synchronize);

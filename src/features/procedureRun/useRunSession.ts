@@ -4,6 +4,7 @@ import { useCallback, useEffect, useLayoutEffect, useMemo } from 'react';
 import { createRunController } from './createRunController';
 import { createReadAloud } from './readAloud/createReadAloud';
 import type { RunSession } from './runContext';
+import { useWakeLock } from '../../components/useWakeLock';
 import { useAppContext, useSetting } from '../../state/hooks';
 
 /** Creates the state of one run screen, and ties speech and the wake lock to its focus. */
@@ -24,18 +25,16 @@ export function useRunSession(procedureId: string): RunSession {
     return { ...controller, readAloud, resetRun };
   }, [context, procedureId, weightUnit]);
 
+  useWakeLock();
   useLayoutEffect(() => session.connect(), [session]);
   useEffect(() => session.readAloud.rewind(), [session, readAloudMode]);
 
   useFocusEffect(
     useCallback(() => {
-      const { display, lifecycle } = context.services;
-      const releaseWakeLock = display.acquireWakeLock();
-      const unsubscribe = lifecycle.subscribeToBackground(session.readAloud.pause);
+      const unsubscribe = context.services.lifecycle.subscribeToBackground(session.readAloud.pause);
       return () => {
         session.readAloud.pause();
         unsubscribe();
-        releaseWakeLock();
       };
     }, [context, session]),
   );

@@ -25,14 +25,16 @@ const WEIGHT_UNIT_OPTIONS = WEIGHT_UNITS.map((value) => ({ value, label: value }
 
 function ResetProgressRow(): ReactElement {
   const { actions } = useAppContext();
-  const hasProgress = useUserData((data) => Object.keys(data.runs).length > 0);
+  const hasProgress = useUserData(
+    (data) => Object.keys({ ...data.runs, ...data.practiceResults }).length > 0,
+  );
   const { requestConfirmation, confirmationDialog } = useConfirmation();
 
   function requestReset(): void {
     requestConfirmation({
       title: 'Reset all progress?',
       message:
-        'Every flow, checklist and abnormal procedure starts again. Bookmarks, notes and flight data stay.',
+        'Every flow, checklist and abnormal procedure starts again, and practice results are deleted. Bookmarks, notes and flight data stay.',
       confirmLabel: 'Reset all',
       onConfirm: actions.resetAllProgress,
     });

@@ -81,7 +81,7 @@ describe('a countdown', () => {
     await pressCheck(1);
     services.advanceClock(10_000);
     await screen.findByLabelText('Restart timer, NOW');
-    expect(services.haptics.play).toHaveBeenLastCalledWith('timer');
+    expect(services.haptics.play).toHaveBeenLastCalledWith('alert');
   });
 
   it('waits for Start when the run is resumed', async () => {

@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
 import type { TaskStep } from '../../../domain/content/procedure';
+import { formatDuration } from '../../../domain/units/formatNumber';
 import { useAppContext } from '../../../state/hooks';
 import { Icon } from '../../../ui/Icon';
 import { layout } from '../../../ui/layout';
@@ -14,14 +15,12 @@ import { useRun, useRunView } from '../runContext';
 
 const POLL_INTERVAL_MS = 200;
 
-function formatDuration(seconds: number): string {
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
-
 /** Reads the clock at each poll, so time that passes while the app is suspended counts. */
 function useRemainingSeconds(endTimeMs: number): number {
-  const { getTimeMs } = useAppContext().services;
-  const { playHaptic } = useRun();
+  const {
+    services: { getTimeMs },
+    playHaptic,
+  } = useAppContext();
   const [remainingSeconds, setRemainingSeconds] = useState(() =>
     Math.max(0, Math.ceil((endTimeMs - getTimeMs()) / 1000)),
   );
@@ -34,7 +33,7 @@ function useRemainingSeconds(endTimeMs: number): number {
       setRemainingSeconds(seconds);
       if (seconds > 0) return;
       clearInterval(intervalId);
-      playHaptic('timer');
+      playHaptic('alert');
       AccessibilityInfo.announceForAccessibility('Time is up');
     }, POLL_INTERVAL_MS);
     return () => clearInterval(intervalId);

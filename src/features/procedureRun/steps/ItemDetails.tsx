@@ -11,6 +11,7 @@ import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/tokens';
 import { useRun } from '../runContext';
 import { Countdown } from './Countdown';
+import { ShowOnPanelButton } from '../showOnPanel/ShowOnPanelButton';
 
 const ROLE_LABELS: Record<CrewRole, string> = {
   PF: 'PILOT FLYING',
@@ -22,24 +23,21 @@ const ROLE_LABELS: Record<CrewRole, string> = {
 
 interface ItemDetailsProps {
   item: ItemStep;
-  /** The explanation and the note would give a hidden response away. */
+  /** The explanation, the note and the panel would give a hidden response away. */
   isResponseHidden: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 function FlightDataButton(): ReactElement {
   const navigation = useAppNavigation();
-  return (
-    <View style={layout.row}>
-      <PillButton icon="gauge" label="Flight data" onPress={() => navigation.navigate('FlightData')} />
-    </View>
-  );
+  return <PillButton icon="gauge" label="Flight data" onPress={() => navigation.navigate('FlightData')} />;
 }
 
 /** What the current item shows besides its challenge and response. */
 export function ItemDetails({ item, isResponseHidden, style }: ItemDetailsProps): ReactElement {
   const noteKey = getContentRefKey(getProcedureRef(useRun().procedure, item.id));
   const noteText = useUserData((data) => data.notes[noteKey]?.text);
+  const hasPanelView = item.controls.length > 0 && !isResponseHidden;
   const tags = [item.isMemoryItem && 'MEMORY ITEM', item.role && ROLE_LABELS[item.role]].filter(Boolean);
 
   return (
@@ -58,7 +56,12 @@ export function ItemDetails({ item, isResponseHidden, style }: ItemDetailsProps)
           {tags.join(' · ')}
         </Text>
       )}
-      {item.flightDataFields && <FlightDataButton />}
+      {(hasPanelView || item.flightDataFields) && (
+        <View style={[layout.wrappingRow, { rowGap: 0, marginVertical: -SPACING.xs }]}>
+          {hasPanelView && <ShowOnPanelButton item={item} />}
+          {item.flightDataFields && <FlightDataButton />}
+        </View>
+      )}
     </View>
   );
 }

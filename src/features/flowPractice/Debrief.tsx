@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ScanPathDrawing } from './ScanPathDrawing';
+import { PracticeStats } from '../../components/PracticeStats';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useOpenContent } from '../../components/useOpenContent';
+import { getQualifiedTitle, type Procedure } from '../../domain/content/procedure';
+import { formatAction } from '../../domain/flightDeck/controlPositions';
+import { countPracticeTasks, type FlowPractice } from '../../domain/practice/flowPractice';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppContext } from '../../state/hooks';
+import { BottomBar } from '../../ui/BottomBar';
+import { Button } from '../../ui/Button';
+import { ListCard } from '../../ui/Card';
+import { Chip } from '../../ui/Chip';
+import { layout } from '../../ui/layout';
+import { ListRow } from '../../ui/ListRow';
+import { Screen, ScreenScrollView } from '../../ui/Screen';
+import { SectionTitle } from '../../ui/SectionTitle';
+
+interface DebriefProps {
+  procedure: Procedure;
+  practice: FlowPractice;
+  durationMs: number;
+  onRestart: () => void;
+}
+
+export function Debrief({ procedure, practice, durationMs, onRestart }: DebriefProps): ReactElement {
+  const deck = useAppContext().content.getFlightDeck();
+  const navigation = useAppNavigation();
+  const openContent = useOpenContent();
+  const { errors } = practice;
+
+  const footer = (
+    <BottomBar>
+      <View style={layout.row}>
+        <Button label="Again" icon="rotate-ccw" variant="secondary" onPress={onRestart} style={layout.fill} />
+        <Button label="Done" icon="check" onPress={() => navigation.goBack()} style={layout.fill} />
+      </View>
+    </BottomBar>
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Debrief" breadcrumb={getQualifiedTitle(procedure)} />}
+      footer={footer}
+    >
+      <ScreenScrollView>
+        <PracticeStats
+          durationMs={durationMs}
+          stepCount={countPracticeTasks(practice).totalCount}
+          errorCount={errors.length}
+        />
+        <ScanPathDrawing practice={practice} />
+        <View style={layout.wrappingRow}>
+          <Chip icon="circle" label="Start" color="success" />
+          <Chip icon="spline" label="Scan path" color="accent" />
+          {errors.length > 0 && <Chip icon="x" label="Error" color="warning" />}
+        </View>
+        {errors.length > 0 && (
+          <>
+            <SectionTitle title="To review" />
+            <ListCard>
+              {errors.map(({ expectedAction, actualAction }, index) => {
+                const { panel, control } = deck.getControl(expectedAction.controlId);
+                return (
+                  <ListRow
+                    key={index}
+                    title={formatAction(deck, expectedAction)}
+                    description={
+                      actualAction ? `You chose ${formatAction(deck, actualAction)}` : 'You asked for a hint'
+                    }
+                    onPress={() => openContent({ kind: 'panel', id: panel.id, itemId: control.id })}
+                  />
+                );
+              })}
+            </ListCard>
+          </>
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+}

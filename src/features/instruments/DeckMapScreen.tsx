@@ -1,0 +1,82 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ControlDetails } from '../../components/flightDeck/ControlDetails';
+import { AREA_TITLES } from '../../components/flightDeck/deckAreas';
+import { DeckView } from '../../components/flightDeck/DeckView';
+import { useDeckNavigation } from '../../components/flightDeck/useDeckNavigation';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useOpenContent } from '../../components/useOpenContent';
+import type { ControlPositions } from '../../domain/flightDeck/panel';
+import { IconButton } from '../../ui/IconButton';
+import { layout } from '../../ui/layout';
+import { PillButton } from '../../ui/PillButton';
+import { Screen } from '../../ui/Screen';
+import { SplitView } from '../../ui/SplitView';
+import { Text } from '../../ui/Text';
+
+export function DeckMapScreen(): ReactElement {
+  const openContent = useOpenContent();
+  const [positions, setPositions] = useState<ControlPositions>({});
+  const { selection, setSelection, focusRect, setFocusRect, areaChips, pickerButton } = useDeckNavigation();
+
+  const drawing = (
+    <DeckView
+      positions={positions}
+      focusRect={focusRect}
+      highlights={selection ? [selection] : []}
+      onFocusChange={setFocusRect}
+      onSelectControl={setSelection}
+    />
+  );
+
+  return (
+    <Screen header={<ScreenHeader title="Flight deck map" isCompact actions={pickerButton} />}>
+      <SplitView
+        toolbar={areaChips}
+        drawing={drawing}
+        textKey={selection?.control.id ?? ''}
+        isTextBrief={!selection}
+      >
+        {selection ? (
+          <>
+            <View style={layout.row}>
+              <View style={layout.fill}>
+                <Text variant="label" color="accent">
+                  {`${AREA_TITLES[selection.panel.area]} · ${selection.panel.title}`.toUpperCase()}
+                </Text>
+                <Text variant="title" role="heading">
+                  {selection.control.name}
+                </Text>
+              </View>
+              <IconButton
+                icon="x"
+                label="Close"
+                fill="surfaceRaised"
+                onPress={() => setSelection(undefined)}
+              />
+            </View>
+            <ControlDetails
+              control={selection.control}
+              positionId={positions[selection.control.id] ?? selection.control.defaultPositionId}
+              onSelectPosition={(positionId) =>
+                setPositions({ ...positions, [selection.control.id]: positionId })
+              }
+            />
+            <PillButton
+              icon="book-open"
+              label="Open the panel guide"
+              onPress={() =>
+                openContent({ kind: 'panel', id: selection.panel.id, itemId: selection.control.id })
+              }
+            />
+          </>
+        ) : (
+          <Text variant="caption" color="textSecondary" style={layout.centeredText}>
+            Tap or pinch to zoom in, then tap a control.
+          </Text>
+        )}
+      </SplitView>
+    </Screen>
+  );
+}
