@@ -62,22 +62,21 @@ export function useCamera(limits: CameraLimits, focusRect: Rect, onTap: TapHandl
   useEffect(() => moveToFocus(), [focusRect]);
 
   const activeGestureCount = useSharedValue(0);
-  const countGesture = {
-    onActivate() {
-      'worklet';
-      activeGestureCount.set(activeGestureCount.get() + 1);
-    },
-    onDeactivate() {
-      'worklet';
-      activeGestureCount.set(activeGestureCount.get() - 1);
-      if (activeGestureCount.get() === 0) scheduleOnRN(setSettledCamera, liveCamera.get());
-    },
+  const onActivate = (): void => {
+    'worklet';
+    activeGestureCount.set(activeGestureCount.get() + 1);
+  };
+  const onDeactivate = (): void => {
+    'worklet';
+    activeGestureCount.set(activeGestureCount.get() - 1);
+    if (activeGestureCount.get() === 0) scheduleOnRN(setSettledCamera, liveCamera.get());
   };
 
   const pan = usePanGesture({
     testID: 'drawing-pan',
     averageTouches: true,
-    ...countGesture,
+    onActivate,
+    onDeactivate,
     onUpdate({ changeX, changeY }) {
       'worklet';
       liveCamera.set(panCamera(liveCamera.get(), { x: changeX, y: changeY }, limits));
@@ -85,7 +84,8 @@ export function useCamera(limits: CameraLimits, focusRect: Rect, onTap: TapHandl
   });
   const pinch = usePinchGesture({
     testID: 'drawing-pinch',
-    ...countGesture,
+    onActivate,
+    onDeactivate,
     onUpdate({ scaleChange, focalX, focalY }) {
       'worklet';
       liveCamera.set(zoomCamera(liveCamera.get(), scaleChange, { x: focalX, y: focalY }, limits));
