@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { getBoundingRect, expandRect, type Rect } from '../../domain/geometry/rect';
+import { createRectPath } from '../../instruments/paths';
 import { useTheme } from '../../ui/theme';
 
 /** Keeps neighbouring panels apart at thumbnail size. */
@@ -14,10 +15,7 @@ interface DeckLocatorProps {
 }
 
 function getRectsPath(rects: Rect[], gap: number): string {
-  return rects
-    .map((rect) => expandRect(rect, -gap))
-    .map(({ x, y, width, height }) => `M${x} ${y}h${width}v${height}h${-width}z`)
-    .join('');
+  return rects.map((rect) => createRectPath(expandRect(rect, -gap))).join('');
 }
 
 /** A decorative plan of `panelRects` in which `markedRects` stand out. */

@@ -1,6 +1,6 @@
 import { createPlatePath, PLATE_FACE_INSET } from './drawPlate';
+import { createCenteredRect, offsetPoint } from './offsets';
 import { PANEL_COLORS, PRINT_COLORS } from './panelColors';
-import { createCenteredRect, createCirclePath, createLinePath, createRectPath, offsetPoint } from './paths';
 import { placeMarking } from './placeMarking';
 import { fillPath, LAYERS, mergePaths, strokePath, type PathShape } from './shapes';
 import type { ControlAppearance, PanelMarking } from '../../domain/flightDeck/appearance';
@@ -8,6 +8,7 @@ import { getControlRect } from '../../domain/flightDeck/deckGeometry';
 import type { Panel } from '../../domain/flightDeck/panel';
 import { getCenter, type Rect } from '../../domain/geometry/rect';
 import { DISPLAY_COLORS } from '../displays/displayDrawing';
+import { createCirclePath, createLinePath, createRectPath } from '../paths';
 
 const LINE_WIDTH = 1;
 const BREAKER_SIZE = 12;

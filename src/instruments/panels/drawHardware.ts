@@ -1,8 +1,10 @@
+import { offsetPoint } from './offsets';
 import { PANEL_COLORS } from './panelColors';
-import { createArcPath, createCirclePath, createLinePath, getPolarPoint, offsetPoint } from './paths';
 import { fillPath, LAYERS, strokePath, type PanelShape } from './shapes';
 import type { BreakersMarking, LampMarking } from '../../domain/flightDeck/appearance';
+import { getPolarPoint } from '../../domain/geometry/polar';
 import type { Point } from '../../domain/geometry/rect';
+import { createArcPath, createCirclePath, createLinePath } from '../paths';
 
 const SCREW_RADIUS = 2.3;
 const BREAKER_RADIUS = 6;

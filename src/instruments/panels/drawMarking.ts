@@ -1,13 +1,6 @@
 import { drawBreakers, drawLamp, drawScrew } from './drawHardware';
+import { createCenteredRect, offsetPoint } from './offsets';
 import { PRINT_COLORS } from './panelColors';
-import {
-  createCenteredRect,
-  createLinePath,
-  createPolygonPath,
-  createRectPath,
-  getPolarPoint,
-  offsetPoint,
-} from './paths';
 import { fillPath, LAYERS, strokePath, type PanelShape } from './shapes';
 import { drawText, LABEL_SIZE, measureTextHeight, measureTextWidth } from './text';
 import type {
@@ -18,6 +11,8 @@ import type {
   MarkingColor,
   PanelMarking,
 } from '../../domain/flightDeck/appearance';
+import { getPolarAngleDeg, getPolarPoint } from '../../domain/geometry/polar';
+import { createLinePath, createPolygonPath, createRectPath } from '../paths';
 
 const LINE_WIDTH = 0.6;
 const FLOW_LINE_WIDTH = 0.9;
@@ -51,7 +46,7 @@ function drawLine({ points: coordinates, color = 'white', hasArrow }: LineMarkin
   if (!hasArrow || !previousPoint || !tip) {
     return [drawPrintedLine(createLinePath(points), color)];
   }
-  const backwardAngleDeg = (Math.atan2(previousPoint.x - tip.x, tip.y - previousPoint.y) * 180) / Math.PI;
+  const backwardAngleDeg = getPolarAngleDeg(tip, previousPoint);
   const barbs = [-30, 30].map((deltaDeg) => getPolarPoint(tip, ARROW_LENGTH, backwardAngleDeg + deltaDeg));
   const shaftEnd = getPolarPoint(tip, ARROW_LENGTH / 2, backwardAngleDeg);
   return [

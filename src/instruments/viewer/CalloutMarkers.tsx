@@ -3,9 +3,11 @@ import { Path, Text } from 'react-native-svg';
 
 import { Highlight, OVERLAY_COLORS } from './Highlight';
 import type { CalloutLayout } from '../../domain/geometry/calloutLayout';
-import { getNearestPoint, type Point, type Rect } from '../../domain/geometry/rect';
+import { getNearestPoint, type Rect } from '../../domain/geometry/rect';
 import { FONTS } from '../../ui/tokens';
+import { createCirclePath, createLinePath } from '../paths';
 
+const MAX_RADIUS_PX = 15;
 const LEADER_COLOR = 'rgba(160,222,250,0.55)';
 
 interface CalloutMarkersProps {
@@ -16,10 +18,6 @@ interface CalloutMarkersProps {
   scale: number;
 }
 
-function getCirclePath({ x, y }: Point, radius: number): string {
-  return `M${x - radius} ${y}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`;
-}
-
 /** Numbered markers with a leader line to each target. A selection hides the other leader lines. */
 export function CalloutMarkers({
   calloutLayout,
@@ -27,7 +25,8 @@ export function CalloutMarkers({
   selectedIndex,
   scale,
 }: CalloutMarkersProps): ReactElement {
-  const { markerCenters, markerRadius } = calloutLayout;
+  const { markerCenters } = calloutLayout;
+  const markerRadius = Math.min(calloutLayout.markerRadius, MAX_RADIUS_PX / scale);
   const selectedTarget = targets[selectedIndex];
   const selectedCenter = markerCenters[selectedIndex];
   const leaderPath = markerCenters
@@ -35,7 +34,7 @@ export function CalloutMarkers({
       const target = targets[index];
       if (!target || (selectedTarget && index !== selectedIndex)) return [];
       const end = getNearestPoint(target, center);
-      return `M${center.x} ${center.y}L${end.x} ${end.y}${getCirclePath(end, 1 / scale)}`;
+      return createLinePath([center, end]) + createCirclePath(end, 1 / scale);
     })
     .join('');
 
@@ -49,13 +48,13 @@ export function CalloutMarkers({
       />
       {selectedTarget && <Highlight rect={selectedTarget} scale={scale} />}
       <Path
-        d={markerCenters.map((center) => getCirclePath(center, markerRadius)).join('')}
+        d={markerCenters.map((center) => createCirclePath(center, markerRadius)).join('')}
         fill={OVERLAY_COLORS.surfaceRaised}
         stroke={OVERLAY_COLORS.outline}
         strokeWidth={1 / scale}
       />
       {selectedCenter && (
-        <Path d={getCirclePath(selectedCenter, markerRadius * 1.08)} fill={OVERLAY_COLORS.accent} />
+        <Path d={createCirclePath(selectedCenter, markerRadius * 1.08)} fill={OVERLAY_COLORS.accent} />
       )}
       {markerCenters.map(({ x, y }, index) => (
         <Text

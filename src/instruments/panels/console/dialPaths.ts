@@ -1,5 +1,6 @@
+import { getPolarPoint } from '../../../domain/geometry/polar';
 import type { Point } from '../../../domain/geometry/rect';
-import { createArcPath, createLinePath, createPolygonPath, getPolarPoint } from '../paths';
+import { createArcPath, createLinePath, createPolygonPath, createRadialPath } from '../../paths';
 
 /** Returns `count` evenly spaced values from `first` to `last`. */
 export function createSeries(first: number, last: number, count: number): number[] {
@@ -13,14 +14,7 @@ export function createTicksPath(
   endRadius: number,
   anglesDeg: number[],
 ): string {
-  return anglesDeg
-    .map((angleDeg) =>
-      createLinePath([
-        getPolarPoint(center, startRadius, angleDeg),
-        getPolarPoint(center, endRadius, angleDeg),
-      ]),
-    )
-    .join('');
+  return anglesDeg.map((angleDeg) => createRadialPath(center, angleDeg, startRadius, endRadius)).join('');
 }
 
 /** An open chevron whose tip points along `angleDeg`. */

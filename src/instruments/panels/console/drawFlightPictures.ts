@@ -1,9 +1,11 @@
 import { createSeries, createTicksPath } from './dialPaths';
 import { drawDetailPath, STROKE_WIDTHS } from './drawParts';
 import type { LocalSpace } from './localSpace';
+import { clampValue } from '../../../domain/geometry/clampValue';
+import { getPolarPoint } from '../../../domain/geometry/polar';
 import type { Point } from '../../../domain/geometry/rect';
 import { DISPLAY_COLORS } from '../../displays/displayDrawing';
-import { createArcPath, createPolygonPath, getPolarPoint } from '../paths';
+import { createArcPath, createPolygonPath } from '../../paths';
 import { fillPath, LAYERS, strokePath, type PanelShape } from '../shapes';
 import { drawText } from '../text';
 
@@ -41,7 +43,7 @@ function drawAttitude(space: LocalSpace, { x, y }: Point, radius: number, halfWi
     createPolygonPath(
       createSeries(startAngleDeg, startAngleDeg + 180, 25).map((angleDeg) => {
         const point = getPolarPoint({ x: 0, y }, radius, angleDeg);
-        return toPoint(x + Math.max(-halfWidth, Math.min(halfWidth, point.x)), point.y);
+        return toPoint(x + clampValue(point.x, -halfWidth, halfWidth), point.y);
       }),
     );
   const ladderPath = createSeries(-0.66, 0.66, 7)

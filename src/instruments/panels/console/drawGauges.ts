@@ -2,10 +2,12 @@ import { createChevronPath, createSeries, createTicksPath } from './dialPaths';
 import { drawDetailPath, STROKE_WIDTHS } from './drawParts';
 import { drawSegments } from './drawSegmentWindow';
 import { createLocalSpace } from './localSpace';
+import { getPolarPoint } from '../../../domain/geometry/polar';
 import type { Point } from '../../../domain/geometry/rect';
+import { createArcPath, createCapsulePath, createCirclePath } from '../../paths';
 import type { ControlState } from '../controlState';
+import { offsetPoint } from '../offsets';
 import { LIT_COLORS, PANEL_COLORS } from '../panelColors';
-import { createArcPath, createCapsulePath, createCirclePath, getPolarPoint, offsetPoint } from '../paths';
 import { fillPath, LAYERS, strokePath, type PanelShape } from '../shapes';
 import { drawText } from '../text';
 

@@ -1,16 +1,12 @@
 import { createArcArrowPath } from './dialPaths';
 import { drawActionCue, drawGrip, drawPrintedPath, GRIP_TEXT_STYLE } from './drawParts';
 import { createLocalSpace } from './localSpace';
+import { getPolarPoint } from '../../../domain/geometry/polar';
 import { getCenter } from '../../../domain/geometry/rect';
+import { createArcPath, createCirclePath, createPolygonPath } from '../../paths';
 import { isOperated, type ControlState } from '../controlState';
+import { createCenteredRect } from '../offsets';
 import { PANEL_COLORS } from '../panelColors';
-import {
-  createArcPath,
-  createCenteredRect,
-  createCirclePath,
-  createPolygonPath,
-  getPolarPoint,
-} from '../paths';
 import { fillPath, LAYERS, type PanelShape } from '../shapes';
 import { drawText } from '../text';
 

@@ -6,10 +6,11 @@ import type {
   KeypadAppearance,
 } from '../../../domain/flightDeck/consoleAppearance';
 import { expandRect, getCenter, type Rect } from '../../../domain/geometry/rect';
+import { createCirclePath, createRectPath } from '../../paths';
 import { drawPrintedLabels } from '../controls/drawPrintedLabels';
 import { getPositionIndex, isOperated, type ControlState } from '../controlState';
+import { createCenteredRect, offsetPoint } from '../offsets';
 import { LIT_COLORS, PANEL_COLORS } from '../panelColors';
-import { createCenteredRect, createCirclePath, createRectPath, offsetPoint } from '../paths';
 import { fillPath, LAYERS, type PanelShape } from '../shapes';
 import { drawText, LABEL_SIZE, measureTextHeight, measureTextWidth } from '../text';
 

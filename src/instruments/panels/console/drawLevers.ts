@@ -6,10 +6,11 @@ import type {
   SlotLeverAppearance,
 } from '../../../domain/flightDeck/consoleAppearance';
 import { getCenter } from '../../../domain/geometry/rect';
+import { createCirclePath, createLinePath, createRectPath } from '../../paths';
 import { drawPrintedLabels } from '../controls/drawPrintedLabels';
 import { getPositionIndex, type ControlState } from '../controlState';
+import { createCenteredRect, offsetPoint } from '../offsets';
 import { PANEL_COLORS } from '../panelColors';
-import { createCenteredRect, createCirclePath, createLinePath, createRectPath, offsetPoint } from '../paths';
 import { fillPath, LAYERS, strokePath, type PanelShape } from '../shapes';
 import { drawText } from '../text';
 

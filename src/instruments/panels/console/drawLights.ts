@@ -1,10 +1,10 @@
 import { drawDetailPath } from './drawParts';
 import { createLocalSpace } from './localSpace';
 import { expandRect, getCenter, type Rect } from '../../../domain/geometry/rect';
+import { createRectPath } from '../../paths';
 import { drawBezel } from '../controls/drawButtons';
 import { isLegendLit, type ControlState } from '../controlState';
 import { LIT_COLORS, PANEL_COLORS } from '../panelColors';
-import { createRectPath } from '../paths';
 import { fillPath, LAYERS, type PanelShape } from '../shapes';
 import { drawText } from '../text';
 

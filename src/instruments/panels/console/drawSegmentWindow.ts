@@ -1,9 +1,9 @@
 import type { SegmentWindowAppearance } from '../../../domain/flightDeck/consoleAppearance';
 import { getCenter, type Point, type Rect } from '../../../domain/geometry/rect';
+import { createCirclePath, createPolygonPath, createRectPath } from '../../paths';
 import { drawPrintedLabels } from '../controls/drawPrintedLabels';
 import type { ControlState } from '../controlState';
 import { PANEL_COLORS } from '../panelColors';
-import { createCirclePath, createPolygonPath, createRectPath } from '../paths';
 import { fillPath, LAYERS, type PanelShape, type PathShape } from '../shapes';
 import { drawText } from '../text';
 

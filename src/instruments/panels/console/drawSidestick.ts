@@ -1,9 +1,11 @@
 import { drawActionCue, drawDirectionCue } from './drawParts';
 import { createLocalSpace, type LocalSpace } from './localSpace';
+import { getPolarPoint } from '../../../domain/geometry/polar';
 import { getCenter } from '../../../domain/geometry/rect';
+import { createCapsulePath, createCirclePath } from '../../paths';
 import type { ControlState } from '../controlState';
+import { offsetPoint } from '../offsets';
 import { PANEL_COLORS } from '../panelColors';
-import { createCapsulePath, createCirclePath, getPolarPoint, offsetPoint } from '../paths';
 import { fillPath, LAYERS, type PanelShape } from '../shapes';
 
 // The captain's stick, in a frame 130 units wide that starts under the head. The first officer's is its mirror image.

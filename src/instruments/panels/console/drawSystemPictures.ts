@@ -3,7 +3,7 @@ import { drawBoldPath, drawScreenLabels } from './drawFlightPictures';
 import { drawDetailPath } from './drawParts';
 import type { LocalSpace } from './localSpace';
 import { DISPLAY_COLORS } from '../../displays/displayDrawing';
-import { createArcPath } from '../paths';
+import { createArcPath } from '../../paths';
 import type { PanelShape } from '../shapes';
 
 // Stylised pictures on a screen that is 100 units wide.

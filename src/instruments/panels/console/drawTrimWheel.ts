@@ -2,9 +2,10 @@ import { createSeries } from './dialPaths';
 import { drawDetailPath, drawGrip } from './drawParts';
 import { createLocalSpace, type LocalSpace } from './localSpace';
 import type { TrimWheelAppearance } from '../../../domain/flightDeck/consoleAppearance';
+import { convertToRadians } from '../../../domain/geometry/polar';
 import { getPositionIndex, type ControlState } from '../controlState';
+import { offsetPoint } from '../offsets';
 import { PANEL_COLORS, PRINT_COLORS } from '../panelColors';
-import { offsetPoint } from '../paths';
 import { fillPath, LAYERS, type PanelShape } from '../shapes';
 import { drawText } from '../text';
 
@@ -68,7 +69,7 @@ function drawScale(
 
 /** The rim is seen from above, so its white marks are foreshortened towards each end. */
 function drawRim({ toRect, toRectPath }: LocalSpace, trimDeg: number): PanelShape[] {
-  const getY = (angleDeg: number): number => INDEX_Y + 116 * Math.sin((angleDeg * Math.PI) / 180);
+  const getY = (angleDeg: number): number => INDEX_Y + 116 * Math.sin(convertToRadians(angleDeg));
   const marksPath = createSeries(-180, 180, 9)
     .map((angleDeg) => angleDeg + 22.5 + trimDeg * 14)
     .filter((angleDeg) => Math.abs(angleDeg) < 72)

@@ -1,6 +1,6 @@
 import type { Coordinates } from '../../../domain/flightDeck/appearance';
 import type { Point, Rect } from '../../../domain/geometry/rect';
-import { createCirclePath, createLinePath, createPolygonPath, createRectPath } from '../paths';
+import { createCirclePath, createLinePath, createPolygonPath, createRectPath } from '../../paths';
 
 /** Converts a drawing's own units, measured from the top left corner of its frame, to deck coordinates. */
 export interface LocalSpace {

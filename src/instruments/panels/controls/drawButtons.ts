@@ -7,9 +7,10 @@ import type {
   RoundButtonAppearance,
 } from '../../../domain/flightDeck/appearance';
 import { expandRect, getCenter, type Rect } from '../../../domain/geometry/rect';
+import { createCirclePath, createRectPath } from '../../paths';
 import { isOperated, type ControlState } from '../controlState';
+import { offsetPoint } from '../offsets';
 import { PANEL_COLORS } from '../panelColors';
-import { createCirclePath, createRectPath, offsetPoint } from '../paths';
 import { fillPath, LAYERS, type PanelShape } from '../shapes';
 
 /** The black housing of a button or a window, set into the plate. */

@@ -3,9 +3,10 @@ import { drawFireGuard, drawGuard } from './drawGuard';
 import { drawPrintedLabels } from './drawPrintedLabels';
 import type { FireButtonAppearance } from '../../../domain/flightDeck/appearance';
 import { expandRect, getCenter } from '../../../domain/geometry/rect';
+import { createCirclePath, createRectPath } from '../../paths';
 import { isLegendLit, isOperated, type ControlState } from '../controlState';
+import { offsetPoint } from '../offsets';
 import { LIT_COLORS, PANEL_COLORS } from '../panelColors';
-import { createCirclePath, createRectPath, offsetPoint } from '../paths';
 import { fillPath, LAYERS, type PanelShape } from '../shapes';
 import { drawText } from '../text';
 

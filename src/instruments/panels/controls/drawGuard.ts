@@ -1,14 +1,8 @@
 import type { GuardType } from '../../../domain/flightDeck/appearance';
 import { expandRect, getCenter, type Rect } from '../../../domain/geometry/rect';
+import { createCirclePath, createLinePath, createPolygonPath, createRectPath } from '../../paths';
+import { createCenteredRect, offsetPoint } from '../offsets';
 import { PANEL_COLORS } from '../panelColors';
-import {
-  createCenteredRect,
-  createCirclePath,
-  createLinePath,
-  createPolygonPath,
-  createRectPath,
-  offsetPoint,
-} from '../paths';
 import { fillPath, LAYERS, strokePath, type PanelShape } from '../shapes';
 
 /** How far a closed guard extends beyond the frame of its button. */

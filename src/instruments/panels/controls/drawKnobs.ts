@@ -1,16 +1,12 @@
 import { drawPrintedLabels } from './drawPrintedLabels';
 import type { KnobAppearance, RotaryAppearance } from '../../../domain/flightDeck/appearance';
+import { clampValue } from '../../../domain/geometry/clampValue';
+import { getPolarPoint } from '../../../domain/geometry/polar';
 import { expandRect, getCenter, type Rect } from '../../../domain/geometry/rect';
+import { createArcPath, createCapsulePath, createCirclePath, createLinePath } from '../../paths';
 import { getPositionIndex, type ControlState } from '../controlState';
+import { offsetPoint } from '../offsets';
 import { PANEL_COLORS } from '../panelColors';
-import {
-  createArcPath,
-  createCapsulePath,
-  createCirclePath,
-  createLinePath,
-  getPolarPoint,
-  offsetPoint,
-} from '../paths';
 import { fillPath, LAYERS, strokePath, type PanelShape, type TextShape } from '../shapes';
 import { drawText, LABEL_SIZE, measureTextHeight, measureTextWidth } from '../text';
 
@@ -29,11 +25,14 @@ function drawTickLabel({ angleDeg, text }: Tick, frame: Rect): TextShape[] {
   const halfWidth = Math.max(...lines.map((line) => measureTextWidth(line, LABEL_SIZE))) / 2;
   const halfHeight = measureTextHeight(lines.length, LABEL_SIZE) / 2;
   const direction = getPolarPoint({ x: 0, y: 0 }, 1.6, angleDeg);
-  const clampToUnit = (value: number): number => Math.max(-1, Math.min(1, value));
   const edgePoint = getPolarPoint(getCenter(frame), frame.width / 2 + TICK_END + TICK_LABEL_GAP, angleDeg);
   return drawText(
     text,
-    offsetPoint(edgePoint, clampToUnit(direction.x) * halfWidth, clampToUnit(direction.y) * halfHeight),
+    offsetPoint(
+      edgePoint,
+      clampValue(direction.x, -1, 1) * halfWidth,
+      clampValue(direction.y, -1, 1) * halfHeight,
+    ),
   );
 }
 

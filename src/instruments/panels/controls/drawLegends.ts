@@ -1,8 +1,9 @@
 import type { Legends } from '../../../domain/flightDeck/appearance';
 import { expandRect, getCenter, type Point, type Rect } from '../../../domain/geometry/rect';
+import { createCirclePath, createRectPath } from '../../paths';
 import { isLegendLit, type ControlState } from '../controlState';
+import { createCenteredRect, offsetPoint } from '../offsets';
 import { LIT_COLORS, PANEL_COLORS } from '../panelColors';
-import { createCenteredRect, createCirclePath, createRectPath, offsetPoint } from '../paths';
 import { fillPath, LAYERS, strokePath, type PanelShape } from '../shapes';
 import { drawText, measureTextWidth } from '../text';
 

@@ -2,10 +2,10 @@ import { drawBezel } from './drawButtons';
 import { drawPrintedLabels } from './drawPrintedLabels';
 import type { ReadoutAppearance } from '../../../domain/flightDeck/appearance';
 import { expandRect } from '../../../domain/geometry/rect';
+import { createRectPath } from '../../paths';
 import { drawSegments } from '../console/drawSegmentWindow';
 import type { ControlState } from '../controlState';
 import { PANEL_COLORS } from '../panelColors';
-import { createRectPath } from '../paths';
 import { fillPath, LAYERS, type PanelShape } from '../shapes';
 import { drawText } from '../text';
 

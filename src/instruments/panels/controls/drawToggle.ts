@@ -1,17 +1,11 @@
 import { drawPrintedLabels, drawSideLabel, drawTextAbove, drawTextBelow } from './drawPrintedLabels';
 import type { ToggleAppearance, ToggleCap } from '../../../domain/flightDeck/appearance';
+import { getPolarPoint } from '../../../domain/geometry/polar';
 import { getCenter, type Point } from '../../../domain/geometry/rect';
+import { createCapsulePath, createCirclePath, createPolygonPath, createRectPath } from '../../paths';
 import { getPositionIndex, type ControlState } from '../controlState';
+import { createCenteredRect, offsetPoint } from '../offsets';
 import { PANEL_COLORS } from '../panelColors';
-import {
-  createCapsulePath,
-  createCenteredRect,
-  createCirclePath,
-  createPolygonPath,
-  createRectPath,
-  getPolarPoint,
-  offsetPoint,
-} from '../paths';
 import { fillPath, LAYERS, type PanelShape, type TextShape } from '../shapes';
 import { drawText } from '../text';
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { createRectPath } from '../../../paths';
 import { getStatusColor, isInRange } from '../colorRules';
 import { EngineNumber } from '../indicators/EngineNumber';
 import { Label, UnitLabel } from '../indicators/Label';
 import { Stroke } from '../indicators/Stroke';
 import { Valve, type ValveState } from '../indicators/Valve';
-import { getRectPath } from '../paths';
 import { getSideX, type Side } from '../sides';
 
 const NORMAL_PRESSURE_PSI = { min: 4, max: 57 };
@@ -40,7 +40,7 @@ export function EngineBleed({ side, bleed }: { side: Side; bleed: EngineBleedSta
   return (
     <>
       <Stroke path={pipePaths.join('')} color="green" />
-      <Stroke path={getRectPath(x - 29, 326, 58, 54)} color="grey" />
+      <Stroke path={createRectPath({ x: x - 29, y: 326, width: 58, height: 54 })} color="grey" />
       <Label
         text={bleed.pressurePsi.toFixed(0)}
         x={x}

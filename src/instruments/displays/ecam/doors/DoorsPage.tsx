@@ -4,9 +4,9 @@ import { getLabelColor, getStatusColor } from '../colorRules';
 import { Heading, Label } from '../indicators/Label';
 import { Readout } from '../indicators/Readout';
 import { Stroke } from '../indicators/Stroke';
-import { getRectPath } from '../paths';
 import { CENTER_X, getSideX, SIDES } from '../sides';
 import { DOOR_IDS, DOOR_LAYOUTS, type DoorId } from './doorLayout';
+import { createRectPath } from '../../../paths';
 
 const FUSELAGE_PATH =
   'M268 508L262 488V128Q262 82 292 52Q300 45 308 52Q338 82 338 128V488L332 508M262 262L156 298M338 262L444 298';
@@ -24,7 +24,7 @@ export interface DoorsPageProps {
 
 function Door({ id, isOpen }: { id: DoorId; isOpen: boolean }): ReactElement {
   const { x, y, width, height, legend, legendSide } = DOOR_LAYOUTS[id];
-  const path = getRectPath(x - width / 2, y - height / 2, width, height);
+  const path = createRectPath({ x: x - width / 2, y: y - height / 2, width, height });
   if (!isOpen) return <Stroke path={path} color="green" />;
   return (
     <>

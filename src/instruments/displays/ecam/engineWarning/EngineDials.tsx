@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { getPolarPoint } from '../../../../domain/geometry/polar';
+import { createCirclePath, createRectPath } from '../../../paths';
 import { getExceedanceColor } from '../colorRules';
 import { Dial, getDialAngleDeg, type DialScale } from '../indicators/Dial';
 import { Readout } from '../indicators/Readout';
 import { Stroke } from '../indicators/Stroke';
-import { getCirclePath, getPolarPoint, getRectPath } from '../paths';
 import { getSideX, type Side } from '../sides';
 
 const DIAL_OFFSET_X = 125;
@@ -52,8 +53,11 @@ export function N1Dial({ side, n1Percent, leverN1Percent, maxN1Percent }: N1Dial
         amberLimit={maxN1Percent}
         redRange={{ min: N1_RED_LIMIT_PERCENT, max: N1_SCALE.max }}
       />
-      <Stroke path={getCirclePath(leverMark, 4.5)} color="cyan" />
-      <Stroke path={getRectPath(center.x - 12, center.y + 16, 84, 32)} color="grey" />
+      <Stroke path={createCirclePath(leverMark, 4.5)} color="cyan" />
+      <Stroke
+        path={createRectPath({ x: center.x - 12, y: center.y + 16, width: 84, height: 32 })}
+        color="grey"
+      />
       <Readout value={n1Percent} x={center.x + 66} y={center.y + 42} size={26} color={color} hasDecimal />
     </>
   );
@@ -78,7 +82,10 @@ export function EgtDial({ side, egtCelsius, limitCelsius }: EgtDialProps): React
         amberLimit={limitCelsius}
         redRange={{ min: EGT_RED_LIMIT_CELSIUS, max: EGT_SCALE.max }}
       />
-      <Stroke path={getRectPath(center.x - 33, center.y - 16, 66, 30)} color="grey" />
+      <Stroke
+        path={createRectPath({ x: center.x - 33, y: center.y - 16, width: 66, height: 30 })}
+        color="grey"
+      />
       <Readout value={egtCelsius} x={center.x + 26} y={center.y + 8} size={24} color={color} />
     </>
   );

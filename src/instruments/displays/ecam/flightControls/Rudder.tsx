@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { getPolarPoint } from '../../../../domain/geometry/polar';
+import { createArcPath, createRadialPath } from '../../../paths';
 import { getStatusColor } from '../colorRules';
 import {
   hasHydraulicSupply,
@@ -9,7 +11,6 @@ import {
 } from '../indicators/HydraulicSupply';
 import { Label } from '../indicators/Label';
 import { Stroke } from '../indicators/Stroke';
-import { getArcPath, getPolarPoint, getRadialPath } from '../paths';
 
 const PIVOT = { x: 300, y: 432 };
 const SCALE_RADIUS = 72;
@@ -31,11 +32,16 @@ function getScreenAngleDeg(deflectionDeg: number): number {
 function getRudderPath(deflectionDeg: number): string {
   const angleDeg = getScreenAngleDeg(deflectionDeg);
   const tip = getPolarPoint(PIVOT, SCALE_RADIUS - 4, angleDeg);
-  return `${getArcPath(PIVOT, 9, angleDeg + 90, angleDeg + 270)}L${tip.x} ${tip.y}Z`;
+  return `${createArcPath(PIVOT, 9, angleDeg + 90, angleDeg + 270)}L${tip.x} ${tip.y}Z`;
 }
 
 function getScaleMarkPath(deflectionDeg: number, length: number): string {
-  return getRadialPath(PIVOT, getScreenAngleDeg(deflectionDeg), SCALE_RADIUS + 3, SCALE_RADIUS + 3 + length);
+  return createRadialPath(
+    PIVOT,
+    getScreenAngleDeg(deflectionDeg),
+    SCALE_RADIUS + 3,
+    SCALE_RADIUS + 3 + length,
+  );
 }
 
 export function Rudder({
@@ -51,7 +57,7 @@ export function Rudder({
       <Label text="RUD" x={PIVOT.x} y={378} />
       <HydraulicSupply x={PIVOT.x} y={408} letters={SUPPLIES} hydraulics={hydraulics} />
       <Stroke
-        path={getArcPath(PIVOT, SCALE_RADIUS, 176 - FULL_TRAVEL_DEG, 184 + FULL_TRAVEL_DEG)}
+        path={createArcPath(PIVOT, SCALE_RADIUS, 176 - FULL_TRAVEL_DEG, 184 + FULL_TRAVEL_DEG)}
         color="white"
       />
       <Stroke

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { createRectPath } from '../../../paths';
 import { getStatusColor } from '../colorRules';
 import {
   hasHydraulicSupply,
@@ -10,7 +11,6 @@ import {
 import { Label } from '../indicators/Label';
 import { Stroke } from '../indicators/Stroke';
 import { Triangle } from '../indicators/Triangle';
-import { getRectPath } from '../paths';
 import { getSideX, type Pair, type Side } from '../sides';
 
 const HALF_HEIGHT = 58;
@@ -51,9 +51,9 @@ export function SurfaceScale({ name, side, deflectionRatio, hydraulics }: Surfac
   const markWidth = side === 0 ? -8 : 8;
   const scalePaths = [
     `M${x} ${y - HALF_HEIGHT}v${2 * HALF_HEIGHT}`,
-    getRectPath(x, y - HALF_HEIGHT, markWidth, 12),
-    getRectPath(x, y - 3, markWidth, 6),
-    getRectPath(x, y + HALF_HEIGHT - 12, markWidth, 12),
+    createRectPath({ x, y: y - HALF_HEIGHT, width: markWidth, height: 12 }),
+    createRectPath({ x, y: y - 3, width: markWidth, height: 6 }),
+    createRectPath({ x, y: y + HALF_HEIGHT - 12, width: markWidth, height: 12 }),
   ];
   const labelX = getSideX(side, offsetX + 44);
   return (

@@ -7,10 +7,10 @@ import { Stroke } from '../indicators/Stroke';
 import { TotalFuelUsed } from '../indicators/TotalFuelUsed';
 import { Triangle } from '../indicators/Triangle';
 import { Valve, type ValveState } from '../indicators/Valve';
-import { getRectPath } from '../paths';
 import { CENTER_X, SIDES, type Pair } from '../sides';
 import { CROSSFEED_Y, FuelFeed, type FuelFeedState } from './FuelFeed';
 import { FuelTanks, type WingTanksState } from './FuelTanks';
+import { createRectPath } from '../../../paths';
 
 export interface FuelPageProps {
   feeds: Pair<FuelFeedState>;
@@ -71,7 +71,7 @@ export function FuelPage(props: FuelPageProps): ReactElement {
       <Label text="F.FLOW" x={20} y={436} size={SMALL_LABEL_SIZE} anchor="start" />
       <Label text="1+2  :" x={20} y={458} size={SMALL_LABEL_SIZE} anchor="start" />
       <Readout value={props.totalFuelFlowKgPerMin} unit="KG/MIN" x={190} y={458} />
-      <Stroke path={getRectPath(8, 474, 236, 40)} color="white" />
+      <Stroke path={createRectPath({ x: 8, y: 474, width: 236, height: 40 })} color="white" />
       <Label text="FOB :" x={20} y={502} size={22} anchor="start" />
       <Readout value={getFuelOnBoardKg(props)} unit="KG" x={190} y={503} size={24} />
       {isCenterFuelUnusable && <Stroke path="M106 494v15h87v-15" color="amber" />}

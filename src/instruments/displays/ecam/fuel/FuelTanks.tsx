@@ -1,11 +1,11 @@
 import { Fragment, type ReactElement } from 'react';
 
+import { createRectPath } from '../../../paths';
 import { getStatusColor, isInRange, type ValueRange } from '../colorRules';
 import { Label } from '../indicators/Label';
 import { Readout } from '../indicators/Readout';
 import { Stroke } from '../indicators/Stroke';
 import { Triangle } from '../indicators/Triangle';
-import { getRectPath } from '../paths';
 import { CENTER_X, getSideX, SIDES, type Pair } from '../sides';
 
 const OUTLINE_PATH =
@@ -85,7 +85,9 @@ export function FuelTanks({ wings, centerQuantityKg, isCenterFuelUnusable }: Fue
         </Fragment>
       ))}
       <Label text={centerQuantityKg.toFixed(0)} x={CENTER_X} y={QUANTITY_Y} size={22} color="green" />
-      {isCenterFuelUnusable && <Stroke path={getRectPath(262, 281, 76, 30)} color="amber" />}
+      {isCenterFuelUnusable && (
+        <Stroke path={createRectPath({ x: 262, y: 281, width: 76, height: 30 })} color="amber" />
+      )}
     </>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { createRectPath } from '../../../paths';
 import { getStatusColor } from '../colorRules';
 import { Label, SMALL_LABEL_SIZE } from '../indicators/Label';
 import { Stroke } from '../indicators/Stroke';
-import { getRectPath } from '../paths';
 
 export const RESERVOIR_TOP_Y = 408;
 const HEIGHT = 100;
@@ -29,8 +29,14 @@ export function Reservoir({ x, reservoir }: { x: number; reservoir: ReservoirSta
   return (
     <>
       <Stroke path={`M${x} ${RESERVOIR_TOP_Y}V${BOTTOM_Y}`} color="white" />
-      <Stroke path={getRectPath(x, RESERVOIR_TOP_Y, 7, NORMAL_BAND_HEIGHT)} color="green" />
-      <Stroke path={getRectPath(x, BOTTOM_Y - lowBandHeight, 7, lowBandHeight)} color="amber" />
+      <Stroke
+        path={createRectPath({ x, y: RESERVOIR_TOP_Y, width: 7, height: NORMAL_BAND_HEIGHT })}
+        color="green"
+      />
+      <Stroke
+        path={createRectPath({ x, y: BOTTOM_Y - lowBandHeight, width: 7, height: lowBandHeight })}
+        color="amber"
+      />
       <Stroke
         path={`M${x} ${BOTTOM_Y}h-11V${levelY}h11l-11 -10`}
         color={getStatusColor(isReservoirLevelNormal(reservoir))}

@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 import type { Point } from '../../../../domain/geometry/rect';
 import type { DisplayColor } from '../../displayDrawing';
 import type { ValueRange } from '../colorRules';
-import { getArcPath, getPolarPoint, getRadialPath } from '../paths';
 import { Label } from './Label';
 import { Stroke } from './Stroke';
+import { clampValue } from '../../../../domain/geometry/clampValue';
+import { getPolarPoint } from '../../../../domain/geometry/polar';
+import { createArcPath, createRadialPath } from '../../../paths';
 
 const TICK_LENGTH = 7;
 const LABEL_INSET = 21;
@@ -34,7 +36,7 @@ interface DialProps {
 
 /** Values outside the scale stop at its ends. */
 export function getDialAngleDeg({ min, max, startAngleDeg, endAngleDeg }: DialScale, value: number): number {
-  const ratio = (Math.min(Math.max(value, min), max) - min) / (max - min);
+  const ratio = (clampValue(value, min, max) - min) / (max - min);
   return startAngleDeg + ratio * (endAngleDeg - startAngleDeg);
 }
 
@@ -49,11 +51,11 @@ export function Dial({
   const { radius, ticks, labels = {}, needleStartRadius = 0 } = scale;
 
   function getRangePath({ min, max }: ValueRange): string {
-    return getArcPath(center, radius, getDialAngleDeg(scale, min), getDialAngleDeg(scale, max));
+    return createArcPath(center, radius, getDialAngleDeg(scale, min), getDialAngleDeg(scale, max));
   }
 
   function getMarkPath(markValue: number, innerRadius: number, outerRadius: number): string {
-    return getRadialPath(center, getDialAngleDeg(scale, markValue), innerRadius, outerRadius);
+    return createRadialPath(center, getDialAngleDeg(scale, markValue), innerRadius, outerRadius);
   }
 
   const tickPaths = ticks.map((tick) => getMarkPath(tick, radius - TICK_LENGTH, radius));

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import type { Point } from '../../../../domain/geometry/rect';
 import { getLabelColor, getStatusColor } from '../colorRules';
-import { getRectPath } from '../paths';
 import { Label } from './Label';
 import { Readout } from './Readout';
 import { Stroke } from './Stroke';
+import { createRectPath } from '../../../paths';
 
 const ROW_HEIGHT = 22;
 const TITLE_HEIGHT = 30;
@@ -42,7 +42,7 @@ export function ParameterBox({
   const isNormal = !hasFault && shownParameters.every((parameter) => parameter.isNormal);
   return (
     <>
-      <Stroke path={getRectPath(x - width / 2, y, width, height)} color="grey" fill="background" />
+      <Stroke path={createRectPath({ x: x - width / 2, y, width, height })} color="grey" fill="background" />
       <Label text={title} x={x} y={y + ROW_HEIGHT} size={TEXT_SIZE} color={getLabelColor(isNormal)} />
       {isOff && <Label text="OFF" x={x} y={y + height / 2 + 19} size={TEXT_SIZE} />}
       {shownParameters.map((parameter, index) => (

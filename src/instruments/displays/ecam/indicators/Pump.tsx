@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import type { Point } from '../../../../domain/geometry/rect';
 import { getStatusColor } from '../colorRules';
-import { getRectPath } from '../paths';
 import { Label } from './Label';
 import { Stroke } from './Stroke';
+import { createRectPath } from '../../../paths';
 
 const SIZE = 36;
 
@@ -28,7 +28,7 @@ export function Pump({ x, y, state }: PumpProps): ReactElement {
   return (
     <>
       <Stroke
-        path={getRectPath(x - SIZE / 2, y - SIZE / 2, SIZE, SIZE) + barPath}
+        path={createRectPath({ x: x - SIZE / 2, y: y - SIZE / 2, width: SIZE, height: SIZE }) + barPath}
         color={color}
         fill="background"
       />

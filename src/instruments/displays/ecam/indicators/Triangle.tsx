@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { Stroke } from './Stroke';
+import { getPolarPoint } from '../../../../domain/geometry/polar';
 import type { Point } from '../../../../domain/geometry/rect';
 import type { DisplayColor } from '../../displayDrawing';
-import { getPolarPoint } from '../paths';
-import { Stroke } from './Stroke';
 
 const ANGLES_DEG = { up: 0, right: 90, down: 180, left: 270 };
 const RADIUS = 10;

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { Point } from '../../../../domain/geometry/rect';
 import { getStatusColor } from '../colorRules';
-import { getCirclePath } from '../paths';
 import { Stroke } from './Stroke';
+import { createCirclePath } from '../../../paths';
 
 const RADIUS = 16;
 
@@ -23,7 +23,7 @@ export function Valve({ x, y, isOpen, isAbnormal = false, pipe = 'vertical' }: V
   const barPath = isBarVertical ? `M${x} ${y - RADIUS}v${2 * RADIUS}` : `M${x - RADIUS} ${y}h${2 * RADIUS}`;
   return (
     <Stroke
-      path={getCirclePath({ x, y }, RADIUS) + barPath}
+      path={createCirclePath({ x, y }, RADIUS) + barPath}
       color={getStatusColor(!isAbnormal)}
       fill="background"
     />

@@ -9,10 +9,10 @@ import { Heading, Label } from '../indicators/Label';
 import { LandingElevation, type LandingElevationState } from '../indicators/LandingElevation';
 import { Stroke } from '../indicators/Stroke';
 import { Triangle } from '../indicators/Triangle';
-import { getRadialPath } from '../paths';
 import { SIDES, type Pair, type Side } from '../sides';
 import { CabinDials } from './CabinDials';
 import type { CabinPressure } from './cabinPressure';
+import { createRadialPath } from '../../../paths';
 
 const HULL_PATH = 'M520 306V272H60V446H124v9M168 455v-9H248v9M292 455v-9h74M434 446h86V380h9';
 const OUTFLOW_HINGE = { x: 434, y: 446 };
@@ -49,7 +49,7 @@ function FlapValve({
 }): ReactElement {
   return (
     <>
-      <Stroke path={getRadialPath(hinge, angleDeg, 0, FLAP_LENGTH)} color={color} width={3.4} />
+      <Stroke path={createRadialPath(hinge, angleDeg, 0, FLAP_LENGTH)} color={color} width={3.4} />
       <Hinge point={hinge} />
     </>
   );

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import type { Point } from '../../../../domain/geometry/rect';
+import { createRadialPath } from '../../../paths';
 import { getStatusColor } from '../colorRules';
 import { Hinge } from '../indicators/Hinge';
 import { Stroke } from '../indicators/Stroke';
-import { getRadialPath } from '../paths';
 import type { Side } from '../sides';
 
 const DOOR_HALF_SPAN = 50;
@@ -43,7 +43,7 @@ function GearDoor({
   return (
     <>
       <Stroke
-        path={getRadialPath(hinge, isOpen ? 180 : -sign * 90, 0, isOpen ? 46 : length)}
+        path={createRadialPath(hinge, isOpen ? 180 : -sign * 90, 0, isOpen ? 46 : length)}
         color={getStatusColor(!isOpen)}
         width={3}
       />

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { createRectPath } from './paths';
 import { Shape } from './Shape';
 import { DISPLAY_SIZE } from '../../../../domain/content/displayGuide';
 import type { Rect } from '../../../../domain/geometry/rect';
+import { createRectPath } from '../../../paths';
 
 /** Paints the screen's black over whatever was drawn in `rects`, which is cheaper than a clip path. */
 export function Cover({ rects }: { rects: Rect[] }): ReactElement {
-  return <Shape path={rects.map(createRectPath)} fill="background" />;
+  return <Shape path={rects.map((rect) => createRectPath(rect))} fill="background" />;
 }
 
 export function ScreenBackground(): ReactElement {

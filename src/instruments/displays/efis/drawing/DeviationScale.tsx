@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { G } from 'react-native-svg';
 
 import { createTransform } from './angles';
-import { createCirclePath, createDiamondPath } from './paths';
-import { clamp } from './scales';
 import { Shape } from './Shape';
+import { clampValue } from '../../../../domain/geometry/clampValue';
 import type { Point } from '../../../../domain/geometry/rect';
+import { createCirclePath, createDiamondPath } from '../../../paths';
 
 /** Each deviation is positive where the beam lies right of, or above, the aircraft. */
 export interface IlsDeviation {
@@ -27,7 +27,7 @@ export function createDeviationDotsPath(dotSpacing: number): string[] {
 }
 
 export function getDeviationOffset(deviationDots: number, dotSpacing: number): number {
-  return clamp(deviationDots, -FULL_SCALE_DOTS, FULL_SCALE_DOTS) * dotSpacing;
+  return clampValue(deviationDots, -FULL_SCALE_DOTS, FULL_SCALE_DOTS) * dotSpacing;
 }
 
 export function DeviationScale({

@@ -1,8 +1,6 @@
 import type { Point } from '../../../../domain/geometry/rect';
 
-export function convertToRadians(angleDeg: number): number {
-  return (angleDeg * Math.PI) / 180;
-}
+export const ORIGIN: Point = { x: 0, y: 0 };
 
 /** Returns the equivalent bearing in [0, 360). */
 export function normalizeBearing(bearingDeg: number): number {
@@ -21,12 +19,6 @@ export function formatBearing(bearingDeg: number): string {
 /** A compass label is the bearing in tens of degrees. */
 export function formatCompassLabel(bearingDeg: number): string {
   return String(normalizeBearing(bearingDeg) / 10);
-}
-
-/** `angleDeg` runs clockwise from the top of the screen. */
-export function getPolarPoint(center: Point, radius: number, angleDeg: number): Point {
-  const angle = convertToRadians(angleDeg);
-  return { x: center.x + radius * Math.sin(angle), y: center.y - radius * Math.cos(angle) };
 }
 
 /** Returns an SVG transform that moves the origin to `origin` and turns the axes clockwise. */

@@ -1,4 +1,4 @@
-import { clamp } from './scales';
+import { clampValue } from '../../../../domain/geometry/clampValue';
 
 const MAX_SIDESLIP_G = 0.3;
 const UNITS_PER_G = 190;
@@ -9,5 +9,5 @@ export function getPitchMarkHalfWidth(markDeg: number): number {
 }
 
 export function getSideslipOffset(lateralAccelerationG: number): number {
-  return clamp(lateralAccelerationG, -MAX_SIDESLIP_G, MAX_SIDESLIP_G) * UNITS_PER_G;
+  return clampValue(lateralAccelerationG, -MAX_SIDESLIP_G, MAX_SIDESLIP_G) * UNITS_PER_G;
 }

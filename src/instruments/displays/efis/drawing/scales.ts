@@ -1,10 +1,6 @@
 /** `[value, offset]` pairs in ascending order of value. */
 export type ScaleStops = [[number, number], ...[number, number][]];
 
-export function clamp(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
-}
-
 /** Returns the multiples of `step` that lie within `halfRange` of `centerValue`, in ascending order. */
 export function listTickValues(centerValue: number, halfRange: number, step: number): number[] {
   const firstIndex = Math.ceil((centerValue - halfRange) / step);

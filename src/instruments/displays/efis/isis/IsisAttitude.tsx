@@ -3,13 +3,15 @@ import { G } from 'react-native-svg';
 
 import { ISIS_BOUNDS, ISIS_CENTER } from './isisLayout';
 import { DISPLAY_SIZE } from '../../../../domain/content/displayGuide';
+import { clampValue } from '../../../../domain/geometry/clampValue';
+import { convertToDegrees, getPolarPoint } from '../../../../domain/geometry/polar';
+import { createArcPath, createLinePath, createPolygonPath, createRadialPath } from '../../../paths';
 import { DisplayText } from '../../DisplayText';
-import { createTransform, getPolarPoint } from '../drawing/angles';
+import { createTransform } from '../drawing/angles';
 import { getPitchMarkHalfWidth, getSideslipOffset } from '../drawing/attitudeMarks';
 import { clipPolygon, clipPolyline, type ClipWindow } from '../drawing/clipping';
-import { createArcPath, createPolygonPath, createPolylinePath, createRadialPath } from '../drawing/paths';
 import { getCenteredBaseline } from '../drawing/readouts';
-import { clamp, listTickValues } from '../drawing/scales';
+import { listTickValues } from '../drawing/scales';
 import { Shape } from '../drawing/Shape';
 import type { AttitudeProps } from '../pfd/pfdProps';
 
@@ -22,13 +24,13 @@ const WINDOW_CURVE_RADIUS = 640;
 /** The window's top and bottom edges are shallow arcs. */
 const WINDOW: ClipWindow = [0, 180].flatMap((sideDeg) => {
   const arcCenter = getPolarPoint(ISIS_CENTER, 218 - WINDOW_CURVE_RADIUS, sideDeg);
-  const halfAngleDeg = (Math.asin((ISIS_BOUNDS.right - ISIS_CENTER.x) / WINDOW_CURVE_RADIUS) * 180) / Math.PI;
+  const halfAngleDeg = convertToDegrees(Math.asin((ISIS_BOUNDS.right - ISIS_CENTER.x) / WINDOW_CURVE_RADIUS));
   return listTickValues(0, 6, 1).map((step) =>
     getPolarPoint(arcCenter, WINDOW_CURVE_RADIUS, sideDeg + (step / 6) * halfAngleDeg),
   );
 });
 const ROLL_SCALE = [
-  createArcPath(ISIS_CENTER, ROLL_SCALE_RADIUS, 30),
+  createArcPath(ISIS_CENTER, ROLL_SCALE_RADIUS, -30, 30),
   ...[10, 20, 30, 45, 60].flatMap((bankDeg) =>
     [-bankDeg, bankDeg].map((angleDeg) =>
       createRadialPath(
@@ -44,7 +46,7 @@ const ZERO_MARK = `M0 ${-ROLL_SCALE_RADIUS - 2}l-16 -27h32Z`;
 const AIRCRAFT = 'M-106 -7h66v24h-13v-10h-53ZM106 -7h-66v24h13v-10h53ZM-8 -8h16v16h-16Z';
 
 export function IsisAttitude({ pitchDeg, rollDeg, lateralAccelerationG = 0 }: AttitudeProps): ReactElement {
-  const horizonOffset = clamp(pitchDeg * UNITS_PER_PITCH_DEG, -MAX_HORIZON_OFFSET, MAX_HORIZON_OFFSET);
+  const horizonOffset = clampValue(pitchDeg * UNITS_PER_PITCH_DEG, -MAX_HORIZON_OFFSET, MAX_HORIZON_OFFSET);
   const horizonCenter = getPolarPoint(ISIS_CENTER, horizonOffset, 180 - rollDeg);
   const horizon = [-90, 90].map((sideDeg) => getPolarPoint(horizonCenter, DISPLAY_SIZE, sideDeg - rollDeg));
   const ground = [...horizon, getPolarPoint(horizonCenter, 2 * DISPLAY_SIZE, 180 - rollDeg)];
@@ -65,7 +67,7 @@ export function IsisAttitude({ pitchDeg, rollDeg, lateralAccelerationG = 0 }: At
       <Shape path={createPolygonPath(WINDOW)} fill="sky" />
       <Shape path={createPolygonPath(clipPolygon(ground, WINDOW))} fill="ground" />
       <Shape
-        path={[...ROLL_SCALE, ...clipPolyline(horizon, WINDOW).map(createPolylinePath)]}
+        path={[...ROLL_SCALE, ...clipPolyline(horizon, WINDOW).map(createLinePath)]}
         stroke="white"
         strokeWidth={4}
       />

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { CompassScale } from './CompassScale';
 import type { MapProjection } from './mapProjection';
 import { RangeLabel } from './RangeLabel';
-import { createArcPath } from '../drawing/paths';
+import { createArcPath } from '../../../paths';
 import { Shape } from '../drawing/Shape';
 
 /** The compass meets the sides of the screen at this angle from the heading. */
@@ -15,7 +15,7 @@ export function ArcCompass({ projection }: { projection: MapProjection }): React
   return (
     <>
       <Shape
-        path={createArcPath(center, radius, ARC_HALF_ANGLE_DEG + 2.5)}
+        path={createArcPath(center, radius, -ARC_HALF_ANGLE_DEG - 2.5, ARC_HALF_ANGLE_DEG + 2.5)}
         stroke="white"
         strokeWidth={2.2}
       />
@@ -26,7 +26,7 @@ export function ArcCompass({ projection }: { projection: MapProjection }): React
         getLabelSize={(bearingDeg) => (bearingDeg % 30 === 0 ? 26 : 18)}
       />
       <Shape
-        path={[0.25, 0.5, 0.75].map((fraction) => createArcPath(center, fraction * radius, 84))}
+        path={[0.25, 0.5, 0.75].map((fraction) => createArcPath(center, fraction * radius, -84, 84))}
         stroke="white"
         strokeWidth={1.8}
         isDashed

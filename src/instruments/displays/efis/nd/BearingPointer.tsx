@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { createClippedPath, type MapProjection } from './mapProjection';
 import type { Navaid } from './ndProps';
+import { getPolarPoint } from '../../../../domain/geometry/polar';
 import type { Point } from '../../../../domain/geometry/rect';
 import type { DisplayColor } from '../../displayDrawing';
-import { getPolarPoint } from '../drawing/angles';
 import { Shape } from '../drawing/Shape';
 
 interface BearingPointerProps extends Navaid {

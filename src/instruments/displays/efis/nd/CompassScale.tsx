@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { G } from 'react-native-svg';
 
 import type { MapProjection } from './mapProjection';
+import { getPolarPoint } from '../../../../domain/geometry/polar';
+import { createRadialPath } from '../../../paths';
 import { DisplayText } from '../../DisplayText';
-import { createTransform, formatCompassLabel, getPolarPoint } from '../drawing/angles';
-import { createRadialPath } from '../drawing/paths';
+import { createTransform, formatCompassLabel } from '../drawing/angles';
 import { listTickValues } from '../drawing/scales';
 import { Shape } from '../drawing/Shape';
 

@@ -4,9 +4,10 @@ import { G } from 'react-native-svg';
 import { ARC_HALF_ANGLE_DEG } from './ArcCompass';
 import type { MapProjection } from './mapProjection';
 import type { NdMode } from './ndProps';
+import { getPolarPoint } from '../../../../domain/geometry/polar';
+import { createDiamondPath, createRadialPath } from '../../../paths';
 import { DisplayText } from '../../DisplayText';
-import { createTransform, formatBearing, getPolarPoint, getRelativeBearing } from '../drawing/angles';
-import { createDiamondPath, createRadialPath } from '../drawing/paths';
+import { createTransform, formatBearing, getRelativeBearing } from '../drawing/angles';
 import { Shape } from '../drawing/Shape';
 import type { HeadingProps } from '../pfd/pfdProps';
 

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import type { MapProjection } from './mapProjection';
 import type { NdProps, NdView, VorSignal } from './ndProps';
+import { createRectPath } from '../../../paths';
 import type { DisplayColor } from '../../displayDrawing';
 import { DisplayText } from '../../DisplayText';
 import { createTransform, formatBearing } from '../drawing/angles';
-import { createRectPath } from '../drawing/paths';
 import { createDecimalSpans, createDistanceSpans } from '../drawing/readouts';
 import { Shape } from '../drawing/Shape';
 import { TextRun, type TextSpan } from '../drawing/TextRun';

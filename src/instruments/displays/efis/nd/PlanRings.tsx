@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { MapProjection } from './mapProjection';
 import { createRadialTrianglePath, RoseRings } from './RoseRings';
+import { getPolarPoint } from '../../../../domain/geometry/polar';
 import { DisplayText } from '../../DisplayText';
-import { getPolarPoint } from '../drawing/angles';
 import { getCenteredBaseline } from '../drawing/readouts';
 import { Shape } from '../drawing/Shape';
 

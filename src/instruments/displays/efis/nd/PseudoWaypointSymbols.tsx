@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { projectVisibleItems, type MapProjection } from './mapProjection';
 import type { PseudoWaypoint } from './ndProps';
+import { createCirclePath } from '../../../paths';
 import type { DisplayColor } from '../../displayDrawing';
-import { createTransform } from '../drawing/angles';
-import { createCirclePath, ORIGIN } from '../drawing/paths';
+import { createTransform, ORIGIN } from '../drawing/angles';
 import { Shape } from '../drawing/Shape';
 
 interface PseudoWaypointSymbolsProps {

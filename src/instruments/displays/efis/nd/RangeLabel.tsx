@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { MapProjection } from './mapProjection';
+import { getPolarPoint } from '../../../../domain/geometry/polar';
 import { DisplayText } from '../../DisplayText';
-import { getPolarPoint } from '../drawing/angles';
 import { getCenteredBaseline } from '../drawing/readouts';
 
 interface RangeLabelProps {

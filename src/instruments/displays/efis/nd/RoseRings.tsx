@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import type { MapProjection } from './mapProjection';
 import { RangeLabel } from './RangeLabel';
+import { getPolarPoint } from '../../../../domain/geometry/polar';
 import type { Point } from '../../../../domain/geometry/rect';
-import { getPolarPoint } from '../drawing/angles';
-import { createCirclePath, createPolygonPath } from '../drawing/paths';
+import { createCirclePath, createPolygonPath } from '../../../paths';
 import { Shape } from '../drawing/Shape';
 
 /** The outer ring and the dashed half-range ring of the ROSE modes and PLAN. */

@@ -3,7 +3,7 @@ import { Fragment, type ReactElement } from 'react';
 import { MapLabel } from './MapLabel';
 import { createClippedPath, projectVisibleItems, type MapProjection } from './mapProjection';
 import type { Runway } from './ndProps';
-import { getPolarPoint } from '../drawing/angles';
+import { getPolarPoint } from '../../../../domain/geometry/polar';
 import { Shape } from '../drawing/Shape';
 
 /** At long ranges a runway is drawn at this length instead of to scale. */

@@ -3,10 +3,10 @@ import { G } from 'react-native-svg';
 
 import { projectVisibleItems, type MapProjection } from './mapProjection';
 import type { Traffic } from './ndProps';
+import { createCirclePath, createDiamondPath, createRadialPath } from '../../../paths';
 import type { DisplayColor } from '../../displayDrawing';
 import { DisplayText } from '../../DisplayText';
-import { createTransform } from '../drawing/angles';
-import { createCirclePath, createDiamondPath, createRadialPath, ORIGIN } from '../drawing/paths';
+import { createTransform, ORIGIN } from '../drawing/angles';
 import { listTickValues } from '../drawing/scales';
 import { Shape } from '../drawing/Shape';
 

@@ -3,8 +3,8 @@ import { Fragment, type ReactElement } from 'react';
 import { MapLabel } from './MapLabel';
 import { projectVisibleItems, type MapProjection } from './mapProjection';
 import type { MapPosition, RoutePoint } from './ndProps';
+import { createCirclePath, createDiamondPath } from '../../../paths';
 import type { DisplayColor } from '../../displayDrawing';
-import { createCirclePath, createDiamondPath } from '../drawing/paths';
 import { Shape } from '../drawing/Shape';
 
 export interface MapWaypoint extends RoutePoint {

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import { movePosition, projectPosition, type MapProjection } from './mapProjection';
 import type { MapPosition, Weather, WeatherCell } from './ndProps';
+import { convertToRadians } from '../../../../domain/geometry/polar';
+import { createPolygonPath } from '../../../paths';
 import type { DisplayColor } from '../../displayDrawing';
 import { DisplayText } from '../../DisplayText';
-import { convertToRadians } from '../drawing/angles';
 import { clipPolygon } from '../drawing/clipping';
-import { createPolygonPath } from '../drawing/paths';
 import { listTickValues } from '../drawing/scales';
 import { Shape } from '../drawing/Shape';
 

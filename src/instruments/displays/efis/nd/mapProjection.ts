@@ -1,8 +1,8 @@
 import type { MapPosition, NdMode } from './ndProps';
+import { convertToRadians, getPolarPoint } from '../../../../domain/geometry/polar';
 import type { Point } from '../../../../domain/geometry/rect';
-import { convertToRadians, getPolarPoint } from '../drawing/angles';
+import { createLinePath } from '../../../paths';
 import { clipPolygon, clipPolyline, isInsideWindow, type ClipWindow } from '../drawing/clipping';
-import { createPolylinePath } from '../drawing/paths';
 import { listTickValues } from '../drawing/scales';
 
 export interface MapProjection {
@@ -73,7 +73,7 @@ export function projectVisibleItems<Item extends MapPosition>(
 }
 
 export function createClippedPath(polylines: Point[][], { clipWindow }: MapProjection): string[] {
-  return polylines.flatMap((polyline) => clipPolyline(polyline, clipWindow)).map(createPolylinePath);
+  return polylines.flatMap((polyline) => clipPolyline(polyline, clipWindow)).map(createLinePath);
 }
 
 export function movePosition(

@@ -12,11 +12,11 @@ import {
   TARGET_COLORS,
 } from './pfdLayout';
 import type { AltitudeProps, PfdProps } from './pfdProps';
+import { createRectPath } from '../../../paths';
 import type { DisplayColor } from '../../displayDrawing';
 import { DisplayText, measureTextWidth } from '../../DisplayText';
 import { AltitudeWindow } from '../drawing/AltitudeWindow';
 import { Cover } from '../drawing/Cover';
-import { createRectPath } from '../drawing/paths';
 import { formatAltitudeLabel, getCenteredBaseline } from '../drawing/readouts';
 import { listTickValues } from '../drawing/scales';
 import { Shape } from '../drawing/Shape';

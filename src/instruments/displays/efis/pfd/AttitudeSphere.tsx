@@ -12,12 +12,13 @@ import {
 } from './pfdLayout';
 import type { AttitudeProps, PfdProps } from './pfdProps';
 import { PitchScale } from './PitchScale';
+import { clampValue } from '../../../../domain/geometry/clampValue';
+import { createCirclePath } from '../../../paths';
 import { DisplayText } from '../../DisplayText';
-import { createTransform } from '../drawing/angles';
+import { createTransform, ORIGIN } from '../drawing/angles';
 import { getSideslipOffset } from '../drawing/attitudeMarks';
 import { Cover } from '../drawing/Cover';
-import { createCirclePath, ORIGIN } from '../drawing/paths';
-import { clamp, listTickValues } from '../drawing/scales';
+import { listTickValues } from '../drawing/scales';
 import { Shape } from '../drawing/Shape';
 
 type AttitudeSphereProps = AttitudeProps & Pick<PfdProps, 'headingDeg' | 'law' | 'radioHeightFt' | 'minimum'>;
@@ -44,7 +45,7 @@ function createLowerSegmentPath(y: number): string {
 }
 
 function clampToWindow(y: number): number {
-  return clamp(y, -PITCH_WINDOW_HALF_HEIGHT, PITCH_WINDOW_HALF_HEIGHT);
+  return clampValue(y, -PITCH_WINDOW_HALF_HEIGHT, PITCH_WINDOW_HALF_HEIGHT);
 }
 
 export function AttitudeSphere(props: AttitudeSphereProps): ReactElement {

@@ -3,15 +3,16 @@ import type { ReactElement } from 'react';
 import { PFD_CENTER, SPHERE_RADIUS } from './pfdLayout';
 import type { PfdProps } from './pfdProps';
 import { ProtectionMarks } from './ProtectionMarks';
-import { createTransform, getPolarPoint } from '../drawing/angles';
-import { createArcPath, createPolylinePath, createRadialPath } from '../drawing/paths';
+import { getPolarPoint } from '../../../../domain/geometry/polar';
+import { createArcPath, createLinePath, createRadialPath } from '../../../paths';
+import { createTransform } from '../drawing/angles';
 import { Shape } from '../drawing/Shape';
 
 const BANK_LIMIT_DEG = 67;
 
 function createBoxMarkPath(bankDeg: number): string {
   const outerRadius = SPHERE_RADIUS + (Math.abs(bankDeg) === 30 ? 14 : 9);
-  return createPolylinePath([
+  return createLinePath([
     getPolarPoint(PFD_CENTER, SPHERE_RADIUS, bankDeg - 1.5),
     getPolarPoint(PFD_CENTER, outerRadius, bankDeg - 1.4),
     getPolarPoint(PFD_CENTER, outerRadius, bankDeg + 1.4),
@@ -20,7 +21,7 @@ function createBoxMarkPath(bankDeg: number): string {
 }
 
 const SCALE = [
-  createArcPath(PFD_CENTER, SPHERE_RADIUS, 31.5),
+  createArcPath(PFD_CENTER, SPHERE_RADIUS, -31.5, 31.5),
   ...[-30, -20, -10, 10, 20, 30].map(createBoxMarkPath),
   ...[-45, 45].map((bankDeg) => createRadialPath(PFD_CENTER, bankDeg, SPHERE_RADIUS, SPHERE_RADIUS + 16)),
 ];

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { AltitudeProps } from './pfdProps';
+import { createRectPath } from '../../../paths';
 import { DisplayText } from '../../DisplayText';
-import { createRectPath } from '../drawing/paths';
 import { Shape } from '../drawing/Shape';
 import { TextRun, type TextSpan } from '../drawing/TextRun';
 

@@ -3,16 +3,16 @@ import { G } from 'react-native-svg';
 
 import { getPitchOffset, PFD_CENTER } from './pfdLayout';
 import type { FlightDirectorCommands } from './pfdProps';
+import { clampValue } from '../../../../domain/geometry/clampValue';
 import { createTransform } from '../drawing/angles';
-import { clamp } from '../drawing/scales';
 import { Shape } from '../drawing/Shape';
 
 const BAR_HALF_LENGTH = 72;
 const UNITS_PER_LATERAL_DEG = 2;
 
 export function FlightDirector({ pitchDeg, lateral }: FlightDirectorCommands): ReactElement {
-  const y = clamp(-getPitchOffset(pitchDeg), -BAR_HALF_LENGTH, BAR_HALF_LENGTH);
-  const x = clamp(lateral.angleDeg * UNITS_PER_LATERAL_DEG, -BAR_HALF_LENGTH, BAR_HALF_LENGTH);
+  const y = clampValue(-getPitchOffset(pitchDeg), -BAR_HALF_LENGTH, BAR_HALF_LENGTH);
+  const x = clampValue(lateral.angleDeg * UNITS_PER_LATERAL_DEG, -BAR_HALF_LENGTH, BAR_HALF_LENGTH);
   const bars = [
     `M${-BAR_HALF_LENGTH} ${y}H${BAR_HALF_LENGTH}`,
     lateral.axis === 'roll' ? `M${x} ${-BAR_HALF_LENGTH}V${BAR_HALF_LENGTH}` : '',

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { FlightModes, Minimum, ThrustMode } from './pfdProps';
+import { createRectPath } from '../../../paths';
 import type { DisplayColor } from '../../displayDrawing';
-import { createRectPath } from '../drawing/paths';
 import { Shape } from '../drawing/Shape';
 import { TextRun, type TextSpan } from '../drawing/TextRun';
 

@@ -3,9 +3,9 @@ import { G } from 'react-native-svg';
 
 import { getPitchOffset, PFD_CENTER, UNITS_PER_HEADING_DEG } from './pfdLayout';
 import type { AttitudeProps } from './pfdProps';
-import { createTransform } from '../drawing/angles';
-import { createCirclePath, ORIGIN } from '../drawing/paths';
-import { clamp } from '../drawing/scales';
+import { clampValue } from '../../../../domain/geometry/clampValue';
+import { createCirclePath } from '../../../paths';
+import { createTransform, ORIGIN } from '../drawing/angles';
 import { Shape } from '../drawing/Shape';
 
 interface FlightPathVectorProps extends AttitudeProps {
@@ -24,8 +24,8 @@ export function FlightPathVector({
   driftDeg,
 }: FlightPathVectorProps): ReactElement {
   const offset = {
-    x: clamp(driftDeg * UNITS_PER_HEADING_DEG, -MAX_OFFSET, MAX_OFFSET),
-    y: clamp(getPitchOffset(pitchDeg) - getPitchOffset(flightPathAngleDeg), -MAX_OFFSET, MAX_OFFSET),
+    x: clampValue(driftDeg * UNITS_PER_HEADING_DEG, -MAX_OFFSET, MAX_OFFSET),
+    y: clampValue(getPitchOffset(pitchDeg) - getPitchOffset(flightPathAngleDeg), -MAX_OFFSET, MAX_OFFSET),
   };
 
   // The position is measured along the rolled horizon, but the wings stay level with the aircraft's.

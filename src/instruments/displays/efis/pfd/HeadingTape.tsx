@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 
 import { PFD_CENTER, SPHERE_HALF_WIDTH, UNITS_PER_HEADING_DEG } from './pfdLayout';
 import type { HeadingProps } from './pfdProps';
+import { clampValue } from '../../../../domain/geometry/clampValue';
+import { createDiamondPath, createRectPath } from '../../../paths';
 import { DisplayText } from '../../DisplayText';
 import { formatBearing, formatCompassLabel, getRelativeBearing } from '../drawing/angles';
 import { Cover } from '../drawing/Cover';
-import { createDiamondPath, createRectPath } from '../drawing/paths';
-import { clamp, listTickValues } from '../drawing/scales';
+import { listTickValues } from '../drawing/scales';
 import { Shape } from '../drawing/Shape';
 
 interface HeadingTapeProps extends HeadingProps {
@@ -32,7 +33,7 @@ function SelectedHeading({ x, bearingDeg }: { x: number; bearingDeg: number }): 
   return (
     <DisplayText
       text={formatBearing(bearingDeg)}
-      x={clamp(x, LEFT + 18, RIGHT - 18)}
+      x={clampValue(x, LEFT + 18, RIGHT - 18)}
       y={TOP - 6}
       size={19}
       color="cyan"
@@ -44,7 +45,7 @@ function SelectedHeading({ x, bearingDeg }: { x: number; bearingDeg: number }): 
 function IlsCourse({ x, bearingDeg }: { x: number; bearingDeg: number }): ReactElement {
   if (isOnScale(x))
     return <Shape path={`M${x} ${TOP + 4}v38m-9 -11h18`} stroke="magenta" strokeWidth={3.2} />;
-  const edgeX = clamp(x, LEFT, RIGHT);
+  const edgeX = clampValue(x, LEFT, RIGHT);
   return (
     <>
       <Shape

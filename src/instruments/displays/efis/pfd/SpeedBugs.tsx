@@ -2,9 +2,9 @@ import { Fragment, type ReactElement } from 'react';
 
 import { getSpeedY, isOnTape, TAPE_TOP } from './pfdLayout';
 import type { SpeedMarks, SpeedProps } from './pfdProps';
+import { createCirclePath } from '../../../paths';
 import type { DisplayColor } from '../../displayDrawing';
 import { DisplayText } from '../../DisplayText';
-import { createCirclePath } from '../drawing/paths';
 import { getCenteredBaseline } from '../drawing/readouts';
 import { Shape } from '../drawing/Shape';
 

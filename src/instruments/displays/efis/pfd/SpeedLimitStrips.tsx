@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { clampToTape, getSpeedY, TAPE_BOTTOM, TAPE_TOP } from './pfdLayout';
 import type { SpeedProps } from './pfdProps';
-import { createRectPath } from '../drawing/paths';
+import { createRectPath } from '../../../paths';
 import { Shape } from '../drawing/Shape';
 
 const STRIP_LEFT = 72;

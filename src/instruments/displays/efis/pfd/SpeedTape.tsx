@@ -15,9 +15,9 @@ import {
 import type { SpeedProps } from './pfdProps';
 import { SpeedBugs } from './SpeedBugs';
 import { SpeedLimitStrips } from './SpeedLimitStrips';
+import { createRectPath } from '../../../paths';
 import { DisplayText } from '../../DisplayText';
 import { Cover } from '../drawing/Cover';
-import { createRectPath } from '../drawing/paths';
 import { formatMach, getCenteredBaseline, MIN_AIRSPEED_KT } from '../drawing/readouts';
 import { listTickValues } from '../drawing/scales';
 import { Shape } from '../drawing/Shape';

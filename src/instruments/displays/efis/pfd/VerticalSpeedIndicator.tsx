@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { isVerticalSpeedExcessive } from './pfdAlerts';
 import { getVerticalSpeedY, PFD_CENTER } from './pfdLayout';
 import type { PfdProps, VerticalSpeedBand } from './pfdProps';
+import { createRectPath } from '../../../paths';
 import type { DisplayColor } from '../../displayDrawing';
 import { DisplayText } from '../../DisplayText';
 import { Cover } from '../drawing/Cover';
-import { createRectPath } from '../drawing/paths';
 import { getCenteredBaseline } from '../drawing/readouts';
 import { Shape } from '../drawing/Shape';
 

@@ -1,7 +1,8 @@
 import type { TargetSource } from './pfdProps';
+import { clampValue } from '../../../../domain/geometry/clampValue';
 import type { Point, Rect } from '../../../../domain/geometry/rect';
 import type { DisplayColor } from '../../displayDrawing';
-import { clamp, interpolateOffset, type ScaleStops } from '../drawing/scales';
+import { interpolateOffset, type ScaleStops } from '../drawing/scales';
 
 /** The aircraft symbol. Every tape has its reference line at this height. */
 export const PFD_CENTER: Point = { x: 260, y: 305 };
@@ -53,7 +54,7 @@ export function isOnTape(y: number): boolean {
 }
 
 export function clampToTape(y: number): number {
-  return clamp(y, TAPE_TOP, TAPE_BOTTOM);
+  return clampValue(y, TAPE_TOP, TAPE_BOTTOM);
 }
 
 /** Returns the baseline of a target's figure, beyond the end of the tape that `y` has passed. */

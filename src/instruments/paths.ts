@@ -1,23 +1,10 @@
-import type { Point, Rect } from '../../domain/geometry/rect';
+import { getPolarAngleDeg, getPolarPoint } from '../domain/geometry/polar';
+import type { Point, Rect } from '../domain/geometry/rect';
 
 // Every closed path runs clockwise: in a merged path, opposite windings would cancel where they overlap.
 
 function round(length: number): number {
   return Math.round(length * 100) / 100;
-}
-
-export function offsetPoint<Shape extends Point>(shape: Shape, deltaX: number, deltaY: number): Shape {
-  return { ...shape, x: shape.x + deltaX, y: shape.y + deltaY };
-}
-
-export function createCenteredRect({ x, y }: Point, width: number, height: number): Rect {
-  return { x: x - width / 2, y: y - height / 2, width, height };
-}
-
-/** `angleDeg` is clockwise from 12 o'clock. */
-export function getPolarPoint({ x, y }: Point, radius: number, angleDeg: number): Point {
-  const angleRad = (angleDeg * Math.PI) / 180;
-  return { x: x + radius * Math.sin(angleRad), y: y - radius * Math.cos(angleRad) };
 }
 
 export function createRectPath({ x, y, width, height }: Rect, cornerRadius = 0): string {
@@ -54,16 +41,35 @@ export function createArcPath(
 }
 
 export function createLinePath(points: Point[]): string {
-  return `M${points.map(({ x, y }) => `${round(x)} ${round(y)}`).join('L')}`;
+  return points.map(({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${round(x)} ${round(y)}`).join('');
+}
+
+export function createRadialPath(
+  center: Point,
+  angleDeg: number,
+  innerRadius: number,
+  outerRadius: number,
+): string {
+  return createLinePath([innerRadius, outerRadius].map((radius) => getPolarPoint(center, radius, angleDeg)));
 }
 
 /** Accepts `points` in either winding. */
 export function createPolygonPath(points: Point[]): string {
+  if (points.length === 0) return '';
   const signedArea = points.reduce((sum, point, index) => {
     const nextPoint = points[index + 1] ?? points[0] ?? point;
     return sum + point.x * nextPoint.y - nextPoint.x * point.y;
   }, 0);
   return `${createLinePath(signedArea < 0 ? [...points].reverse() : points)}z`;
+}
+
+export function createDiamondPath({ x, y }: Point, halfWidth: number, halfHeight: number): string {
+  return createPolygonPath([
+    { x: x - halfWidth, y },
+    { x, y: y - halfHeight },
+    { x: x + halfWidth, y },
+    { x, y: y + halfHeight },
+  ]);
 }
 
 /** A bar with round ends, centred on `start` and `end`, that may taper. */
@@ -73,7 +79,7 @@ export function createCapsulePath(
   startRadius: number,
   endRadius = startRadius,
 ): string {
-  const angleDeg = (Math.atan2(end.x - start.x, start.y - end.y) * 180) / Math.PI;
+  const angleDeg = getPolarAngleDeg(start, end);
   const sides = createPolygonPath([
     getPolarPoint(start, startRadius, angleDeg - 90),
     getPolarPoint(end, endRadius, angleDeg - 90),

@@ -1,0 +1,20 @@
+import type { Point } from './rect';
+
+export function convertToRadians(angleDeg: number): number {
+  return (angleDeg * Math.PI) / 180;
+}
+
+export function convertToDegrees(angleRad: number): number {
+  return (angleRad * 180) / Math.PI;
+}
+
+/** `angleDeg` is clockwise from 12 o'clock. */
+export function getPolarPoint({ x, y }: Point, radius: number, angleDeg: number): Point {
+  const angleRad = convertToRadians(angleDeg);
+  return { x: x + radius * Math.sin(angleRad), y: y - radius * Math.cos(angleRad) };
+}
+
+/** Returns the direction from `center` to `point`, clockwise from 12 o'clock. */
+export function getPolarAngleDeg(center: Point, point: Point): number {
+  return convertToDegrees(Math.atan2(point.x - center.x, center.y - point.y));
+}
