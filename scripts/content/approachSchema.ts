@@ -63,11 +63,12 @@ const profileSchema = z.strictObject({
       z.strictObject({ startDistanceNm: z.number(), endDistanceNm: z.number(), heightFt: heightFtSchema }),
     )
     .optional(),
+  isAutoland: z.boolean().optional(),
   features: z.array(z.enum(PROFILE_FEATURES)).optional(),
   fixes: z.array(labelledDistanceSchema),
-  modes: z.array(labelledDistanceSchema).min(1),
+  modes: z.array(labelledDistanceSchema.partial({ label: true })).min(1),
   points: z
-    .array(z.strictObject({ ...pointShape, distanceNm: z.number() }))
+    .array(z.strictObject({ ...pointShape, distanceNm: z.number(), isOverhead: z.boolean().optional() }))
     .min(4)
     .max(7),
 });

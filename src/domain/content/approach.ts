@@ -10,7 +10,7 @@ export const CALLOUT_SPEAKERS = ['PF', 'PM', 'AUTO'] as const;
 export const NAVAID_TYPES = ['glideslope', 'localiser', 'vor', 'vor-dme', 'ndb', 'satellite'] as const;
 export type NavaidType = (typeof NAVAID_TYPES)[number];
 
-export const PROFILE_FEATURES = ['approach-lights', 'radio-height', 'cold-path', 'autoland'] as const;
+export const PROFILE_FEATURES = ['approach-lights', 'radio-height', 'cold-path'] as const;
 export type ProfileFeature = (typeof PROFILE_FEATURES)[number];
 
 export interface ApproachMinimum {
@@ -76,11 +76,14 @@ export interface ProfileDrawing {
   outboundHeightFt?: number;
   /** The lowest height allowed between two distances. */
   stepDowns?: { startDistanceNm: number; endDistanceNm: number; heightFt: number }[];
+  /** True when the path goes on through the flare and the rollout. */
+  isAutoland?: boolean;
   features?: ProfileFeature[];
   fixes: { label: string; distanceNm: number }[];
-  /** The vertical mode from each distance onwards. */
-  modes: { label: string; distanceNm: number }[];
-  points: (ConfigurationPoint & { distanceNm: number })[];
+  /** The vertical mode from each distance onwards. `label` is absent for manual flight. */
+  modes: { label?: string; distanceNm: number }[];
+  /** A point lies on the inbound path, or with `isOverhead` at `outboundHeightFt`. */
+  points: (ConfigurationPoint & { distanceNm: number; isOverhead?: boolean })[];
 }
 
 /** The origin is the landing threshold. The landing direction is +x, and +y is to its left. */
