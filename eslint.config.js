@@ -104,5 +104,18 @@ module.exports = defineConfig([
     files: ['src/domain/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: [DEVICE_PACKAGES, UI_PACKAGES] }] },
   },
+  {
+    files: ['test/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "ExpressionStatement > CallExpression[callee.object.name='fc'][callee.property.name='assert']",
+          message: 'fc.assert returns a promise: await it.',
+        },
+      ],
+    },
+  },
   { files: ['src/**/*.generated.ts'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
 ]);

@@ -2,20 +2,20 @@ import { isRunningInExpoGo } from 'expo';
 import { Platform } from 'react-native';
 
 import { browserSpeech } from './browserSpeech';
-import { openBrowserDialect } from './openBrowserDialect';
+import { openBrowserConnection } from './openBrowserConnection';
 import { createNativeServices } from '../src/platform/createNativeServices';
-import { openExpoDialect } from '../src/platform/expoDatabase';
+import { openExpoConnection } from '../src/platform/expoDatabase';
 import type { Services } from '../src/services/services';
 
 /** The production adapters, except those that cannot run in the browser or in Expo Go. */
 export function createDevServices(): Services {
   const services = createNativeServices();
   if (Platform.OS === 'web') {
-    return { ...services, openDatabaseDialect: openBrowserDialect, speech: browserSpeech };
+    return { ...services, openSqliteConnection: openBrowserConnection, speech: browserSpeech };
   }
   if (isRunningInExpoGo()) {
     // Expo Go does not contain the local backup-exclusion module.
-    return { ...services, openDatabaseDialect: () => openExpoDialect(() => Promise.resolve()) };
+    return { ...services, openSqliteConnection: () => openExpoConnection(() => Promise.resolve()) };
   }
   return services;
 }

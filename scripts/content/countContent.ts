@@ -1,5 +1,6 @@
 import type { ContentFiles } from './readContent';
 import { flattenSteps, type Procedure } from '../../src/domain/content/procedure';
+import { MCDU_PAGE_IDS } from '../../src/domain/mcdu/state';
 
 export function countContent(content: ContentFiles): Record<string, number> {
   const procedures = [...content.normalFiles, ...content.abnormalFiles].map(({ data }) => data);
@@ -20,6 +21,9 @@ export function countContent(content: ContentFiles): Record<string, number> {
     panelCount: panels.length,
     controlCount: panels.flatMap((panel) => panel.controls).length,
     displayGuideCount: content.displayFiles.length,
+    mcduPageCount: MCDU_PAGE_IDS.length,
+    walkthroughCount: content.walkthroughFiles.filter(({ data }) => data.group !== 'approach').length,
+    approachCount: content.approachFiles.length,
     limitCount: content.limitFiles.flatMap(({ data }) => data).length,
   };
 }

@@ -1,9 +1,15 @@
 import { z } from 'zod';
 
 import { idSchema, literalTextSchema, rectSchema, textSchema } from './fieldSchemas';
+import { mcduSetupSchema } from './walkthroughSchema';
 import { DISPLAY_GROUPS, type DisplayGuide } from '../../src/domain/content/displayGuide';
 
-const situationSchema = z.strictObject({ id: idSchema, label: literalTextSchema, description: textSchema });
+const situationSchema = z.strictObject({
+  id: idSchema,
+  label: literalTextSchema,
+  description: textSchema,
+  mcduSetup: mcduSetupSchema.optional(),
+});
 
 export const displayGuideSchema: z.ZodType<DisplayGuide> = z.strictObject({
   id: idSchema,

@@ -1,10 +1,13 @@
 import { findDisplayGuideErrors, findPanelReferenceErrors } from './findInstrumentErrors';
 import { findPanelErrors } from './findPanelErrors';
 import { findPhaseErrors, findProcedureErrors } from './findProcedureErrors';
+import { findWalkthroughErrors } from './findWalkthroughErrors';
 import { findDuplicateErrors, findUnknownErrors } from './idErrors';
 import type { ContentFile, ContentFiles } from './readContent';
 import { createLimitLookup } from '../../src/domain/content/limit';
 import type { Procedure } from '../../src/domain/content/procedure';
+import { createMcdu } from '../../src/domain/mcdu/createMcdu';
+import { createPerformanceModel } from '../../src/domain/performance/performanceModel';
 
 /** Returns one message for each duplicate id, broken cross-reference, overlap and invalid text. */
 export function findContentErrors(content: ContentFiles): string[] {
@@ -18,6 +21,9 @@ export function findContentErrors(content: ContentFiles): string[] {
   const panels = content.panelFiles.map(({ data }) => data);
   const controls = panels.flatMap((panel) => panel.controls);
   const displayIds = content.displayFiles.map(({ data }) => data.id);
+
+  const walkthroughIds = content.walkthroughFiles.map(({ data }) => data.id);
+  const mcdu = createMcdu(content.navigationDatabase, createPerformanceModel(getLimit));
 
   function findFileErrors<Data extends { id: string; sourceIds: string[] }>(
     files: ContentFile<Data>[],
@@ -43,5 +49,11 @@ export function findContentErrors(content: ContentFiles): string[] {
     ...findPanelErrors(panels),
     ...findFileErrors(content.panelFiles, (panel) => findPanelReferenceErrors(panel, displayIds, getLimit)),
     ...findFileErrors(content.displayFiles, (guide) => findDisplayGuideErrors(guide, getLimit)),
+    ...findFileErrors(content.walkthroughFiles, (walkthrough) =>
+      findWalkthroughErrors(walkthrough, mcdu, getLimit),
+    ),
+    ...findFileErrors(content.approachFiles, ({ setupWalkthroughId }) =>
+      findUnknownErrors('setupWalkthroughId', setupWalkthroughId ? [setupWalkthroughId] : [], walkthroughIds),
+    ),
   ];
 }

@@ -1,11 +1,9 @@
 import { findTextErrors, type TextField } from './findTextErrors';
 import { findDuplicateErrors, findUnknownErrors } from './idErrors';
-import { DISPLAY_SIZE, type DisplayGuide } from '../../src/domain/content/displayGuide';
+import { DISPLAY_RECT, type DisplayGuide } from '../../src/domain/content/displayGuide';
 import type { LimitLookup } from '../../src/domain/content/limit';
 import type { Panel } from '../../src/domain/flightDeck/panel';
 import { containsRect } from '../../src/domain/geometry/rect';
-
-const DISPLAY_RECT = { x: 0, y: 0, width: DISPLAY_SIZE, height: DISPLAY_SIZE };
 
 export function findDisplayGuideErrors(
   { summary, situations, callouts }: DisplayGuide,

@@ -8,7 +8,7 @@ import {
   type Procedure,
   type Step,
 } from '../../src/domain/content/procedure';
-import type { Control } from '../../src/domain/flightDeck/panel';
+import type { Control, ControlPositions } from '../../src/domain/flightDeck/panel';
 
 const MAX_BRANCH_DEPTH = 2;
 
@@ -28,11 +28,21 @@ function getIdsOfType(procedures: Procedure[], type: Procedure['type']): string[
   return procedures.filter((procedure) => procedure.type === type).map(({ id }) => id);
 }
 
-function findActionErrors({ controlId, positionId }: ControlAction, controls: Control[]): string[] {
+function convertToActions(positions: ControlPositions = {}): ControlAction[] {
+  return Object.entries(positions).map(([controlId, positionId]) => ({ controlId, positionId }));
+}
+
+function findActionErrors(
+  { controlId, positionId, otherPositionIds = [] }: ControlAction,
+  controls: Control[],
+): string[] {
   const control = controls.find(({ id }) => id === controlId);
   if (!control) return [`Unknown controlId "${controlId}"`];
-  const isKnownPosition = positionId === undefined || control.positions.some(({ id }) => id === positionId);
-  return isKnownPosition ? [] : [`Unknown positionId "${positionId}" of controlId "${controlId}"`];
+  const positionIds = positionId === undefined ? [] : [positionId, ...otherPositionIds];
+  const knownIds = control.positions.map(({ id }) => id);
+  return findUnknownErrors('positionId', positionIds, knownIds).map(
+    (error) => `${error} of controlId "${controlId}"`,
+  );
 }
 
 export function findProcedureErrors(
@@ -46,7 +56,11 @@ export function findProcedureErrors(
   const branchIdLists = steps.flatMap((step) =>
     step.type === 'condition' ? [step.branches.map(({ id }) => id)] : [],
   );
-  const actions = steps.flatMap((step) => (step.type === 'item' ? step.controls : []));
+  const items = steps.filter((step) => step.type === 'item');
+  const actions = [
+    ...items.flatMap((item) => [...item.controls, ...convertToActions(item.resultingPositions)]),
+    ...(procedure.type === 'abnormal' ? convertToActions(procedure.initialPositions) : []),
+  ];
   const precedingFlowIds = procedure.type === 'abnormal' ? [procedure.precedingFlowId] : [];
   const branchDepth = getBranchDepth(procedure.steps);
   return [

@@ -12,6 +12,10 @@ function formatEntries(entries: string[]): string {
   return entries.map((entry) => `    ${entry},`).join('\n');
 }
 
+function formatListLoader(files: { filePath: string }[]): string {
+  return `() => [\n${formatEntries(files.map(({ filePath }) => formatRequire(filePath)))}\n  ]`;
+}
+
 function formatRecords(records: object[]): string {
   return formatEntries(records.map((record) => JSON.stringify(record)));
 }
@@ -54,12 +58,11 @@ ${formatRecords(abnormalSummaries)}
   procedureLoaders: {
 ${formatEntries(procedureLoaders)}
   },
-  loadPanels: () => [
-${formatEntries(content.panelFiles.map(({ filePath }) => formatRequire(filePath)))}
-  ],
-  loadDisplayGuides: () => [
-${formatEntries(content.displayFiles.map(({ filePath }) => formatRequire(filePath)))}
-  ],
+  loadPanels: ${formatListLoader(content.panelFiles)},
+  loadDisplayGuides: ${formatListLoader(content.displayFiles)},
+  loadWalkthroughs: ${formatListLoader(content.walkthroughFiles)},
+  loadApproaches: ${formatListLoader(content.approachFiles)},
+  loadNavigationDatabase: () => ${formatRequire('navigation/database.json')},
   loadLimits: () => [
 ${formatEntries(content.limitFiles.map(({ filePath }) => `...${formatRequire(filePath)}`))}
   ],

@@ -2,14 +2,20 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 
+import { approachSchema } from './approachSchema';
 import { displayGuideSchema } from './displayGuideSchema';
+import { navigationDatabaseSchema } from './navigationSchema';
 import { panelSchema } from './panelSchema';
 import * as schemas from './schemas';
+import { walkthroughSchema } from './walkthroughSchema';
+import type { Approach } from '../../src/domain/content/approach';
 import type { DisplayGuide } from '../../src/domain/content/displayGuide';
 import type { Limit } from '../../src/domain/content/limit';
 import type { Phase } from '../../src/domain/content/manifest';
 import type { AbnormalProcedure, NormalProcedure } from '../../src/domain/content/procedure';
+import type { Walkthrough } from '../../src/domain/content/walkthrough';
 import type { Panel } from '../../src/domain/flightDeck/panel';
+import type { NavigationDatabase } from '../../src/domain/navigation/navigationDatabase';
 
 export interface ContentFile<Data> {
   /** Relative to the content directory, with forward slashes. */
@@ -27,6 +33,9 @@ export interface ContentFiles {
   abnormalFiles: ContentFile<AbnormalProcedure>[];
   panelFiles: ContentFile<Panel>[];
   displayFiles: ContentFile<DisplayGuide>[];
+  walkthroughFiles: ContentFile<Walkthrough>[];
+  approachFiles: ContentFile<Approach>[];
+  navigationDatabase: NavigationDatabase;
 }
 
 /** Reads every content file. Throws at the first one that does not match its schema. */
@@ -58,5 +67,8 @@ export function readContent(contentDirectory = 'content'): ContentFiles {
     abnormalFiles: readDirectory('abnormal', schemas.abnormalProcedureSchema),
     panelFiles: readDirectory('panels', panelSchema),
     displayFiles: readDirectory('displays', displayGuideSchema),
+    walkthroughFiles: readDirectory('walkthroughs', walkthroughSchema),
+    approachFiles: readDirectory('approaches', approachSchema),
+    navigationDatabase: readFile('navigation/database.json', navigationDatabaseSchema),
   };
 }

@@ -13,6 +13,7 @@ import {
 } from '../../src/domain/content/procedure';
 import { FLIGHT_DATA_FIELDS } from '../../src/domain/flightData/flightData';
 
+const positionsSchema = z.record(idSchema, idSchema).optional();
 const timerSecondsSchema = z.int().positive().optional();
 
 const stepSchema: z.ZodType<Step> = z.lazy(() =>
@@ -23,7 +24,16 @@ const stepSchema: z.ZodType<Step> = z.lazy(() =>
       challenge: textSchema,
       response: textSchema,
       explanation: textSchema,
-      controls: z.array(z.strictObject({ controlId: idSchema, positionId: idSchema.optional() })),
+      controls: z.array(
+        z.strictObject({
+          controlId: idSchema,
+          positionId: idSchema.optional(),
+          otherPositionIds: z.array(idSchema).optional(),
+          isUnchanged: z.boolean().optional(),
+        }),
+      ),
+      isChoice: z.boolean().optional(),
+      resultingPositions: positionsSchema,
       role: z.enum(CREW_ROLES).optional(),
       isMemoryItem: z.boolean().optional(),
       timerSeconds: timerSecondsSchema,
@@ -68,6 +78,7 @@ export const abnormalProcedureSchema: z.ZodType<AbnormalProcedure> = z.strictObj
   condition: textSchema,
   objective: textSchema,
   precedingFlowId: idSchema,
+  initialPositions: positionsSchema,
   panelAssumption: literalTextSchema.max(80).optional(),
 });
 

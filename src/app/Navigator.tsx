@@ -4,6 +4,8 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactElement } from 'react';
 
 import { AbnormalListScreen } from '../features/abnormalList/AbnormalListScreen';
+import { ApproachListScreen } from '../features/approaches/ApproachListScreen';
+import { ApproachScreen } from '../features/approaches/ApproachScreen';
 import { BookmarksScreen } from '../features/bookmarks/BookmarksScreen';
 import { DisclaimerGateScreen } from '../features/disclaimer/DisclaimerGateScreen';
 import { DisclaimerScreen } from '../features/disclaimer/DisclaimerScreen';
@@ -15,6 +17,10 @@ import { DeckMapScreen } from '../features/instruments/DeckMapScreen';
 import { DisplayGuideScreen } from '../features/instruments/DisplayGuideScreen';
 import { InstrumentListScreen } from '../features/instruments/InstrumentListScreen';
 import { PanelGuideScreen } from '../features/instruments/PanelGuideScreen';
+import { FreePracticeScreen } from '../features/mcdu/FreePracticeScreen';
+import { TryItScreen } from '../features/mcdu/TryItScreen';
+import { WalkthroughListScreen } from '../features/mcdu/WalkthroughListScreen';
+import { WalkthroughScreen } from '../features/mcdu/WalkthroughScreen';
 import { NormalListScreen } from '../features/normalList/NormalListScreen';
 import { NoteEditorScreen } from '../features/noteEditor/NoteEditorScreen';
 import { ProcedureRunScreen } from '../features/procedureRun/ProcedureRunScreen';
@@ -26,7 +32,7 @@ import { useReducedMotion, useTheme } from '../ui/theme';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
-// A horizontal drag pans the drawing, so on iOS only a swipe from the edge goes back.
+// These screens use horizontal drags themselves, so on iOS only a swipe from the edge goes back.
 const DRAWING_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 export function Navigator(): ReactElement {
@@ -59,7 +65,13 @@ export function Navigator(): ReactElement {
             <Stack.Screen name="FlightData" getComponent={() => FlightDataScreen} />
             <Stack.Screen name="InstrumentList" getComponent={() => InstrumentListScreen} />
             <Stack.Screen name="PracticeList" getComponent={() => PracticeListScreen} />
+            <Stack.Screen name="ApproachList" getComponent={() => ApproachListScreen} />
+            <Stack.Screen name="Approach" getComponent={() => ApproachScreen} />
+            <Stack.Screen name="WalkthroughList" getComponent={() => WalkthroughListScreen} />
             <Stack.Group screenOptions={DRAWING_SCREEN_OPTIONS}>
+              <Stack.Screen name="Walkthrough" getComponent={() => WalkthroughScreen} />
+              <Stack.Screen name="McduTryIt" getComponent={() => TryItScreen} />
+              <Stack.Screen name="McduFreePractice" getComponent={() => FreePracticeScreen} />
               <Stack.Screen name="PanelGuide" getComponent={() => PanelGuideScreen} />
               <Stack.Screen name="DisplayGuide" getComponent={() => DisplayGuideScreen} />
               <Stack.Screen name="DeckMap" getComponent={() => DeckMapScreen} />

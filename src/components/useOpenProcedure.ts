@@ -8,7 +8,10 @@ export function useOpenProcedure(): (procedureId: string) => void {
   const { content } = useAppContext();
   const openContent = useOpenContent();
   return useCallback(
-    (procedureId) => openContent(getProcedureRef(content.getProcedure(procedureId))),
+    (procedureId) => {
+      const summary = content.findSummary(procedureId);
+      if (summary) openContent(getProcedureRef(summary));
+    },
     [content, openContent],
   );
 }

@@ -6,7 +6,7 @@ import {
   getQualifiedTitle,
   type Procedure,
 } from '../domain/content/procedure';
-import { applyAction, getMainPathActions } from '../domain/flightDeck/controlPositions';
+import { applyItems, getMainPathItems } from '../domain/flightDeck/controlPositions';
 import type { ControlPositions } from '../domain/flightDeck/panel';
 
 export interface ControlUse {
@@ -50,9 +50,9 @@ function countPrecedingFlows({ phases }: ContentLibrary, procedure: Procedure): 
 
 /** Returns the control positions in which the flows before `procedure` leave a cold and dark aircraft. */
 export function getInitialPositions(content: ContentLibrary, procedure: Procedure): ControlPositions {
-  const deck = content.getFlightDeck();
-  return content.phases
+  const precedingItems = content.phases
     .slice(0, countPrecedingFlows(content, procedure))
-    .flatMap((phase) => getMainPathActions(content.getProcedure(phase.flowId).steps))
-    .reduce((positions, action) => applyAction(deck, positions, action), {});
+    .flatMap((phase) => getMainPathItems(content.getProcedure(phase.flowId).steps));
+  const positions = applyItems(content.getFlightDeck(), {}, precedingItems);
+  return procedure.type === 'abnormal' ? { ...positions, ...procedure.initialPositions } : positions;
 }

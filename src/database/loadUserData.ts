@@ -20,12 +20,12 @@ function indexByContentRef<Entry extends { contentRef: ContentRef }>(
 }
 
 export async function loadUserData(database: Database): Promise<UserData> {
-  const settingRows = await database.selectFrom('settings').selectAll().execute();
-  const flightDataRows = await database.selectFrom('flightData').selectAll().execute();
-  const runRows = await database.selectFrom('checklistRuns').selectAll().execute();
-  const bookmarkRows = await database.selectFrom('bookmarks').selectAll().execute();
-  const noteRows = await database.selectFrom('notes').selectAll().execute();
-  const resultRows = await database.selectFrom('practiceResults').selectAll().execute();
+  const settingRows = await database.readTable('settings');
+  const flightDataRows = await database.readTable('flightData');
+  const runRows = await database.readTable('checklistRuns');
+  const bookmarkRows = await database.readTable('bookmarks');
+  const noteRows = await database.readTable('notes');
+  const resultRows = await database.readTable('practiceResults');
 
   return {
     settings: parseSettings(

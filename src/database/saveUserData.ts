@@ -1,5 +1,7 @@
+import type { Kysely } from 'kysely';
+
 import { convertResultToRow, convertRunToRow, flattenContentRef } from './rowConverters';
-import type { Database } from './schema';
+import type { Database, Schema } from './schema';
 import type { UserData } from '../domain/userData/userData';
 
 interface Statement {
@@ -22,7 +24,7 @@ function getChangeStatements<Value>(
   ];
 }
 
-function getStatements(database: Database, previous: UserData, next: UserData): Statement[] {
+function getStatements(database: Kysely<Schema>, previous: UserData, next: UserData): Statement[] {
   return [
     ...getChangeStatements<unknown>(
       { ...previous.settings },
@@ -65,7 +67,10 @@ function getStatements(database: Database, previous: UserData, next: UserData): 
 
 /** Writes the difference between `previous`, which the database holds, and `next`, in one transaction. */
 export async function saveUserData(database: Database, previous: UserData, next: UserData): Promise<void> {
-  await database.transaction().execute(async (transaction) => {
-    for (const statement of getStatements(transaction, previous, next)) await statement.execute();
-  });
+  await database
+    .getKysely()
+    .transaction()
+    .execute(async (transaction) => {
+      for (const statement of getStatements(transaction, previous, next)) await statement.execute();
+    });
 }

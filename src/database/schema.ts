@@ -60,4 +60,9 @@ export interface Schema {
   practiceResults: PracticeResultRow;
 }
 
-export type Database = Kysely<Schema>;
+export interface Database {
+  /** Bypasses Kysely, whose 200 modules would add a tenth to the startup time. */
+  readTable: <TableName extends keyof Schema>(tableName: TableName) => Promise<Schema[TableName][]>;
+  /** Loads Kysely at the first migration or write. */
+  getKysely: () => Kysely<Schema>;
+}

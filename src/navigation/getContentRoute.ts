@@ -1,7 +1,7 @@
 import type { RouteParams } from './routes';
 import type { ContentRef } from '../domain/content/contentRef';
 
-type ContentRouteName = 'ProcedureRun' | 'PanelGuide' | 'DisplayGuide';
+type ContentRouteName = 'ProcedureRun' | 'PanelGuide' | 'DisplayGuide' | 'Walkthrough' | 'Approach';
 export type ContentRoute = {
   [Name in ContentRouteName]: { name: Name; params: RouteParams[Name] };
 }[ContentRouteName];
@@ -15,5 +15,9 @@ export function getContentRoute({ kind, id, itemId }: ContentRef): ContentRoute 
       return { name: 'PanelGuide', params: { panelId: id, controlId: itemId ?? undefined } };
     case 'display':
       return { name: 'DisplayGuide', params: { displayId: id, calloutId: itemId ?? undefined } };
+    case 'walkthrough':
+      return { name: 'Walkthrough', params: { walkthroughId: id, stepId: itemId ?? undefined } };
+    case 'approach':
+      return { name: 'Approach', params: { approachId: id } };
   }
 }

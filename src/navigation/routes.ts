@@ -16,6 +16,12 @@ export type RouteParams = {
   PanelGuide: { panelId: string; controlId?: string };
   DisplayGuide: { displayId: string; calloutId?: string };
   DeckMap: undefined;
+  WalkthroughList: undefined;
+  Walkthrough: { walkthroughId: string; stepId?: string };
+  McduTryIt: { walkthroughId: string };
+  McduFreePractice: undefined;
+  ApproachList: undefined;
+  Approach: { approachId: string };
   PracticeList: undefined;
   FlowPractice: { procedureId: string };
   NoteEditor: { contentRef: ContentRef; contentTitle: string; itemTitle: string | null };

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { appStateLifecycle } from './appStateLifecycle';
 import { excludeDirectoryFromBackup } from './backupExclusion';
-import { openExpoDialect } from './expoDatabase';
+import { openExpoConnection } from './expoDatabase';
 import { createExpoDisplay } from './expoDisplay';
 import { expoHaptics } from './expoHaptics';
 import { expoSpeech } from './expoSpeech';
@@ -10,7 +10,7 @@ import type { Services } from '../services/services';
 
 export function createNativeServices(): Services {
   return {
-    openDatabaseDialect: () => openExpoDialect(excludeDirectoryFromBackup),
+    openSqliteConnection: () => openExpoConnection(excludeDirectoryFromBackup),
     speech: expoSpeech,
     haptics: expoHaptics,
     display: createExpoDisplay(),

@@ -1,12 +1,23 @@
-import { defaultDatabaseDirectory, openDatabaseAsync } from 'expo-sqlite';
-import type { Dialect } from 'kysely';
+import { defaultDatabaseDirectory, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { ExpoDialect } from 'kysely-expo';
+
+import type { SqliteConnection } from '../services/services';
 
 export const DATABASE_FILE_NAME = 'user-data.db';
 
+export function createExpoConnection(database: SQLiteDatabase): SqliteConnection {
+  return {
+    getRows: (statement) => database.getAllAsync(statement, []),
+    // autoAffinityConversion must stay off: it converts text values, such as notes, to other types.
+    createDialect: () => new ExpoDialect({ database }),
+    close: () => database.closeAsync(),
+  };
+}
+
 /** Opens the database after `prepareDirectory` has run on the directory that holds it and its WAL files. */
-export async function openExpoDialect(prepareDirectory: (path: string) => Promise<void>): Promise<Dialect> {
+export async function openExpoConnection(
+  prepareDirectory: (path: string) => Promise<void>,
+): Promise<SqliteConnection> {
   await prepareDirectory(defaultDatabaseDirectory);
-  // autoAffinityConversion must stay off: it converts text values, such as notes, to other types.
-  return new ExpoDialect({ database: await openDatabaseAsync(DATABASE_FILE_NAME) });
+  return createExpoConnection(await openDatabaseAsync(DATABASE_FILE_NAME));
 }

@@ -2,6 +2,14 @@ import type { Dialect } from 'kysely';
 
 import type { Voice } from '../domain/speech/voice';
 
+export interface SqliteConnection {
+  /** Runs a statement without parameters. */
+  getRows: <Row>(statement: string) => Promise<Row[]>;
+  /** Returns the Kysely dialect on this same connection. */
+  createDialect: () => Dialect;
+  close: () => Promise<void>;
+}
+
 export interface SpeechOptions {
   /** A multiple of normal speed, from 1 to 2. The adapter maps it to the engine's scale. */
   rate: number;
@@ -38,7 +46,7 @@ export interface LifecycleService {
 
 /** Everything that the app needs from the device. An entry point constructs it and passes it to `App`. */
 export interface Services {
-  openDatabaseDialect: () => Promise<Dialect>;
+  openSqliteConnection: () => Promise<SqliteConnection>;
   speech: SpeechService;
   haptics: HapticsService;
   display: DisplayService;

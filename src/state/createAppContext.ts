@@ -24,7 +24,7 @@ export interface AppContext {
 }
 
 export async function createAppContext(services: Services, manifest: ContentManifest): Promise<AppContext> {
-  const database = await openDatabase(await services.openDatabaseDialect());
+  const database = await openDatabase(await services.openSqliteConnection());
   const content = createContentLibrary(manifest);
   const noticeStore = createNoticeStore();
   const userDataStore = createUserDataStore({

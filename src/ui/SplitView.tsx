@@ -6,13 +6,16 @@ import { layout } from './layout';
 import { createStylesHook, useTheme } from './theme';
 import { SPACING } from './tokens';
 
+/** The drawing's height in portrait, as a multiple of the text's. */
+const DRAWING_FLEX = { small: 0.7, medium: 1.2, large: 1.7, full: 2 };
+
 interface SplitViewProps {
   toolbar?: ReactNode;
   drawing: ReactNode;
   /** The text scrolls back to its top when this changes. */
   textKey: string;
-  /** In portrait, gives the drawing all the height that the text does not need. */
-  isTextBrief?: boolean;
+  /** In portrait, 'full' takes all that the text does not need. */
+  drawingSize?: keyof typeof DRAWING_FLEX;
   /** Pinned under the text. */
   actions?: ReactNode;
   children: ReactNode;
@@ -23,18 +26,19 @@ export function SplitView({
   toolbar,
   drawing,
   textKey,
-  isTextBrief,
+  drawingSize = 'medium',
   actions,
   children,
 }: SplitViewProps): ReactElement {
   const styles = useStyles();
-  const { isLandscape } = useTheme();
-  const isTextFitted = isTextBrief && !isLandscape;
+  const { isLandscape, isNarrow } = useTheme();
+  const isTextFitted = drawingSize === 'full' && !isLandscape;
+  const portraitFlex = DRAWING_FLEX[drawingSize] * (isNarrow ? 0.75 : 1);
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.container, { paddingBottom: insets.bottom + SPACING.sm }]}>
       {!isLandscape && toolbar}
-      <View style={[styles.drawing, isTextFitted && layout.fill]}>{drawing}</View>
+      <View style={[styles.drawing, { flex: isLandscape ? 1.2 : portraitFlex }]}>{drawing}</View>
       <View style={!isTextFitted && layout.fill}>
         {isLandscape && toolbar}
         <ScrollView key={textKey} contentContainerStyle={[layout.column, styles.text]}>
@@ -46,10 +50,9 @@ export function SplitView({
   );
 }
 
-const useStyles = createStylesHook(({ isLandscape, isNarrow }) => ({
+const useStyles = createStylesHook(({ isLandscape }) => ({
   container: { flex: 1, flexDirection: isLandscape ? 'row' : 'column' },
   drawing: {
-    flex: isNarrow ? 0.9 : 1.2,
     paddingLeft: SPACING.sm,
     paddingRight: isLandscape ? 0 : SPACING.sm,
   },

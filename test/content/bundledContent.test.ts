@@ -20,6 +20,9 @@ describe('the bundled content', () => {
     ['checklistItemCount', 60],
     ['flowStepCount', 300],
     ['abnormalProcedureCount', 36],
+    ['panelCount', 45],
+    ['controlCount', 250],
+    ['displayGuideCount', 17],
   ])('has a %s of at least %i', (key, minimumCount) => {
     expect(countContent(content)[key]).toBeGreaterThanOrEqual(minimumCount);
   });

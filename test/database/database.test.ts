@@ -33,21 +33,23 @@ function populate(emptyData) {
 
 async function openEmptyDatabase() {
   const file = createTestDatabase();
-  const database = await openDatabase(file.createDialect());
+  const database = await openDatabase(file.openConnection());
   return { file, database, emptyData: await loadUserData(database) };
 }
 
 describe('openDatabase', () => {
   it('uses WAL with synchronous=FULL', async () => {
     const { database } = await openEmptyDatabase();
-    const { rows } = await sql`SELECT * FROM pragma_journal_mode, pragma_synchronous`.execute(database);
+    const { rows } = await sql`SELECT * FROM pragma_journal_mode, pragma_synchronous`.execute(
+      database.getKysely(),
+    );
     expect({ ...rows[0] }).toEqual({ journal_mode: 'wal', synchronous: 2 });
   });
 
   it('rolls back a failed migration together with its version', async () => {
     const file = createTestDatabase();
     const migrations = [...MIGRATIONS, ['CREATE TABLE partial (id TEXT)', 'INVALID SQL']];
-    await expect(openDatabase(file.createDialect(), migrations)).rejects.toThrow('syntax error');
+    await expect(openDatabase(file.openConnection(), migrations)).rejects.toThrow('syntax error');
     expect(file.query('PRAGMA user_version')).toEqual([{ user_version: MIGRATIONS.length }]);
     expect(file.query(`SELECT name FROM sqlite_schema WHERE name = 'partial'`)).toEqual([]);
   });
@@ -55,7 +57,7 @@ describe('openDatabase', () => {
   it('keeps the stored data through a later migration', async () => {
     const { file, database, emptyData } = await openEmptyDatabase();
     await saveUserData(database, emptyData, populate(emptyData));
-    const migratedDatabase = await openDatabase(file.createDialect(), [
+    const migratedDatabase = await openDatabase(file.openConnection(), [
       ...MIGRATIONS,
       ['CREATE TABLE later (id TEXT)'],
     ]);
@@ -65,7 +67,7 @@ describe('openDatabase', () => {
   it('refuses a newer schema without modifying it', async () => {
     const file = createTestDatabase();
     file.query('PRAGMA user_version = 999');
-    await expect(openDatabase(file.createDialect())).rejects.toThrow(NewerSchemaError);
+    await expect(openDatabase(file.openConnection())).rejects.toThrow(NewerSchemaError);
     expect(file.query('SELECT * FROM sqlite_schema')).toEqual([]);
   });
 });

@@ -1,4 +1,6 @@
 import * as abnormalScenarios from './abnormal';
+import * as instrumentScenarios from './instruments';
+import * as mcduScenarios from './mcdu';
 import * as normalScenarios from './normal';
 import * as userDataScenarios from './userData';
 
@@ -8,6 +10,14 @@ export const SCENARIOS = {
   sector: normalScenarios.captureSector,
   abnormalList: abnormalScenarios.captureAbnormalList,
   abnormalRun: abnormalScenarios.captureAbnormalRun,
+  displayGuides: instrumentScenarios.captureDisplayGuides,
+  panelGuides: instrumentScenarios.capturePanelGuides,
+  deckMap: instrumentScenarios.captureDeckMap,
+  showOnPanel: instrumentScenarios.captureShowOnPanel,
+  flowPractice: instrumentScenarios.captureFlowPractice,
+  walkthrough: mcduScenarios.captureWalkthrough,
+  freePractice: mcduScenarios.captureFreePractice,
+  approaches: mcduScenarios.captureApproaches,
   flightData: userDataScenarios.captureFlightData,
   notes: userDataScenarios.captureNotes,
   settings: userDataScenarios.captureSettings,

@@ -2,7 +2,8 @@ import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { findControlUses } from '../../content/procedureControls';
-import type { Control, ControlLight } from '../../domain/flightDeck/panel';
+import { getPositionId } from '../../domain/flightDeck/controlPositions';
+import type { Control, ControlLight, ControlPositions } from '../../domain/flightDeck/panel';
 import { LIT_COLORS, PANEL_COLORS } from '../../instruments/panels/panelColors';
 import { useAppContext, useResolvedContent } from '../../state/hooks';
 import { ListCard } from '../../ui/Card';
@@ -16,9 +17,9 @@ import { useOpenContent } from '../useOpenContent';
 
 interface ControlDetailsProps {
   control: Control;
-  /** The position in which the drawing shows the control. */
-  positionId: string | undefined;
-  onSelectPosition: (positionId: string) => void;
+  /** The positions in which the drawing shows the controls. */
+  deckPositions: ControlPositions;
+  onPositionsChange: (positions: ControlPositions) => void;
 }
 
 function LightRow({ light: { legend, color, meaning } }: { light: ControlLight }): ReactElement {
@@ -65,8 +66,13 @@ function ControlUses({ controlId }: { controlId: string }): ReactElement | null 
   );
 }
 
-export function ControlDetails({ control, positionId, onSelectPosition }: ControlDetailsProps): ReactElement {
+export function ControlDetails({
+  control,
+  deckPositions,
+  onPositionsChange,
+}: ControlDetailsProps): ReactElement {
   const { description, usage, positions, lights, displayId } = useResolvedContent(control);
+  const positionId = getPositionId(control, deckPositions);
   const openContent = useOpenContent();
   return (
     <>
@@ -99,7 +105,7 @@ export function ControlDetails({ control, positionId, onSelectPosition }: Contro
                     color={id === positionId ? 'accent' : 'outline'}
                   />
                 }
-                onPress={() => onSelectPosition(id)}
+                onPress={() => onPositionsChange({ ...deckPositions, [control.id]: id })}
               />
             ))}
           </ListCard>

@@ -6,7 +6,7 @@ import type { ControlPositions } from '../../domain/flightDeck/panel';
 import { expandRect, growRect, type Point, type Rect } from '../../domain/geometry/rect';
 import { DeckOverviewDrawing } from '../../instruments/panels/DeckOverviewDrawing';
 import { PanelDrawing } from '../../instruments/panels/PanelDrawing';
-import { Highlight } from '../../instruments/viewer/Highlight';
+import { Highlight, Spotlight } from '../../instruments/viewer/Highlight';
 import { ZoomableDrawing } from '../../instruments/viewer/ZoomableDrawing';
 import { useAppContext } from '../../state/hooks';
 
@@ -21,6 +21,8 @@ const TAP_ZOOM_SIZE_MM = 240;
 interface DeckViewProps {
   positions: ControlPositions;
   focusRect: Rect | undefined;
+  /** Everything else is dimmed. */
+  spotlightRect?: Rect;
   highlights: { rect: Rect; color?: string }[];
   onFocusChange: (rect: Rect) => void;
   onSelectControl: (located: LocatedControl) => void;
@@ -30,6 +32,7 @@ interface DeckViewProps {
 export function DeckView({
   positions,
   focusRect,
+  spotlightRect,
   highlights,
   onFocusChange,
   onSelectControl,
@@ -67,6 +70,7 @@ export function DeckView({
               pixelsPerMm={scale}
             />
           )}
+          {spotlightRect && <Spotlight rect={spotlightRect} visibleRect={visibleRect} />}
           {highlights.map((highlight, index) => (
             <Highlight key={index} {...highlight} scale={scale} />
           ))}

@@ -1,4 +1,5 @@
-import { DECK_AREAS, type DeckArea } from '../../domain/flightDeck/panel';
+import { DECK_AREAS, type DeckArea, type Panel } from '../../domain/flightDeck/panel';
+import { expandRect, growRect, type Rect } from '../../domain/geometry/rect';
 
 export const AREA_TITLES: Record<DeckArea, string> = {
   overhead: 'Overhead',
@@ -12,5 +13,18 @@ export const AREA_OPTIONS = DECK_AREAS.map((area) => ({ value: area, label: AREA
 
 /** The closest zoom, at which a pushbutton is about 130 pixels wide. */
 export const MAX_PIXELS_PER_MM = 7;
-/** The width and height of the surroundings that are shown with a single control. */
-export const CONTROL_CONTEXT_MM = 150;
+
+const CONTEXT_SIZE_MM = 160;
+const CONTEXT_MARGIN_MM = 12;
+
+/** Returns the surroundings that are shown with the control at `controlRect`. */
+export function getContextRect(controlRect: Rect): Rect {
+  return growRect(expandRect(controlRect, CONTEXT_MARGIN_MM), CONTEXT_SIZE_MM);
+}
+
+const MAX_READABLE_SIZE_MM = 220;
+
+/** True when the legends of `panel` can be read on a phone with all of it in view. */
+export function isReadableWhole({ width, height }: Panel): boolean {
+  return Math.max(width, height) <= MAX_READABLE_SIZE_MM;
+}

@@ -1,14 +1,18 @@
 import { useState, type ReactElement } from 'react';
 
 import { ControlPicker } from './ControlPicker';
-import { AREA_OPTIONS, CONTROL_CONTEXT_MM } from './deckAreas';
+import { AREA_OPTIONS, getContextRect } from './deckAreas';
 import { getAreaRect, type LocatedControl } from '../../domain/flightDeck/flightDeck';
-import { expandRect, growRect, type Rect } from '../../domain/geometry/rect';
+import { expandRect, type Rect } from '../../domain/geometry/rect';
 import { useAppContext } from '../../state/hooks';
 import { ChipRow } from '../../ui/ChipRow';
 import { IconButton } from '../../ui/IconButton';
 
 const AREA_MARGIN_MM = 16;
+const ZOOM_OPTIONS = AREA_OPTIONS.map((option) => ({
+  ...option,
+  accessibilityLabel: `Zoom to ${option.label}`,
+}));
 
 interface DeckNavigation {
   selection: LocatedControl | undefined;
@@ -31,13 +35,13 @@ export function useDeckNavigation(initialFocusRect?: Rect): DeckNavigation {
   function pickControl(located: LocatedControl): void {
     setIsPickerOpen(false);
     setSelection(located);
-    setFocusRect(growRect(located.rect, CONTROL_CONTEXT_MM));
+    setFocusRect(getContextRect(located.rect));
   }
 
   const areaChips = (
     <ChipRow
       label="Areas"
-      options={AREA_OPTIONS}
+      options={ZOOM_OPTIONS}
       onChange={(area) => setFocusRect(expandRect(getAreaRect(panels, area), AREA_MARGIN_MM))}
     />
   );

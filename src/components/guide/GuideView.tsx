@@ -116,6 +116,7 @@ export function GuideView(props: GuideViewProps): ReactElement {
         <SplitView
           toolbar={props.toolbar}
           drawing={drawing}
+          drawingSize={drawingRect.width > 2 * drawingRect.height ? 'small' : 'medium'}
           textKey={selectedCallout?.id ?? ''}
           actions={stepper}
         >

@@ -1,4 +1,4 @@
-export const CONTENT_KINDS = ['normal', 'abnormal', 'panel', 'display'] as const;
+export const CONTENT_KINDS = ['normal', 'abnormal', 'panel', 'display', 'walkthrough', 'approach'] as const;
 export type ContentKind = (typeof CONTENT_KINDS)[number];
 
 /** A pointer to bundled content. `itemId` is null when it points at the content as a whole. */

@@ -1,16 +1,20 @@
+import type { McduSetup } from './walkthrough';
 import type { Rect } from '../geometry/rect';
 
-export const DISPLAY_GROUPS = ['efis', 'ecam'] as const;
+export const DISPLAY_GROUPS = ['efis', 'ecam', 'mcdu'] as const;
 export type DisplayGroup = (typeof DISPLAY_GROUPS)[number];
 
 /** The width and height of every display, in the units of its drawing. */
 export const DISPLAY_SIZE = 600;
+export const DISPLAY_RECT: Rect = { x: 0, y: 0, width: DISPLAY_SIZE, height: DISPLAY_SIZE };
 
 export interface DisplaySituation {
   id: string;
   label: string;
   /** What the picture shows. It is also the drawing's text alternative. */
   description: string;
+  /** In the mcdu group: the state whose page is drawn. */
+  mcduSetup?: McduSetup;
 }
 
 export interface DisplayCallout {

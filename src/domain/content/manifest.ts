@@ -1,7 +1,10 @@
+import type { Approach } from './approach';
 import type { DisplayGuide } from './displayGuide';
 import type { Limit } from './limit';
 import type { AbnormalProcedure, NormalProcedure, Procedure } from './procedure';
+import type { Walkthrough } from './walkthrough';
 import type { Panel } from '../flightDeck/panel';
+import type { NavigationDatabase } from '../navigation/navigationDatabase';
 
 export interface Phase {
   id: string;
@@ -37,6 +40,9 @@ export interface ContentManifest {
   procedureLoaders: Record<string, () => Procedure>;
   loadPanels: () => Panel[];
   loadDisplayGuides: () => DisplayGuide[];
+  loadWalkthroughs: () => Walkthrough[];
+  loadApproaches: () => Approach[];
+  loadNavigationDatabase: () => NavigationDatabase;
   loadLimits: () => Limit[];
   loadPronunciations: () => Record<string, string>;
 }

@@ -1,5 +1,6 @@
 import type { ContentRef } from './contentRef';
 import type { FlightDataField } from '../flightData/flightData';
+import type { ControlPositions } from '../flightDeck/panel';
 
 export const SEVERITY_TAGS = ['WARNING', 'CAUTION'] as const;
 export type SeverityTag = (typeof SEVERITY_TAGS)[number];
@@ -27,6 +28,10 @@ export type AircraftSystem = (typeof AIRCRAFT_SYSTEMS)[number];
 export interface ControlAction {
   controlId: string;
   positionId?: string;
+  /** Positions that are as right as `positionId`. */
+  otherPositionIds?: string[];
+  /** True when the control must stay in the position that it is in. */
+  isUnchanged?: boolean;
 }
 
 export interface ItemStep {
@@ -37,6 +42,10 @@ export interface ItemStep {
   explanation: string;
   /** Empty for an item that involves no control. Actions on one control are in order. */
   controls: ControlAction[];
+  /** True when any one of `controls` completes the item. */
+  isChoice?: boolean;
+  /** Positions that follow from the item without being asked for, such as a light going out. */
+  resultingPositions?: ControlPositions;
   role?: CrewRole;
   isMemoryItem?: boolean;
   timerSeconds?: number;
@@ -97,6 +106,8 @@ export interface AbnormalProcedure extends ProcedureBase {
   objective: string;
   /** Practice starts with the controls as this flow leaves them. */
   precedingFlowId: string;
+  /** The positions that differ from the end of that flow when the failure occurs. */
+  initialPositions?: ControlPositions;
   /** Names the side or unit that the control actions take as the failed one. */
   panelAssumption?: string;
 }

@@ -57,9 +57,12 @@ export function createFlightDeck(panels: Panel[]): FlightDeck {
   };
 }
 
-/** Returns the panels of `area` that have controls, from top to bottom and left to right. */
+/** Returns the panels of `area` that have controls, nearest to the glareshield first. */
 export function getGuidePanels(panels: Panel[], area: DeckArea): Panel[] {
   return panels
     .filter((panel) => panel.area === area && panel.controls.length > 0)
-    .sort(({ placements: [first] }, { placements: [second] }) => first.y - second.y || first.x - second.x);
+    .sort(
+      ({ placements: [first] }, { placements: [second] }) =>
+        Math.abs(first.y) - Math.abs(second.y) || first.x - second.x,
+    );
 }

@@ -1,11 +1,11 @@
 import type { FlightPhase, Plan } from './flight';
 import { createMemo } from './memoize';
 import type { PlanContext } from './planContext';
+import { clampValue } from '../geometry/clampValue';
 import { findArrivalRunway, getLeg, type Route } from '../navigation/route';
 import { getStandardTemperatureC } from '../performance/atmosphere';
 import { getGreenDotKt, getVappKt, getVlsKt } from '../performance/characteristicSpeeds';
 import { planFuel, type FuelPlan } from '../performance/fuelPlan';
-import { clampValue } from '../performance/interpolation';
 import type { FlightStage } from '../performance/performanceModel';
 import { predictFlight } from '../performance/predictFlight';
 import type { Prediction, PredictionInput, SpeedLimit } from '../performance/prediction';

@@ -1,4 +1,5 @@
-import { clampValue, findInterval, interpolateValue } from './interpolation';
+import { findInterval, interpolateValue } from './interpolation';
+import { clampValue } from '../geometry/clampValue';
 
 export type LandingConfiguration = 'FULL' | 'CONF3';
 

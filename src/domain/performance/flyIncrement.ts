@@ -1,8 +1,8 @@
-import { clampValue } from './interpolation';
 import { getProfileAltitudeFt, type RestrictedLeg } from './legRestrictions';
 import type { FlightCondition, FlightStage, PerformanceModel } from './performanceModel';
 import type { FlightPoint, PredictionInput, Progress } from './prediction';
 import { getWeightKg } from './predictSpeeds';
+import { clampValue } from '../geometry/clampValue';
 
 const LEVEL_INCREMENT_NM = 50;
 const MAX_CLIMB_GRADIENT_FT_PER_NM = 650;

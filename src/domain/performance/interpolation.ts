@@ -1,7 +1,3 @@
-export function clampValue(value: number, minimum: number, maximum: number): number {
-  return Math.min(maximum, Math.max(minimum, value));
-}
-
 export function interpolateValue(start: number, end: number, fraction: number): number {
   return start + (end - start) * fraction;
 }

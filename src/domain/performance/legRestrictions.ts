@@ -1,4 +1,5 @@
-import { clampValue, interpolateValue } from './interpolation';
+import { interpolateValue } from './interpolation';
+import { clampValue } from '../geometry/clampValue';
 import { getDistanceNm } from '../navigation/coordinates';
 import { THRESHOLD_CROSSING_HEIGHT_FT, type AltitudeConstraint } from '../navigation/navigationDatabase';
 import type { PathLeg } from '../navigation/path';

@@ -1,6 +1,7 @@
 import { getPressureRatio, getTemperatureRatio } from './atmosphere';
-import { clampValue, interpolateValue } from './interpolation';
+import { interpolateValue } from './interpolation';
 import type { LimitLookup } from '../content/limit';
+import { clampValue } from '../geometry/clampValue';
 
 export type FlightStage = 'climb' | 'cruise' | 'descent';
 

@@ -1,5 +1,4 @@
 import { flyIncrement } from './flyIncrement';
-import { clampValue } from './interpolation';
 import { getProfileAltitudeFt, restrictLegs, type RestrictedLeg } from './legRestrictions';
 import type { PerformanceModel } from './performanceModel';
 import {
@@ -20,6 +19,7 @@ import {
   predictWind,
 } from './predictSpeeds';
 import { getHeadwindKt } from './wind';
+import { clampValue } from '../geometry/clampValue';
 import { getBearingDeg } from '../navigation/coordinates';
 import { getPathLegAt, getPathLengthNm, measurePath } from '../navigation/path';
 

@@ -1,4 +1,5 @@
-import { clampValue, findInterval, interpolateValue } from './interpolation';
+import { findInterval, interpolateValue } from './interpolation';
+import { clampValue } from '../geometry/clampValue';
 import { normalizeAngle, RADIANS_PER_DEGREE } from '../navigation/coordinates';
 
 export interface Wind {

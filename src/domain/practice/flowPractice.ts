@@ -8,7 +8,7 @@ import {
   type Step,
   type TaskStep,
 } from '../content/procedure';
-import { applyAction } from '../flightDeck/controlPositions';
+import { applyActions, getPositionId } from '../flightDeck/controlPositions';
 import type { FlightDeck } from '../flightDeck/flightDeck';
 import type { ControlPositions } from '../flightDeck/panel';
 
@@ -81,6 +81,15 @@ export function requestHint(practice: FlowPractice): FlowPractice {
     : practice;
 }
 
+function isAcceptedPosition(
+  { positionId, otherPositionIds = [], isUnchanged }: ControlAction,
+  actualId: string | undefined,
+  currentId: string | undefined,
+): boolean {
+  if (isUnchanged) return actualId === currentId;
+  return positionId === undefined || [positionId, ...otherPositionIds].some((id) => id === actualId);
+}
+
 /** The controls of one item can be operated in any order. A wrong action moves nothing. */
 export function operateControl(
   deck: FlightDeck,
@@ -94,18 +103,23 @@ export function operateControl(
   const expectedAction = pendingActions.find(({ controlId }) => controlId === actualAction.controlId);
   if (!expectedAction)
     return addError(practice, { kind: 'wrongControl', item, expectedAction: firstAction, actualAction });
-  if (expectedAction.positionId !== undefined && expectedAction.positionId !== actualAction.positionId) {
+  const { control } = deck.getControl(expectedAction.controlId);
+  if (
+    !isAcceptedPosition(expectedAction, actualAction.positionId, getPositionId(control, practice.positions))
+  ) {
     return addError(practice, { kind: 'wrongPosition', item, expectedAction, actualAction });
   }
 
-  const remainingActions = pendingActions.filter((action) => action !== expectedAction);
+  const positions = applyActions(deck, practice.positions, [actualAction]);
+  const scanPath = [...practice.scanPath, actualAction.controlId];
+  const remainingActions = item.isChoice ? [] : pendingActions.filter((action) => action !== expectedAction);
+  if (remainingActions.length > 0)
+    return { ...practice, positions, scanPath, pendingActions: remainingActions };
   return {
     ...practice,
-    positions: applyAction(deck, practice.positions, actualAction),
-    scanPath: [...practice.scanPath, actualAction.controlId],
-    ...(remainingActions.length > 0
-      ? { pendingActions: remainingActions }
-      : getTaskFields(steps, setItemTicked(progress, item.id, true))),
+    positions: { ...positions, ...item.resultingPositions },
+    scanPath,
+    ...getTaskFields(steps, setItemTicked(progress, item.id, true)),
   };
 }
 

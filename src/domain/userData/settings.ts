@@ -18,6 +18,7 @@ export interface Settings {
   glanceMode: boolean;
   recallMode: boolean;
   guidedPractice: boolean;
+  largeKeypad: boolean;
   disclaimerAcceptedVersion: number;
   lastRunId: string | null;
 }
@@ -33,6 +34,7 @@ export const DEFAULT_SETTINGS: Settings = {
   glanceMode: false,
   recallMode: false,
   guidedPractice: true,
+  largeKeypad: false,
   disclaimerAcceptedVersion: 0,
   lastRunId: null,
 };
@@ -58,6 +60,7 @@ const VALIDATORS: Record<keyof Settings, Validator> = {
   glanceMode: isBoolean,
   recallMode: isBoolean,
   guidedPractice: isBoolean,
+  largeKeypad: isBoolean,
   disclaimerAcceptedVersion: Number.isInteger,
   lastRunId: isNullableString,
 };

@@ -21,6 +21,8 @@ const KIND_CHIPS: Record<ContentKind, { icon: IconName; label: string }> = {
   abnormal: { icon: 'triangle-alert', label: 'ABNORMAL' },
   panel: { icon: 'toggle-right', label: 'PANEL' },
   display: { icon: 'gauge', label: 'DISPLAY' },
+  walkthrough: { icon: 'keyboard', label: 'MCDU' },
+  approach: { icon: 'plane-landing', label: 'APPROACH' },
 };
 
 interface SavedEntryCardProps {

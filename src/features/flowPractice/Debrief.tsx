@@ -2,16 +2,15 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ScanPathDrawing } from './ScanPathDrawing';
+import { DebriefButtons } from '../../components/DebriefButtons';
 import { PracticeStats } from '../../components/PracticeStats';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useOpenContent } from '../../components/useOpenContent';
 import { getQualifiedTitle, type Procedure } from '../../domain/content/procedure';
 import { formatAction } from '../../domain/flightDeck/controlPositions';
 import { countPracticeTasks, type FlowPractice } from '../../domain/practice/flowPractice';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAppContext } from '../../state/hooks';
 import { BottomBar } from '../../ui/BottomBar';
-import { Button } from '../../ui/Button';
 import { ListCard } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
 import { layout } from '../../ui/layout';
@@ -28,16 +27,12 @@ interface DebriefProps {
 
 export function Debrief({ procedure, practice, durationMs, onRestart }: DebriefProps): ReactElement {
   const deck = useAppContext().content.getFlightDeck();
-  const navigation = useAppNavigation();
   const openContent = useOpenContent();
   const { errors } = practice;
 
   const footer = (
     <BottomBar>
-      <View style={layout.row}>
-        <Button label="Again" icon="rotate-ccw" variant="secondary" onPress={onRestart} style={layout.fill} />
-        <Button label="Done" icon="check" onPress={() => navigation.goBack()} style={layout.fill} />
-      </View>
+      <DebriefButtons onRestart={onRestart} />
     </BottomBar>
   );
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import type { ControlAction } from '../../domain/content/procedure';
+import { getPositionId } from '../../domain/flightDeck/controlPositions';
 import type { LocatedControl } from '../../domain/flightDeck/flightDeck';
 import type { FlowPractice } from '../../domain/practice/flowPractice';
 import { Button } from '../../ui/Button';
@@ -69,10 +70,10 @@ export function PracticeActions({
     );
   }
 
-  const { id: controlId, name, positions: controlPositions, defaultPositionId } = selection.control;
+  const { id: controlId, name, positions: controlPositions } = selection.control;
   const choices = controlPositions.map(({ id: positionId, label }) => ({
     label,
-    isCurrent: positionId === (positions[controlId] ?? defaultPositionId),
+    isCurrent: positionId === getPositionId(selection.control, positions),
     onPress: () => onOperate({ controlId, positionId }),
   }));
   const isIndicator = choices.length === 0;

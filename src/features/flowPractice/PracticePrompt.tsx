@@ -79,7 +79,9 @@ export function PracticePrompt({
         </View>
         {currentTask.controls.length > 1 && (
           <Text variant="caption">
-            {pendingActions.map((action) => formatAction(deck, action)).join(' · ')}
+            {pendingActions
+              .map((action) => formatAction(deck, action))
+              .join(currentTask.isChoice ? ' or ' : ' · ')}
           </Text>
         )}
         <Text variant="caption" color="textSecondary">

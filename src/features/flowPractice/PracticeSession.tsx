@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { PracticeActions } from './PracticeActions';
 import { PracticePrompt } from './PracticePrompt';
-import { CONTROL_CONTEXT_MM } from '../../components/flightDeck/deckAreas';
+import { getContextRect } from '../../components/flightDeck/deckAreas';
 import { DeckView } from '../../components/flightDeck/DeckView';
 import { useDeckNavigation } from '../../components/flightDeck/useDeckNavigation';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -11,7 +11,7 @@ import { useWakeLock } from '../../components/useWakeLock';
 import { getInitialPositions } from '../../content/procedureControls';
 import { getQualifiedTitle, type Procedure } from '../../domain/content/procedure';
 import type { FlightDeck } from '../../domain/flightDeck/flightDeck';
-import { growRect, type Rect } from '../../domain/geometry/rect';
+import { type Rect } from '../../domain/geometry/rect';
 import * as flowPractice from '../../domain/practice/flowPractice';
 import { OVERLAY_COLORS } from '../../instruments/viewer/Highlight';
 import { useAppContext } from '../../state/hooks';
@@ -31,7 +31,7 @@ function getPendingFocusRect(
   deck: FlightDeck,
   { pendingActions: [action] }: flowPractice.FlowPractice,
 ): Rect | undefined {
-  return action && growRect(deck.getControl(action.controlId).rect, CONTROL_CONTEXT_MM * 1.3);
+  return action && getContextRect(deck.getControl(action.controlId).rect);
 }
 
 export function PracticeSession({ procedure, isGuided, onFinish }: PracticeSessionProps): ReactElement {
@@ -93,11 +93,13 @@ export function PracticeSession({ procedure, isGuided, onFinish }: PracticeSessi
       </View>
       <SplitView
         toolbar={navigation.areaChips}
+        drawingSize="large"
         textKey={`${practice.scanPath.length} ${practice.errors.length}`}
         drawing={
           <DeckView
             positions={practice.positions}
             focusRect={navigation.focusRect}
+            spotlightRect={isHighlighted ? highlights[0]?.rect : undefined}
             highlights={highlights}
             onFocusChange={setFocusRect}
             onSelectControl={setSelection}

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Icon, type IconName } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
@@ -7,55 +6,56 @@ import { createStylesHook } from '../../ui/theme';
 import { RADIUS, SPACING, type ColorToken } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 
-interface CompactTileProps {
+export interface TileContent {
   icon: IconName;
   title: string;
-  onPress: () => void;
-}
-
-interface TileProps extends CompactTileProps {
   color: ColorToken;
-  description: string;
 }
 
-export function Tile({ icon, color, title, description, onPress }: TileProps): ReactElement {
+type TileProps = TileContent & { onPress: () => void };
+
+export function Tile({ icon, color, title, onPress }: TileProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable
-      aria-label={title}
-      accessibilityHint={description}
-      onPress={onPress}
-      style={[styles.surface, styles.tile]}
-    >
-      <Icon name={icon} size={26} color={color} />
-      <View style={styles.texts}>
-        <Text variant="heading">{title}</Text>
-        <Text variant="caption" color="textSecondary">
-          {description}
-        </Text>
-      </View>
+    <Touchable aria-label={title} onPress={onPress} style={styles.tile}>
+      <Icon name={icon} size={24} color={color} />
+      <Text variant="bodyStrong" style={styles.title}>
+        {title}
+      </Text>
     </Touchable>
   );
 }
 
-export function CompactTile({ icon, title, onPress }: CompactTileProps): ReactElement {
-  const styles = useStyles();
+export function CompactTile({ icon, title, onPress }: Omit<TileProps, 'color'>): ReactElement {
   return (
-    <Touchable aria-label={title} onPress={onPress} style={[styles.surface, styles.compactTile]}>
+    <Touchable aria-label={title} onPress={onPress} style={useStyles().compactTile}>
       <Icon name={icon} size={20} color="textSecondary" />
       <Text variant="bodyStrong">{title}</Text>
     </Touchable>
   );
 }
 
-const useStyles = createStylesHook(({ colors, isNarrow }) => ({
-  surface: {
-    ...(!isNarrow && { flex: 1 }),
+const useStyles = createStylesHook(({ colors, typography, isNarrow }) => {
+  const surface = { flexGrow: 1, borderRadius: RADIUS.lg, backgroundColor: colors.surface };
+  const row = {
+    ...surface,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
     padding: SPACING.lg,
-    borderRadius: RADIUS.lg,
-    backgroundColor: colors.surface,
-  },
-  tile: { flexDirection: isNarrow ? 'row' : 'column', gap: isNarrow ? SPACING.md : SPACING.xl },
-  texts: { flexShrink: 1, gap: 2 },
-  compactTile: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-}));
+  } as const;
+  // The longest title is about seven font sizes wide, so larger text gets fewer columns.
+  const column = {
+    ...surface,
+    flexBasis: '30%',
+    minWidth: typography.bodyStrong.fontSize * 7.3,
+    gap: SPACING.xl,
+    padding: SPACING.md,
+    paddingRight: 0,
+  } as const;
+  return {
+    tile: isNarrow ? { ...row, flexBasis: '100%' } : column,
+    title: { letterSpacing: -0.3 },
+    compactTile: { ...row, flexBasis: isNarrow ? '100%' : '40%' },
+  };
+});

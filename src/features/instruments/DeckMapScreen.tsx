@@ -36,7 +36,7 @@ export function DeckMapScreen(): ReactElement {
         toolbar={areaChips}
         drawing={drawing}
         textKey={selection?.control.id ?? ''}
-        isTextBrief={!selection}
+        drawingSize={selection ? 'medium' : 'full'}
       >
         {selection ? (
           <>
@@ -58,10 +58,8 @@ export function DeckMapScreen(): ReactElement {
             </View>
             <ControlDetails
               control={selection.control}
-              positionId={positions[selection.control.id] ?? selection.control.defaultPositionId}
-              onSelectPosition={(positionId) =>
-                setPositions({ ...positions, [selection.control.id]: positionId })
-              }
+              deckPositions={positions}
+              onPositionsChange={setPositions}
             />
             <PillButton
               icon="book-open"

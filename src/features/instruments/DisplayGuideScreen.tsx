@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { Rect } from 'react-native-svg';
 
 import { GuideView } from '../../components/guide/GuideView';
-import { DISPLAY_SIZE } from '../../domain/content/displayGuide';
+import { DISPLAY_RECT } from '../../domain/content/displayGuide';
 import { DISPLAY_COLORS } from '../../instruments/displays/displayDrawing';
 import { renderDisplay } from '../../instruments/displays/renderDisplay';
 import type { ScreenProps } from '../../navigation/routes';
@@ -10,7 +10,6 @@ import { useAppContext, useResolvedContent } from '../../state/hooks';
 import { ChipRow } from '../../ui/ChipRow';
 import { Text } from '../../ui/Text';
 
-const DISPLAY_RECT = { x: 0, y: 0, width: DISPLAY_SIZE, height: DISPLAY_SIZE };
 const MAX_SCALE = 2.5;
 
 function renderBlankDisplay(): ReactElement {
@@ -18,16 +17,18 @@ function renderBlankDisplay(): ReactElement {
 }
 
 export function DisplayGuideScreen({ route: { params } }: ScreenProps<'DisplayGuide'>): ReactElement {
-  const rawGuide = useAppContext()
-    .content.getDisplayGuides()
-    .find(({ id }) => id === params.displayId);
+  const { content } = useAppContext();
+  const rawGuide = content.getDisplayGuides().find(({ id }) => id === params.displayId);
   if (!rawGuide) throw new Error(`Unknown displayId "${params.displayId}"`);
   const guide = useResolvedContent(rawGuide);
 
   const initialTargets = guide.callouts.find(({ id }) => id === params.calloutId)?.targets ?? {};
   const [situationId, setSituationId] = useState(Object.keys(initialTargets)[0]);
   const situation = guide.situations.find(({ id }) => id === situationId) ?? guide.situations[0];
-  const display = useMemo(() => renderDisplay(guide, situation.id), [guide, situation]);
+  const display = useMemo(
+    () => renderDisplay(guide, situation, content.getMcdu),
+    [content, guide, situation],
+  );
   const callouts = useMemo(
     () =>
       guide.callouts.flatMap(({ targets, ...callout }) => {

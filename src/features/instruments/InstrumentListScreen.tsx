@@ -6,7 +6,7 @@ import { AREA_OPTIONS } from '../../components/flightDeck/deckAreas';
 import { DeckLocator } from '../../components/flightDeck/DeckLocator';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useOpenContent } from '../../components/useOpenContent';
-import type { DisplayGroup } from '../../domain/content/displayGuide';
+import { DISPLAY_GROUPS, type DisplayGroup } from '../../domain/content/displayGuide';
 import { getGuidePanels, getPlacementRects } from '../../domain/flightDeck/flightDeck';
 import type { DeckArea } from '../../domain/flightDeck/panel';
 import { formatCount } from '../../domain/units/formatNumber';
@@ -20,7 +20,11 @@ import { SectionTitle } from '../../ui/SectionTitle';
 import { SPACING } from '../../ui/tokens';
 
 const SECTION_OPTIONS = [{ value: 'displays' as const, label: 'Displays' }, ...AREA_OPTIONS];
-const GROUP_TITLES: Record<DisplayGroup, string> = { efis: 'Flight instruments', ecam: 'ECAM' };
+const GROUP_TITLES: Record<DisplayGroup, string> = {
+  efis: 'Flight instruments',
+  ecam: 'ECAM',
+  mcdu: 'Flight management',
+};
 
 function DisplayRows({ group }: { group: DisplayGroup }): ReactElement {
   const openContent = useOpenContent();
@@ -79,10 +83,7 @@ export function InstrumentListScreen({ navigation }: ScreenProps<'InstrumentList
           <ChipRow label="Guides" options={SECTION_OPTIONS} value={section} onChange={setSection} />
         </View>
         {section === 'displays' ? (
-          <>
-            <DisplayRows group="efis" />
-            <DisplayRows group="ecam" />
-          </>
+          DISPLAY_GROUPS.map((group) => <DisplayRows key={group} group={group} />)
         ) : (
           <PanelRows area={section} />
         )}

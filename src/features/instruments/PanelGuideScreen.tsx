@@ -2,12 +2,16 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ControlDetails } from '../../components/flightDeck/ControlDetails';
-import { AREA_TITLES, CONTROL_CONTEXT_MM, MAX_PIXELS_PER_MM } from '../../components/flightDeck/deckAreas';
+import {
+  AREA_TITLES,
+  getContextRect,
+  isReadableWhole,
+  MAX_PIXELS_PER_MM,
+} from '../../components/flightDeck/deckAreas';
 import { DeckLocator } from '../../components/flightDeck/DeckLocator';
 import { GuideView } from '../../components/guide/GuideView';
 import { getPlacementRects, getPrimaryRect } from '../../domain/flightDeck/flightDeck';
 import type { ControlPositions, Panel } from '../../domain/flightDeck/panel';
-import { growRect } from '../../domain/geometry/rect';
 import { DeckOverviewDrawing } from '../../instruments/panels/DeckOverviewDrawing';
 import { PanelDrawing } from '../../instruments/panels/PanelDrawing';
 import type { ScreenProps } from '../../navigation/routes';
@@ -15,9 +19,6 @@ import { useAppContext, useResolvedContent } from '../../state/hooks';
 import { layout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
-
-/** A panel up to this size has readable legends when all of it is shown. */
-const MAX_READABLE_SIZE_MM = 220;
 
 function PanelIntro({ panel }: { panel: Panel }): ReactElement {
   const { panels } = useAppContext().content.getFlightDeck();
@@ -59,18 +60,6 @@ export function PanelGuideScreen({ route: { params } }: ScreenProps<'PanelGuide'
       [deck, panel],
     ),
   );
-  const isReadable = Math.max(panel.width, panel.height) <= MAX_READABLE_SIZE_MM;
-
-  function renderDetails(controlId: string): ReactElement {
-    const { control } = deck.getControl(controlId);
-    return (
-      <ControlDetails
-        control={control}
-        positionId={positions[controlId] ?? control.defaultPositionId}
-        onSelectPosition={(positionId) => setPositions({ ...positions, [controlId]: positionId })}
-      />
-    );
-  }
 
   return (
     <GuideView
@@ -89,9 +78,15 @@ export function PanelGuideScreen({ route: { params } }: ScreenProps<'PanelGuide'
         />
       )}
       renderOverview={renderOverview}
-      getFocusRect={(target) => (isReadable ? undefined : growRect(target, CONTROL_CONTEXT_MM))}
+      getFocusRect={(target) => (isReadableWhole(panel) ? undefined : getContextRect(target))}
       intro={<PanelIntro panel={panel} />}
-      renderDetails={renderDetails}
+      renderDetails={(controlId) => (
+        <ControlDetails
+          control={deck.getControl(controlId).control}
+          deckPositions={positions}
+          onPositionsChange={setPositions}
+        />
+      )}
     />
   );
 }

@@ -12,8 +12,9 @@ import { layout } from '../../ui/layout';
 import { createStylesHook } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 
-/** Enough rows after the current one to fill a phone screen. */
-const INITIAL_LOOKAHEAD_COUNT = 10;
+/** Enough to fill a phone screen below the introduction. */
+const INITIAL_ROW_COUNT = 8;
+const GROUP_SIZE = 10;
 
 const ListRow = memo(function ListRow({
   step,
@@ -34,6 +35,19 @@ const ListRow = memo(function ListRow({
   );
 });
 
+/** React visits every sibling of an updated row, so groups keep the cost of a tick low in a long list. */
+function RowGroup({ entries, scroller }: { entries: PathEntry[]; scroller: ListScroller }): ReactElement[] {
+  return entries.map(({ step, depth }) => (
+    <ListRow key={step.id} step={step} depth={depth} scroller={scroller} />
+  ));
+}
+
+function splitIntoGroups(path: PathEntry[]): PathEntry[][] {
+  return Array.from({ length: Math.ceil(path.length / GROUP_SIZE) }, (_, index) =>
+    path.slice(index * GROUP_SIZE, (index + 1) * GROUP_SIZE),
+  );
+}
+
 export function StepList({ initialStepId }: { initialStepId?: string }): ReactElement {
   const styles = useStyles();
   const { procedure, store } = useRun();
@@ -41,37 +55,37 @@ export function StepList({ initialStepId }: { initialStepId?: string }): ReactEl
   const path = useMemo(() => getActivePath(procedure.steps, branchSelections), [procedure, branchSelections]);
   const [scroller] = useState(createListScroller);
 
-  // The first render stops after the visible rows. React mounts the others in a background render.
+  // The first render has at most one screen of rows, so the transition starts at once. React mounts the
+  // others in a background render, and a run that opens further down waits for them.
   const isFullyMounted = useDeferredValue(true, false);
-  const firstVisibleId = initialStepId ?? store.getState().currentTask?.id;
-  const firstVisibleIndex = path.findIndex(({ step }) => step.id === firstVisibleId);
-  const mountedPath =
-    isFullyMounted || firstVisibleIndex === -1
-      ? path
-      : path.slice(0, firstVisibleIndex + INITIAL_LOOKAHEAD_COUNT);
+  const targetId = initialStepId ?? store.getState().currentTask?.id;
+  const initialPath = path.slice(0, INITIAL_ROW_COUNT);
+  const isTargetMounted = isFullyMounted || initialPath.some(({ step }) => step.id === targetId);
+  const mountedPath = isFullyMounted ? path : initialPath;
 
   return (
     <ScrollView {...scroller.scrollViewProps} scrollEventThrottle={64}>
       <View
         ref={(view) => scroller.registerContent(view)}
         collapsable={false}
-        style={[layout.column, styles.content]}
+        style={[layout.column, styles.content, !isTargetMounted && styles.hidden]}
       >
         <RunIntro />
-        {mountedPath.map(({ step, depth }) => (
-          <ListRow key={step.id} step={step} depth={depth} scroller={scroller} />
+        {splitIntoGroups(mountedPath).map((entries, index) => (
+          <RowGroup key={index} entries={entries} scroller={scroller} />
         ))}
         <View ref={(view) => scroller.registerRow(COMPLETION_ROW_ID, view)} collapsable={false}>
           <CompletionPanel />
         </View>
       </View>
-      <AutoScroll scroller={scroller} initialStepId={initialStepId} />
+      {isTargetMounted && <AutoScroll scroller={scroller} initialStepId={initialStepId} />}
     </ScrollView>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
   content: { paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
+  hidden: { opacity: 0 },
   branchRail: { position: 'absolute', top: 0, bottom: 0, left: 6, width: 2, backgroundColor: colors.border },
   nestedBranchRail: { left: 6 + SPACING.lg },
 }));

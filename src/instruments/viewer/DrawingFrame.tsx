@@ -1,9 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { getFitCamera, getVisibleRect, type Camera } from './camera';
 import type { Rect, Size } from '../../domain/geometry/rect';
+import { MeasuredView, type MeasuredViewProps } from '../../ui/MeasuredView';
 import { RADIUS } from '../../ui/tokens';
 
 /** Aircraft drawings keep their own colours in both themes, and so does what lies behind them. */
@@ -12,27 +13,8 @@ export const BACKDROP_COLOR = '#10171F';
 /** Returns SVG content in drawing units. `scale` is in pixels per unit. */
 export type DrawingRenderer = (visibleRect: Rect, scale: number) => ReactNode;
 
-interface DrawingFrameProps {
-  style?: StyleProp<ViewStyle>;
-  renderContent: (viewport: Size) => ReactNode;
-}
-
-/** Measures itself, then renders its content for that size. */
-export function DrawingFrame({ style, renderContent }: DrawingFrameProps): ReactElement {
-  const [viewport, setViewport] = useState<Size>();
-  return (
-    <View
-      testID="drawing-frame"
-      style={[styles.frame, style]}
-      onLayout={({ nativeEvent: { layout } }) => {
-        const isUnchanged = layout.width === viewport?.width && layout.height === viewport.height;
-        if (layout.width > 0 && layout.height > 0 && !isUnchanged)
-          setViewport({ width: layout.width, height: layout.height });
-      }}
-    >
-      {viewport && renderContent(viewport)}
-    </View>
-  );
+export function DrawingFrame({ style, renderContent }: MeasuredViewProps): ReactElement {
+  return <MeasuredView style={[styles.frame, style]} renderContent={renderContent} />;
 }
 
 interface DrawingLayerProps {

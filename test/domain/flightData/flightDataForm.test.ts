@@ -51,15 +51,15 @@ describe('parseFlightDataForm', () => {
     expect(Object.values(parseFields(fields).errors).join().replace(/\s/g, ' ')).toBe(expectedError);
   });
 
-  it('shows any fuel quantity in pounds again as it was typed', () => {
+  it('shows any fuel quantity in pounds again as it was typed', async () => {
     const property = fc.property(fc.integer({ min: 3307, max: 44092 }), (weightLb) => {
       const { flightData } = parseFields({ fuel: String(weightLb) }, 'lb');
       expect(createFlightDataForm(flightData, 'lb').fuel).toBe(String(weightLb));
     });
-    fc.assert(property, { seed: 320 });
+    await fc.assert(property, { seed: 320 });
   });
 
-  it('parses its own normalised form to the same data', () => {
+  it('parses its own normalised form to the same data', async () => {
     const textFields = FLIGHT_DATA_FIELDS.filter((field) => field !== 'flaps');
     const property = fc.property(
       fc.constantFrom(...textFields),
@@ -69,6 +69,6 @@ describe('parseFlightDataForm', () => {
         expect(parseFields(createFlightDataForm(flightData, 'kg'))).toEqual({ flightData, errors: {} });
       },
     );
-    fc.assert(property, { seed: 320, numRuns: 1000 });
+    await fc.assert(property, { seed: 320, numRuns: 1000 });
   });
 });

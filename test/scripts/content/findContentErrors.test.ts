@@ -19,6 +19,11 @@ describe('findContentErrors', () => {
       'Unknown linked procedureId "absent"',
       [{ type: 'link', id: 'link', procedureId: 'absent', text: 'Text' }],
     ],
+    ['Unknown controlId "absent"', [createItem('alpha', { controls: [{ controlId: 'absent' }] })]],
+    [
+      'Unknown positionId "absent"',
+      [createItem('alpha', { controls: [{ controlId: 'apu-start', positionId: 'absent' }] })],
+    ],
     ['Unknown limitId "absent"', [createItem('alpha', { explanation: '{{limit:absent}}' })]],
     ['Malformed limit reference', [createItem('alpha', { explanation: '{{limit: vmo}}' })]],
     ['Literal weight', [createItem('alpha', { explanation: 'At least 1,500 kg' })]],

@@ -1,5 +1,5 @@
+import { clampValue } from '../../geometry/clampValue';
 import { normalizeAngle, type Coordinates } from '../../navigation/coordinates';
-import { clampValue } from '../../performance/interpolation';
 import type { Speeds } from '../../performance/prediction';
 import type { Wind } from '../../performance/wind';
 

@@ -1,21 +1,23 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AREA_TITLES, CONTROL_CONTEXT_MM } from '../../../components/flightDeck/deckAreas';
+import { AREA_TITLES, getContextRect, isReadableWhole } from '../../../components/flightDeck/deckAreas';
 import { DeckLocator } from '../../../components/flightDeck/DeckLocator';
 import { useOpenContent } from '../../../components/useOpenContent';
 import { getInitialPositions } from '../../../content/procedureControls';
 import type { ControlAction, ItemStep } from '../../../domain/content/procedure';
 import {
+  applyItems,
   findPosition,
   getPositionsAtAction,
   formatAction,
+  formatPositions,
 } from '../../../domain/flightDeck/controlPositions';
 import { getPlacementRects, getPrimaryRect } from '../../../domain/flightDeck/flightDeck';
-import { expandRect, growRect } from '../../../domain/geometry/rect';
+import { growRect } from '../../../domain/geometry/rect';
 import { PanelDrawing } from '../../../instruments/panels/PanelDrawing';
 import { StaticDrawing } from '../../../instruments/viewer/DrawingFrame';
-import { Highlight } from '../../../instruments/viewer/Highlight';
+import { Highlight, Spotlight } from '../../../instruments/viewer/Highlight';
 import { useAppContext, useResolvedContent } from '../../../state/hooks';
 import { ChipRow } from '../../../ui/ChipRow';
 import { layout } from '../../../ui/layout';
@@ -27,7 +29,7 @@ import { useTheme } from '../../../ui/theme';
 import { SPACING } from '../../../ui/tokens';
 import { useRun } from '../runContext';
 
-const CONTROL_MARGIN_MM = 12;
+const MIN_VIEW_SIZE_MM = 100;
 
 interface PanelSheetProps {
   item: ItemStep;
@@ -43,8 +45,13 @@ function ActionView({ action, item, onClose }: PanelSheetProps & { action: Contr
   const { panel, control, rect } = deck.getControl(action.controlId);
   const position = findPosition(control, action.positionId);
   const meaning = useResolvedContent(position?.meaning ?? control.description);
-  const runActions = store.getState().tasks.flatMap((task) => (task.type === 'item' ? task.controls : []));
-  const positions = getPositionsAtAction(deck, getInitialPositions(content, procedure), runActions, action);
+  const runItems = store.getState().tasks.filter((task) => task.type === 'item');
+  const positionsBeforeItem = applyItems(
+    deck,
+    getInitialPositions(content, procedure),
+    runItems.slice(0, runItems.indexOf(item)),
+  );
+  const positions = getPositionsAtAction(deck, positionsBeforeItem, item, action);
 
   function openGuide(): void {
     onClose();
@@ -55,7 +62,9 @@ function ActionView({ action, item, onClose }: PanelSheetProps & { action: Contr
     <>
       <StaticDrawing
         label={`${formatAction(deck, action)}, highlighted on the ${panel.title} panel`}
-        rect={growRect(expandRect(rect, CONTROL_MARGIN_MM), CONTROL_CONTEXT_MM * 0.8)}
+        rect={
+          isReadableWhole(panel) ? growRect(getPrimaryRect(panel), MIN_VIEW_SIZE_MM) : getContextRect(rect)
+        }
         style={{ height: isShort ? 180 : 280 }}
         render={(visibleRect, scale) => (
           <>
@@ -65,6 +74,7 @@ function ActionView({ action, item, onClose }: PanelSheetProps & { action: Contr
               visibleRect={visibleRect}
               pixelsPerMm={scale}
             />
+            <Spotlight rect={rect} visibleRect={visibleRect} />
             <Highlight rect={rect} scale={scale} />
           </>
         )}
@@ -75,7 +85,7 @@ function ActionView({ action, item, onClose }: PanelSheetProps & { action: Contr
             {`${AREA_TITLES[panel.area]} · ${panel.title}`.toUpperCase()}
           </Text>
           <Text variant="heading">{control.name}</Text>
-          <Readout text={position?.label ?? item.response.toUpperCase()} color="accent" />
+          <Readout text={formatPositions(control, action) || item.response.toUpperCase()} color="accent" />
         </View>
         <DeckLocator
           panelRects={getPlacementRects(deck.panels)}

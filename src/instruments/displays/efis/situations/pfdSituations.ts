@@ -1,6 +1,6 @@
-import { convertMachToAirspeedKt } from './airData';
 import speedLimits from '../../../../../content/limits/speeds.json';
 import { createLimitLookup, type Limit } from '../../../../domain/content/limit';
+import { convertMachToAirspeedKt } from '../../../../domain/performance/atmosphere';
 import type { IlsSignal, PfdProps, SpeedMarks } from '../pfd/pfdProps';
 
 const getLimit = createLimitLookup(speedLimits as Limit[]);

@@ -40,12 +40,12 @@ describe('clipPolyline', () => {
     ).toHaveLength(2);
   });
 
-  it('returns only points inside the window', () => {
+  it('returns only points inside the window', async () => {
     const coordinate = fc.integer({ min: -30, max: 30 });
     const polyline = fc.array(fc.record({ x: coordinate, y: coordinate }));
     const isInRange = (value: number) => value > -1e-9 && value < 10 + 1e-9;
 
-    fc.assert(
+    await fc.assert(
       fc.property(polyline, (points) =>
         clipPolyline(points, SQUARE)
           .flat()
