@@ -15,6 +15,10 @@ describe('acceptance check 1: fresh install, offline', () => {
   it.each([
     ['Normal', 'Normal procedures'],
     ['Abnormal', 'Abnormal'],
+    ['Approaches', 'Approaches'],
+    ['FMGC/MCDU', 'FMGC/MCDU'],
+    ['Instruments', 'Instruments'],
+    ['Flow practice', 'Flow practice'],
     ['Flight data', 'Flight data'],
     ['Bookmarks', 'Nothing saved yet'],
     ['Settings', 'Settings'],

@@ -23,6 +23,9 @@ describe('the bundled content', () => {
     ['panelCount', 45],
     ['controlCount', 250],
     ['displayGuideCount', 17],
+    ['mcduPageCount', 28],
+    ['walkthroughCount', 16],
+    ['approachCount', 10],
   ])('has a %s of at least %i', (key, minimumCount) => {
     expect(countContent(content)[key]).toBeGreaterThanOrEqual(minimumCount);
   });

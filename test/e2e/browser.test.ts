@@ -70,6 +70,43 @@ describe('in Chromium', () => {
     ).resolves.toBeUndefined();
   });
 
+  it('pans the deck map with a drag and selects the control under a tap', async () => {
+    await pressControls(
+      page,
+      'Instruments',
+      'Flight deck map',
+      'Choose a control from a list',
+      'Overhead',
+      'Fire',
+      'APU FIRE',
+      'Close',
+    );
+    await getControl(page, 'Zoom out').waitFor();
+    const { x, y, width, height } = await getControl(page, /^The flight deck, unfolded/).boundingBox();
+    const center = { x: x + width / 2, y: y + height / 2 };
+    const getViewBox = () => page.locator('svg').last().getAttribute('viewBox');
+    const initialViewBox = await getViewBox();
+
+    await page.mouse.move(center.x, center.y);
+    await page.mouse.down();
+    await page.mouse.move(center.x + 100, center.y, { steps: 20 });
+    expect(await getViewBox()).toBe(initialViewBox);
+    await page.mouse.up();
+    await page.mouse.click(center.x + 90, center.y);
+
+    await expect(page.getByRole('heading', { name: 'APU FIRE' }).waitFor()).resolves.toBeUndefined();
+  });
+
+  it('turns a walkthrough page with a swipe', async () => {
+    await pressControls(page, 'FMGC/MCDU', /^Enter a route/);
+    const { y } = await getControl(page, /^Keys: type XAVN/).boundingBox();
+    await page.mouse.move(340, y);
+    await page.mouse.down();
+    await page.mouse.move(40, y, { steps: 10 });
+    await page.mouse.up();
+    await expect(page.getByText(/^STEP 2 OF/).waitFor()).resolves.toBeUndefined();
+  });
+
   it('opens a procedure with the network off', async () => {
     await page.context().setOffline(true);
     await pressControls(page, 'Abnormal', /^Stall recovery/, 'Check');

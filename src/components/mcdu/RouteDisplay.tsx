@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { DISPLAY_RECT } from '../../domain/content/displayGuide';
 import type { NavigationPicture } from '../../domain/mcdu/navigationPicture';
+import { DISPLAY_COLORS } from '../../instruments/displays/displayDrawing';
 import { Nd } from '../../instruments/displays/efis/nd/Nd';
 import { createNdProps, type NdOptions } from '../../instruments/mcdu/createNdProps';
 import { StaticDrawing } from '../../instruments/viewer/DrawingFrame';
 import { IconButton } from '../../ui/IconButton';
-import { layout } from '../../ui/layout';
 import { SPACING } from '../../ui/tokens';
 
 const RANGES_NM = [10, 20, 40, 80, 160, 320] as const;
@@ -45,7 +45,7 @@ export const RouteDisplay = memo(function RouteDisplay({
         label={`Navigation display: ${getRouteText(picture)}`}
         rect={DISPLAY_RECT}
         render={() => <Nd {...createNdProps(picture, { mode, rangeNm, planCenter })} />}
-        style={layout.fill}
+        style={styles.display}
       />
       <View style={styles.controls}>
         <IconButton
@@ -76,5 +76,6 @@ export const RouteDisplay = memo(function RouteDisplay({
 
 const styles = StyleSheet.create({
   container: { flex: 1, flexDirection: 'row', gap: SPACING.sm },
+  display: { flex: 1, backgroundColor: DISPLAY_COLORS.background },
   controls: { justifyContent: 'center', gap: SPACING.xs },
 });

@@ -31,8 +31,8 @@ export function getKeyName(key: McduKey): string {
 function findTextBeside(key: LineSelectKey, screen: McduScreen): string | undefined {
   const dataRowIndex = 2 * Number(key[1]);
   const [run] = [dataRowIndex - 1, dataRowIndex].flatMap((rowIndex) =>
-    (screen[rowIndex] ?? []).filter(({ column, text }) =>
-      key[0] === 'L' ? column <= 1 : column + text.length >= SCREEN_COLUMN_COUNT - 1,
+    (screen[rowIndex] ?? []).filter(
+      ({ column }) => key[0] === (column < SCREEN_COLUMN_COUNT / 2 ? 'L' : 'R'),
     ),
   );
   return run?.text.replace(/[<>*←→]/g, '').trim();

@@ -88,7 +88,7 @@ export function AbnormalListScreen({ navigation, route }: ScreenProps<'AbnormalL
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         initialNumToRender={12}
-        windowSize={5}
+        windowSize={3}
         contentContainerStyle={useScrollContentStyle()}
         ListHeaderComponent={controls}
         ListEmptyComponent={

@@ -43,7 +43,7 @@ export function DisplayGuideScreen({ route: { params } }: ScreenProps<'DisplayGu
     <GuideView
       contentRef={{ kind: 'display', id: guide.id, itemId: params.calloutId ?? null }}
       title={guide.title}
-      drawingLabel={situation.description}
+      drawingLabel={`Drawing of the display. ${situation.description}`}
       drawingRect={DISPLAY_RECT}
       callouts={callouts}
       maxScale={MAX_SCALE}

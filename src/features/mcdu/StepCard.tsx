@@ -10,19 +10,13 @@ import { Text } from '../../ui/Text';
 import { createStylesHook } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 
-interface StepCardProps {
-  step: WalkthroughStep;
-  /** The carousel also mounts the neighbouring steps, which a screen reader must skip. */
-  isCurrent: boolean;
-}
-
-export function StepCard({ step: { title, explanation, keys }, isCurrent }: StepCardProps): ReactElement {
+export function StepCard({ step: { title, explanation, keys } }: { step: WalkthroughStep }): ReactElement {
   const styles = useStyles();
   const keyTexts = keys.map((token) =>
     typeof token === 'string' ? `press ${getKeyLegend(token)}` : `type ${token.type}`,
   );
   return (
-    <ScrollView aria-hidden={!isCurrent} contentContainerStyle={[layout.column, styles.card]}>
+    <ScrollView contentContainerStyle={[layout.column, styles.card]}>
       <Text variant="heading" role="heading">
         {title}
       </Text>

@@ -87,7 +87,7 @@ export function WalkthroughScreen({
                   gesture.activeOffsetX([-SWIPE_THRESHOLD_PX, SWIPE_THRESHOLD_PX])
                 }
                 onSnapToItem={setStepIndex}
-                renderItem={({ item, index }) => <StepCard step={item} isCurrent={index === stepIndex} />}
+                renderItem={({ item }) => <StepCard step={item} />}
               />
             )}
           />

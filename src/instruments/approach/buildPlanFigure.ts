@@ -4,8 +4,8 @@ import { RUNWAY_LENGTH_NM, STROKES, type DrawingElement, type Figure, type Label
 import type { PlanDrawing, PlanPosition } from '../../domain/content/approach';
 import { getPolarAngleDeg } from '../../domain/geometry/polar';
 import { getBoundingRect, getCenter, type Point } from '../../domain/geometry/rect';
-import { interpolatePoint } from '../displays/efis/drawing/clipping';
-import { offsetPoint } from '../panels/offsets';
+import { interpolatePoint } from '../../domain/geometry/offsets';
+import { offsetPoint } from '../../domain/geometry/offsets';
 import { createLinePath, createPolygonPath, createRectPath } from '../paths';
 
 const SIDE_MARGIN = 14;

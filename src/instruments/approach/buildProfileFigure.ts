@@ -7,8 +7,8 @@ import { MARGIN, MARKER_RADIUS, type DrawingElement, type Figure } from './eleme
 import { createProfileScale, getDescentDistanceNm, getPathHeightFt, type ProfileScale } from './profileScale';
 import type { ProfileDrawing, ProfileFeature } from '../../domain/content/approach';
 import { formatQuantity } from '../../domain/units/formatNumber';
-import { interpolatePoint } from '../displays/efis/drawing/clipping';
-import { offsetPoint } from '../panels/offsets';
+import { interpolatePoint } from '../../domain/geometry/offsets';
+import { offsetPoint } from '../../domain/geometry/offsets';
 import { createArcPath } from '../paths';
 
 /** The true height as a fraction of the indicated height, exaggerated to be visible. */

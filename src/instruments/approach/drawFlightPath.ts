@@ -5,8 +5,8 @@ import { getDescentDistanceNm, type ProfileScale } from './profileScale';
 import type { ProfileDrawing } from '../../domain/content/approach';
 import { getPolarAngleDeg } from '../../domain/geometry/polar';
 import type { Point } from '../../domain/geometry/rect';
-import { interpolatePoint } from '../displays/efis/drawing/clipping';
-import { offsetPoint } from '../panels/offsets';
+import { interpolatePoint } from '../../domain/geometry/offsets';
+import { offsetPoint } from '../../domain/geometry/offsets';
 import { createPolygonPath } from '../paths';
 
 const FLARE_DISTANCE_NM = getDescentDistanceNm(30);

@@ -8,8 +8,8 @@ import {
 } from './elements';
 import { getPolarAngleDeg, getPolarPoint } from '../../domain/geometry/polar';
 import type { Point } from '../../domain/geometry/rect';
-import { interpolatePoint } from '../displays/efis/drawing/clipping';
-import { createCenteredRect } from '../panels/offsets';
+import { interpolatePoint } from '../../domain/geometry/offsets';
+import { createCenteredRect } from '../../domain/geometry/offsets';
 import { createLinePath } from '../paths';
 
 const OBSTACLE_SPACING = 3;

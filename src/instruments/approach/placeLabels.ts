@@ -8,7 +8,7 @@ import {
   type Point,
   type Rect,
 } from '../../domain/geometry/rect';
-import { createCenteredRect } from '../panels/offsets';
+import { createCenteredRect } from '../../domain/geometry/offsets';
 import { measureTextWidth } from '../panels/text';
 
 const CLEARANCE = 1;

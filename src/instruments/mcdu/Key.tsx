@@ -34,7 +34,7 @@ export const Key = memo(function Key({
   isHighlighted,
   handlers,
 }: KeyProps): ReactElement {
-  const legend = isKeyOf(LINE_SELECT_KEYS, mcduKey) ? '—' : getKeyLegend(mcduKey);
+  const legend = isKeyOf(LINE_SELECT_KEYS, mcduKey) ? '—' : getKeyLegend(mcduKey).replace(' ', '\n');
   const legendSize = legend.length > 1 ? fontSize * 0.66 : fontSize;
 
   function renderCap(isPressed: boolean): ReactElement {

@@ -1,5 +1,5 @@
 import { createPlatePath, PLATE_FACE_INSET } from './drawPlate';
-import { createCenteredRect, offsetPoint } from './offsets';
+import { createCenteredRect, offsetPoint } from '../../domain/geometry/offsets';
 import { PANEL_COLORS, PRINT_COLORS } from './panelColors';
 import { placeMarking } from './placeMarking';
 import { fillPath, LAYERS, mergePaths, strokePath, type PathShape } from './shapes';

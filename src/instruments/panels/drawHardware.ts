@@ -1,4 +1,4 @@
-import { offsetPoint } from './offsets';
+import { offsetPoint } from '../../domain/geometry/offsets';
 import { PANEL_COLORS } from './panelColors';
 import { fillPath, LAYERS, strokePath, type PanelShape } from './shapes';
 import type { BreakersMarking, LampMarking } from '../../domain/flightDeck/appearance';

@@ -1,5 +1,5 @@
 import { drawBreakers, drawLamp, drawScrew } from './drawHardware';
-import { createCenteredRect, offsetPoint } from './offsets';
+import { createCenteredRect, offsetPoint } from '../../domain/geometry/offsets';
 import { PRINT_COLORS } from './panelColors';
 import { fillPath, LAYERS, strokePath, type PanelShape } from './shapes';
 import { drawText, LABEL_SIZE, measureTextHeight, measureTextWidth } from './text';

@@ -4,7 +4,7 @@ import { getPanelRect } from '../../domain/flightDeck/deckGeometry';
 import type { Panel, PanelPlacement } from '../../domain/flightDeck/panel';
 import { expandRect } from '../../domain/geometry/rect';
 import { createPolygonPath, createRectPath } from '../paths';
-import { offsetPoint } from './offsets';
+import { offsetPoint } from '../../domain/geometry/offsets';
 
 const CORNER_RADIUS = 1.3;
 export const PLATE_FACE_INSET = 0.8;

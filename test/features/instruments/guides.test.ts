@@ -69,7 +69,7 @@ describe('a display guide', () => {
     const { label, description } = pfdGuide.situations.find(({ id }) => id === 'tcas-ra');
     await openGuide(/^Primary flight display/);
     await press(label);
-    expect(screen.getByRole('img', { name: description })).toBeOnTheScreen();
+    expect(screen.getByRole('img', { name: `Drawing of the display. ${description}` })).toBeOnTheScreen();
   });
 
   it('shows the text of a tapped indicator', async () => {

@@ -13,6 +13,15 @@ function findErrorsWithSteps(steps) {
 }
 
 describe('findContentErrors', () => {
+  it('reports a walkthrough key that shows an unintended message', () => {
+    const [{ filePath, data }, ...otherFiles] = content.walkthroughFiles;
+    const steps = [{ ...data.steps[0], keys: ['ATC_COMM'] }];
+    const walkthroughFiles = [{ filePath, data: { ...data, steps } }, ...otherFiles];
+    expect(findContentErrors({ ...content, walkthroughFiles })).toEqual([
+      expect.stringContaining('shows message "NOT ALLOWED"'),
+    ]);
+  });
+
   it.each([
     ['Duplicate stepId "alpha"', [createItem('alpha'), createCondition('fire', [createItem('alpha')])]],
     [

@@ -6,7 +6,7 @@ import { getPolarPoint } from '../../../domain/geometry/polar';
 import type { Point } from '../../../domain/geometry/rect';
 import { createArcPath, createCapsulePath, createCirclePath } from '../../paths';
 import type { ControlState } from '../controlState';
-import { offsetPoint } from '../offsets';
+import { offsetPoint } from '../../../domain/geometry/offsets';
 import { LIT_COLORS, PANEL_COLORS } from '../panelColors';
 import { fillPath, LAYERS, strokePath, type PanelShape } from '../shapes';
 import { drawText } from '../text';

@@ -5,7 +5,7 @@ import { getPolarPoint } from '../../../domain/geometry/polar';
 import { getCenter } from '../../../domain/geometry/rect';
 import { createArcPath, createCirclePath, createPolygonPath } from '../../paths';
 import { isOperated, type ControlState } from '../controlState';
-import { createCenteredRect } from '../offsets';
+import { createCenteredRect } from '../../../domain/geometry/offsets';
 import { PANEL_COLORS } from '../panelColors';
 import { fillPath, LAYERS, type PanelShape } from '../shapes';
 import { drawText } from '../text';

@@ -4,7 +4,7 @@ import { getPolarPoint } from '../../../domain/geometry/polar';
 import { getCenter } from '../../../domain/geometry/rect';
 import { createCapsulePath, createCirclePath } from '../../paths';
 import type { ControlState } from '../controlState';
-import { offsetPoint } from '../offsets';
+import { offsetPoint } from '../../../domain/geometry/offsets';
 import { PANEL_COLORS } from '../panelColors';
 import { fillPath, LAYERS, type PanelShape } from '../shapes';
 

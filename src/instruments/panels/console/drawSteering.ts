@@ -5,7 +5,7 @@ import { getPolarPoint } from '../../../domain/geometry/polar';
 import { expandRect, getCenter } from '../../../domain/geometry/rect';
 import { createCapsulePath, createCirclePath, createRectPath } from '../../paths';
 import type { ControlState } from '../controlState';
-import { offsetPoint } from '../offsets';
+import { offsetPoint } from '../../../domain/geometry/offsets';
 import { PANEL_COLORS } from '../panelColors';
 import { fillPath, LAYERS, type PanelShape } from '../shapes';
 import { drawText } from '../text';

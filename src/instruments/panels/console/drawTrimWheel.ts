@@ -4,7 +4,7 @@ import { createLocalSpace, type LocalSpace } from './localSpace';
 import type { TrimWheelAppearance } from '../../../domain/flightDeck/consoleAppearance';
 import { convertToRadians } from '../../../domain/geometry/polar';
 import { getPositionIndex, type ControlState } from '../controlState';
-import { offsetPoint } from '../offsets';
+import { offsetPoint } from '../../../domain/geometry/offsets';
 import { PANEL_COLORS, PRINT_COLORS } from '../panelColors';
 import { fillPath, LAYERS, type PanelShape } from '../shapes';
 import { drawText } from '../text';

@@ -9,7 +9,7 @@ import type {
 import { expandRect, getCenter, type Rect } from '../../../domain/geometry/rect';
 import { createCirclePath, createRectPath } from '../../paths';
 import { isOperated, type ControlState } from '../controlState';
-import { offsetPoint } from '../offsets';
+import { offsetPoint } from '../../../domain/geometry/offsets';
 import { PANEL_COLORS } from '../panelColors';
 import { fillPath, LAYERS, type PanelShape } from '../shapes';
 

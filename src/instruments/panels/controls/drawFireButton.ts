@@ -5,7 +5,7 @@ import type { FireButtonAppearance } from '../../../domain/flightDeck/appearance
 import { expandRect, getCenter } from '../../../domain/geometry/rect';
 import { createCirclePath, createRectPath } from '../../paths';
 import { isLegendLit, isOperated, type ControlState } from '../controlState';
-import { offsetPoint } from '../offsets';
+import { offsetPoint } from '../../../domain/geometry/offsets';
 import { LIT_COLORS, PANEL_COLORS } from '../panelColors';
 import { fillPath, LAYERS, type PanelShape } from '../shapes';
 import { drawText } from '../text';

@@ -5,7 +5,7 @@ import { getPolarPoint } from '../../../domain/geometry/polar';
 import { expandRect, getCenter, type Rect } from '../../../domain/geometry/rect';
 import { createArcPath, createCapsulePath, createCirclePath, createLinePath } from '../../paths';
 import { getPositionIndex, type ControlState } from '../controlState';
-import { offsetPoint } from '../offsets';
+import { offsetPoint } from '../../../domain/geometry/offsets';
 import { PANEL_COLORS } from '../panelColors';
 import { fillPath, LAYERS, strokePath, type PanelShape, type TextShape } from '../shapes';
 import { drawText, LABEL_SIZE, measureTextHeight, measureTextWidth } from '../text';

@@ -4,7 +4,7 @@ import { getPolarPoint } from '../../../domain/geometry/polar';
 import { getCenter, type Point } from '../../../domain/geometry/rect';
 import { createCapsulePath, createCirclePath, createPolygonPath, createRectPath } from '../../paths';
 import { getPositionIndex, type ControlState } from '../controlState';
-import { createCenteredRect, offsetPoint } from '../offsets';
+import { createCenteredRect, offsetPoint } from '../../../domain/geometry/offsets';
 import { PANEL_COLORS } from '../panelColors';
 import { fillPath, LAYERS, type PanelShape, type TextShape } from '../shapes';
 import { drawText } from '../text';

@@ -1,3 +1,4 @@
+import { interpolatePoint } from '../../../../domain/geometry/offsets';
 import type { Point } from '../../../../domain/geometry/rect';
 
 /** A convex polygon whose vertices run clockwise on the screen. */
@@ -11,10 +12,6 @@ function listEdges(polygon: Point[]): Segment[] {
 /** Positive on the inner side of the edge, and proportional to the distance from it. */
 function getInset([start, end]: Segment, point: Point): number {
   return (end.x - start.x) * (point.y - start.y) - (end.y - start.y) * (point.x - start.x);
-}
-
-export function interpolatePoint(start: Point, end: Point, fraction: number): Point {
-  return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
 }
 
 function findCrossing(edge: Segment, [start, end]: Segment): Point | undefined {

@@ -2,7 +2,7 @@ import { movePosition, projectPosition, type MapProjection } from './mapProjecti
 import type { Hold, MapPosition, RoutePoint } from './ndProps';
 import { DISPLAY_SIZE } from '../../../../domain/content/displayGuide';
 import type { Point } from '../../../../domain/geometry/rect';
-import { interpolatePoint } from '../drawing/clipping';
+import { interpolatePoint } from '../../../../domain/geometry/offsets';
 import { listTickValues } from '../drawing/scales';
 
 const TURN_ANTICIPATION_NM = 1.2;
