@@ -2,10 +2,9 @@ import { roundCorners } from './curves';
 import { drawArrowhead, drawGoAround, drawLine, drawNumberedPoint } from './drawLines';
 import { RUNWAY_LENGTH_NM, STROKES, type DrawingElement, type Figure, type LabelElement } from './elements';
 import type { PlanDrawing, PlanPosition } from '../../domain/content/approach';
+import { interpolatePoint, offsetPoint } from '../../domain/geometry/offsets';
 import { getPolarAngleDeg } from '../../domain/geometry/polar';
 import { getBoundingRect, getCenter, type Point } from '../../domain/geometry/rect';
-import { interpolatePoint } from '../../domain/geometry/offsets';
-import { offsetPoint } from '../../domain/geometry/offsets';
 import { createLinePath, createPolygonPath, createRectPath } from '../paths';
 
 const SIDE_MARGIN = 14;

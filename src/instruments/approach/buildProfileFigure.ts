@@ -6,9 +6,8 @@ import { drawApproachLights, drawFixes, drawModeBand, drawStepDowns, drawTerrain
 import { MARGIN, MARKER_RADIUS, type DrawingElement, type Figure } from './elements';
 import { createProfileScale, getDescentDistanceNm, getPathHeightFt, type ProfileScale } from './profileScale';
 import type { ProfileDrawing, ProfileFeature } from '../../domain/content/approach';
+import { interpolatePoint, offsetPoint } from '../../domain/geometry/offsets';
 import { formatQuantity } from '../../domain/units/formatNumber';
-import { interpolatePoint } from '../../domain/geometry/offsets';
-import { offsetPoint } from '../../domain/geometry/offsets';
 import { createArcPath } from '../paths';
 
 /** The true height as a fraction of the indicated height, exaggerated to be visible. */

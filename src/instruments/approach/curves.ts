@@ -1,6 +1,6 @@
+import { interpolatePoint } from '../../domain/geometry/offsets';
 import { convertToRadians, getPolarAngleDeg, getPolarPoint } from '../../domain/geometry/polar';
 import type { Point } from '../../domain/geometry/rect';
-import { interpolatePoint } from '../../domain/geometry/offsets';
 
 const CURVE_STEP_COUNT = 16;
 

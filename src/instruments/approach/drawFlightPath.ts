@@ -3,10 +3,9 @@ import { drawArrowhead, drawLine } from './drawLines';
 import { STROKES, type DrawingElement } from './elements';
 import { getDescentDistanceNm, type ProfileScale } from './profileScale';
 import type { ProfileDrawing } from '../../domain/content/approach';
+import { interpolatePoint, offsetPoint } from '../../domain/geometry/offsets';
 import { getPolarAngleDeg } from '../../domain/geometry/polar';
 import type { Point } from '../../domain/geometry/rect';
-import { interpolatePoint } from '../../domain/geometry/offsets';
-import { offsetPoint } from '../../domain/geometry/offsets';
 import { createPolygonPath } from '../paths';
 
 const FLARE_DISTANCE_NM = getDescentDistanceNm(30);

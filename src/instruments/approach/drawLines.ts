@@ -6,10 +6,9 @@ import {
   type ObstacleElement,
   type Stroke,
 } from './elements';
+import { interpolatePoint, createCenteredRect } from '../../domain/geometry/offsets';
 import { getPolarAngleDeg, getPolarPoint } from '../../domain/geometry/polar';
 import type { Point } from '../../domain/geometry/rect';
-import { interpolatePoint } from '../../domain/geometry/offsets';
-import { createCenteredRect } from '../../domain/geometry/offsets';
 import { createLinePath } from '../paths';
 
 const OBSTACLE_SPACING = 3;

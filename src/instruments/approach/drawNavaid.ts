@@ -1,9 +1,9 @@
 import { STROKES, type DrawingElement } from './elements';
 import type { ProfileScale } from './profileScale';
 import type { NavaidType, ProfileDrawing } from '../../domain/content/approach';
+import { createCenteredRect, offsetPoint } from '../../domain/geometry/offsets';
 import { getPolarPoint } from '../../domain/geometry/polar';
 import type { Point } from '../../domain/geometry/rect';
-import { createCenteredRect, offsetPoint } from '../../domain/geometry/offsets';
 import { createArcPath, createCirclePath, createPolygonPath, createRectPath } from '../paths';
 
 const SYMBOL_RADIUS = 8;

@@ -1,5 +1,6 @@
 import { DIRECTIONS, MARKER_RADIUS, type Direction, type Figure, type LabelElement } from './elements';
 import { clampValue } from '../../domain/geometry/clampValue';
+import { createCenteredRect } from '../../domain/geometry/offsets';
 import {
   containsRect,
   doRectsOverlap,
@@ -8,7 +9,6 @@ import {
   type Point,
   type Rect,
 } from '../../domain/geometry/rect';
-import { createCenteredRect } from '../../domain/geometry/offsets';
 import { measureTextWidth } from '../panels/text';
 
 const CLEARANCE = 1;

@@ -1,11 +1,11 @@
 import { createPlatePath, PLATE_FACE_INSET } from './drawPlate';
-import { createCenteredRect, offsetPoint } from '../../domain/geometry/offsets';
 import { PANEL_COLORS, PRINT_COLORS } from './panelColors';
 import { placeMarking } from './placeMarking';
 import { fillPath, LAYERS, mergePaths, strokePath, type PathShape } from './shapes';
 import type { ControlAppearance, PanelMarking } from '../../domain/flightDeck/appearance';
 import { getControlRect } from '../../domain/flightDeck/deckGeometry';
 import type { Panel } from '../../domain/flightDeck/panel';
+import { createCenteredRect, offsetPoint } from '../../domain/geometry/offsets';
 import { getCenter, type Rect } from '../../domain/geometry/rect';
 import { DISPLAY_COLORS } from '../displays/displayDrawing';
 import { createCirclePath, createLinePath, createRectPath } from '../paths';

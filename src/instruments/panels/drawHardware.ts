@@ -1,7 +1,7 @@
-import { offsetPoint } from '../../domain/geometry/offsets';
 import { PANEL_COLORS } from './panelColors';
 import { fillPath, LAYERS, strokePath, type PanelShape } from './shapes';
 import type { BreakersMarking, LampMarking } from '../../domain/flightDeck/appearance';
+import { offsetPoint } from '../../domain/geometry/offsets';
 import { getPolarPoint } from '../../domain/geometry/polar';
 import type { Point } from '../../domain/geometry/rect';
 import { createArcPath, createCirclePath, createLinePath } from '../paths';

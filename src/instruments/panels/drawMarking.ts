@@ -1,5 +1,4 @@
 import { drawBreakers, drawLamp, drawScrew } from './drawHardware';
-import { createCenteredRect, offsetPoint } from '../../domain/geometry/offsets';
 import { PRINT_COLORS } from './panelColors';
 import { fillPath, LAYERS, strokePath, type PanelShape } from './shapes';
 import { drawText, LABEL_SIZE, measureTextHeight, measureTextWidth } from './text';
@@ -11,6 +10,7 @@ import type {
   MarkingColor,
   PanelMarking,
 } from '../../domain/flightDeck/appearance';
+import { createCenteredRect, offsetPoint } from '../../domain/geometry/offsets';
 import { getPolarAngleDeg, getPolarPoint } from '../../domain/geometry/polar';
 import { createLinePath, createPolygonPath, createRectPath } from '../paths';
 

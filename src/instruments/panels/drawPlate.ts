@@ -2,9 +2,9 @@ import { PANEL_COLORS } from './panelColors';
 import { fillPath, LAYERS, type PathShape } from './shapes';
 import { getPanelRect } from '../../domain/flightDeck/deckGeometry';
 import type { Panel, PanelPlacement } from '../../domain/flightDeck/panel';
+import { offsetPoint } from '../../domain/geometry/offsets';
 import { expandRect } from '../../domain/geometry/rect';
 import { createPolygonPath, createRectPath } from '../paths';
-import { offsetPoint } from '../../domain/geometry/offsets';
 
 const CORNER_RADIUS = 1.3;
 export const PLATE_FACE_INSET = 0.8;

@@ -1,11 +1,11 @@
 import { createArcArrowPath } from './dialPaths';
 import { drawActionCue, drawGrip, drawPrintedPath, GRIP_TEXT_STYLE } from './drawParts';
 import { createLocalSpace } from './localSpace';
+import { createCenteredRect } from '../../../domain/geometry/offsets';
 import { getPolarPoint } from '../../../domain/geometry/polar';
 import { getCenter } from '../../../domain/geometry/rect';
 import { createArcPath, createCirclePath, createPolygonPath } from '../../paths';
 import { isOperated, type ControlState } from '../controlState';
-import { createCenteredRect } from '../../../domain/geometry/offsets';
 import { PANEL_COLORS } from '../panelColors';
 import { fillPath, LAYERS, type PanelShape } from '../shapes';
 import { drawText } from '../text';

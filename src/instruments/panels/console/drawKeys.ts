@@ -5,11 +5,11 @@ import type {
   KeyIndicator,
   KeypadAppearance,
 } from '../../../domain/flightDeck/consoleAppearance';
+import { createCenteredRect, offsetPoint } from '../../../domain/geometry/offsets';
 import { expandRect, getCenter, type Rect } from '../../../domain/geometry/rect';
 import { createCirclePath, createRectPath } from '../../paths';
 import { drawPrintedLabels } from '../controls/drawPrintedLabels';
 import { getPositionIndex, isOperated, type ControlState } from '../controlState';
-import { createCenteredRect, offsetPoint } from '../../../domain/geometry/offsets';
 import { LIT_COLORS, PANEL_COLORS } from '../panelColors';
 import { fillPath, LAYERS, type PanelShape } from '../shapes';
 import { drawText, LABEL_SIZE, measureTextHeight, measureTextWidth } from '../text';

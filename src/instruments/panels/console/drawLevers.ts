@@ -5,11 +5,11 @@ import type {
   EngineMasterAppearance,
   SlotLeverAppearance,
 } from '../../../domain/flightDeck/consoleAppearance';
+import { createCenteredRect, offsetPoint } from '../../../domain/geometry/offsets';
 import { getCenter } from '../../../domain/geometry/rect';
 import { createCirclePath, createLinePath, createRectPath } from '../../paths';
 import { drawPrintedLabels } from '../controls/drawPrintedLabels';
 import { getPositionIndex, type ControlState } from '../controlState';
-import { createCenteredRect, offsetPoint } from '../../../domain/geometry/offsets';
 import { PANEL_COLORS } from '../panelColors';
 import { fillPath, LAYERS, strokePath, type PanelShape } from '../shapes';
 import { drawText } from '../text';

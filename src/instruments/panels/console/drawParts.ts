@@ -1,7 +1,7 @@
 import { createChevronPath } from './dialPaths';
+import { offsetPoint } from '../../../domain/geometry/offsets';
 import { expandRect, type Point, type Rect } from '../../../domain/geometry/rect';
 import { createRectPath } from '../../paths';
-import { offsetPoint } from '../../../domain/geometry/offsets';
 import { LIT_COLORS, PANEL_COLORS } from '../panelColors';
 import { fillPath, LAYERS, strokePath, type PanelShape } from '../shapes';
 import type { TextStyle } from '../text';

@@ -5,12 +5,12 @@ import type {
   DimmerAppearance,
   PushPullKnobAppearance,
 } from '../../../domain/flightDeck/consoleAppearance';
+import { offsetPoint } from '../../../domain/geometry/offsets';
 import { getPolarPoint } from '../../../domain/geometry/polar';
 import { expandRect, getCenter, type Point } from '../../../domain/geometry/rect';
 import { createArcPath, createCirclePath, createPolygonPath } from '../../paths';
 import { drawPrintedLabels } from '../controls/drawPrintedLabels';
 import { isOperated, type ControlState } from '../controlState';
-import { offsetPoint } from '../../../domain/geometry/offsets';
 import { PANEL_COLORS } from '../panelColors';
 import { fillPath, LAYERS, strokePath, type PanelShape } from '../shapes';
 import { drawText } from '../text';

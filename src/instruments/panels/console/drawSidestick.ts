@@ -1,10 +1,10 @@
 import { drawActionCue, drawDirectionCue } from './drawParts';
 import { createLocalSpace, type LocalSpace } from './localSpace';
+import { offsetPoint } from '../../../domain/geometry/offsets';
 import { getPolarPoint } from '../../../domain/geometry/polar';
 import { getCenter } from '../../../domain/geometry/rect';
 import { createCapsulePath, createCirclePath } from '../../paths';
 import type { ControlState } from '../controlState';
-import { offsetPoint } from '../../../domain/geometry/offsets';
 import { PANEL_COLORS } from '../panelColors';
 import { fillPath, LAYERS, type PanelShape } from '../shapes';
 

@@ -1,11 +1,11 @@
 import { createSeries, createTicksPath } from './dialPaths';
 import { drawActionCue, drawDetailPath, drawDirectionCue, GRIP_TEXT_STYLE } from './drawParts';
 import type { PedalsAppearance } from '../../../domain/flightDeck/consoleAppearance';
+import { offsetPoint } from '../../../domain/geometry/offsets';
 import { getPolarPoint } from '../../../domain/geometry/polar';
 import { expandRect, getCenter } from '../../../domain/geometry/rect';
 import { createCapsulePath, createCirclePath, createRectPath } from '../../paths';
 import type { ControlState } from '../controlState';
-import { offsetPoint } from '../../../domain/geometry/offsets';
 import { PANEL_COLORS } from '../panelColors';
 import { fillPath, LAYERS, type PanelShape } from '../shapes';
 import { drawText } from '../text';

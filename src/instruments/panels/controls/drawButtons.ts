@@ -6,10 +6,10 @@ import type {
   PushbuttonAppearance,
   RoundButtonAppearance,
 } from '../../../domain/flightDeck/appearance';
+import { offsetPoint } from '../../../domain/geometry/offsets';
 import { expandRect, getCenter, type Rect } from '../../../domain/geometry/rect';
 import { createCirclePath, createRectPath } from '../../paths';
 import { isOperated, type ControlState } from '../controlState';
-import { offsetPoint } from '../../../domain/geometry/offsets';
 import { PANEL_COLORS } from '../panelColors';
 import { fillPath, LAYERS, type PanelShape } from '../shapes';
 

@@ -1,7 +1,7 @@
 import type { GuardType } from '../../../domain/flightDeck/appearance';
+import { createCenteredRect, offsetPoint } from '../../../domain/geometry/offsets';
 import { expandRect, getCenter, type Rect } from '../../../domain/geometry/rect';
 import { createCirclePath, createLinePath, createPolygonPath, createRectPath } from '../../paths';
-import { createCenteredRect, offsetPoint } from '../../../domain/geometry/offsets';
 import { PANEL_COLORS } from '../panelColors';
 import { fillPath, LAYERS, strokePath, type PanelShape } from '../shapes';
 

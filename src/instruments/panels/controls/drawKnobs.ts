@@ -1,11 +1,11 @@
 import { drawPrintedLabels } from './drawPrintedLabels';
 import type { KnobAppearance, RotaryAppearance } from '../../../domain/flightDeck/appearance';
 import { clampValue } from '../../../domain/geometry/clampValue';
+import { offsetPoint } from '../../../domain/geometry/offsets';
 import { getPolarPoint } from '../../../domain/geometry/polar';
 import { expandRect, getCenter, type Rect } from '../../../domain/geometry/rect';
 import { createArcPath, createCapsulePath, createCirclePath, createLinePath } from '../../paths';
 import { getPositionIndex, type ControlState } from '../controlState';
-import { offsetPoint } from '../../../domain/geometry/offsets';
 import { PANEL_COLORS } from '../panelColors';
 import { fillPath, LAYERS, strokePath, type PanelShape, type TextShape } from '../shapes';
 import { drawText, LABEL_SIZE, measureTextHeight, measureTextWidth } from '../text';

@@ -1,8 +1,8 @@
 import type { Legends } from '../../../domain/flightDeck/appearance';
+import { createCenteredRect, offsetPoint } from '../../../domain/geometry/offsets';
 import { expandRect, getCenter, type Point, type Rect } from '../../../domain/geometry/rect';
 import { createCirclePath, createRectPath } from '../../paths';
 import { isLegendLit, type ControlState } from '../controlState';
-import { createCenteredRect, offsetPoint } from '../../../domain/geometry/offsets';
 import { LIT_COLORS, PANEL_COLORS } from '../panelColors';
 import { fillPath, LAYERS, strokePath, type PanelShape } from '../shapes';
 import { drawText, measureTextWidth } from '../text';

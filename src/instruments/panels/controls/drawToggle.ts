@@ -1,10 +1,10 @@
 import { drawPrintedLabels, drawSideLabel, drawTextAbove, drawTextBelow } from './drawPrintedLabels';
 import type { ToggleAppearance, ToggleCap } from '../../../domain/flightDeck/appearance';
+import { createCenteredRect, offsetPoint } from '../../../domain/geometry/offsets';
 import { getPolarPoint } from '../../../domain/geometry/polar';
 import { getCenter, type Point } from '../../../domain/geometry/rect';
 import { createCapsulePath, createCirclePath, createPolygonPath, createRectPath } from '../../paths';
 import { getPositionIndex, type ControlState } from '../controlState';
-import { createCenteredRect, offsetPoint } from '../../../domain/geometry/offsets';
 import { PANEL_COLORS } from '../panelColors';
 import { fillPath, LAYERS, type PanelShape, type TextShape } from '../shapes';
 import { drawText } from '../text';

@@ -1,8 +1,8 @@
 import { movePosition, projectPosition, type MapProjection } from './mapProjection';
 import type { Hold, MapPosition, RoutePoint } from './ndProps';
 import { DISPLAY_SIZE } from '../../../../domain/content/displayGuide';
-import type { Point } from '../../../../domain/geometry/rect';
 import { interpolatePoint } from '../../../../domain/geometry/offsets';
+import type { Point } from '../../../../domain/geometry/rect';
 import { listTickValues } from '../drawing/scales';
 
 const TURN_ANTICIPATION_NM = 1.2;
