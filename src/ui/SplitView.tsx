@@ -39,7 +39,9 @@ export function SplitView({
     <View style={[styles.container, { paddingBottom: insets.bottom + SPACING.sm }]}>
       {!isLandscape && toolbar}
       <View style={[styles.drawing, { flex: isLandscape ? 1.2 : portraitFlex }]}>{drawing}</View>
-      <View style={!isTextFitted && layout.fill}>
+      <View
+        style={[!isTextFitted && layout.fill, !isLandscape && drawingSize !== 'small' && styles.limitedPane]}
+      >
         {isLandscape && toolbar}
         <ScrollView key={textKey} contentContainerStyle={[layout.column, styles.text]}>
           {children}
@@ -57,6 +59,8 @@ const useStyles = createStylesHook(({ isLandscape }) => ({
     paddingRight: isLandscape ? 0 : SPACING.sm,
   },
 
+  // On a tablet the drawing takes the spare height.
+  limitedPane: { maxHeight: 380 },
   text: { gap: SPACING.md, paddingVertical: SPACING.md },
   actions: { gap: SPACING.sm, paddingTop: SPACING.sm },
 }));

@@ -20,8 +20,8 @@ const MAX_UNIT_WIDTH = 560;
 const DISPLAY_SHARE = 0.5;
 const SIDE_BY_SIDE_ASPECT_RATIO = 1.3;
 
-/** What accompanies the screen. */
-export type McduCompanion = 'realKeypad' | 'largeKeypad' | 'nd' | 'none';
+/** What accompanies the screen. 'ndOnly' replaces it, where both would be too small to read. */
+export type McduCompanion = 'realKeypad' | 'largeKeypad' | 'nd' | 'ndOnly' | 'none';
 
 interface McduPanelProps extends KeyGroupProps {
   state: McduState;
@@ -45,12 +45,14 @@ function FittedPanel({
   function renderSeparateView(): ReactNode {
     if (children) return children;
     if (companion === 'largeKeypad') return <LargeKeypad {...keyProps} />;
-    if (companion !== 'nd') return null;
+    if (companion !== 'nd' && companion !== 'ndOnly') return null;
     const picture = mcdu.selectNavigationPicture(state);
     return <RouteDisplay picture={picture} centerIdent={findCenterIdent(screen, picture)} />;
   }
 
   const separateView = renderSeparateView();
+  if (companion === 'ndOnly') return <View style={size}>{separateView}</View>;
+
   const share = separateView ? DISPLAY_SHARE : 1;
   const heightRatio = DISPLAY_UNIT_HEIGHT_RATIO + (hasRealKeypad ? REAL_KEYPAD_HEIGHT_RATIO : 0);
   const maxWidth = isSideBySide ? size.width * share : size.width;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import type { ControlAction } from '../../domain/content/procedure';
-import { getPositionId } from '../../domain/flightDeck/controlPositions';
+import { findPosition, getPositionId } from '../../domain/flightDeck/controlPositions';
 import type { LocatedControl } from '../../domain/flightDeck/flightDeck';
 import type { FlowPractice } from '../../domain/practice/flowPractice';
 import { Button } from '../../ui/Button';
@@ -19,7 +19,7 @@ interface PracticeActionsProps {
 
 interface Choice {
   label: string;
-  isCurrent?: boolean;
+
   onPress: () => void;
 }
 
@@ -31,11 +31,11 @@ function ChoiceRow({ title, choices }: { title: string; choices: Choice[] }): Re
         {title}
       </Text>
       <ScrollView horizontal contentContainerStyle={styles.choices}>
-        {choices.map(({ label, isCurrent, onPress }) => (
+        {choices.map(({ label, onPress }) => (
           <Button
             key={label}
             label={label}
-            icon={isCurrent ? 'circle-dot' : undefined}
+
             variant="secondary"
             onPress={onPress}
             style={styles.choice}
@@ -73,13 +73,14 @@ export function PracticeActions({
   const { id: controlId, name, positions: controlPositions } = selection.control;
   const choices = controlPositions.map(({ id: positionId, label }) => ({
     label,
-    isCurrent: positionId === getPositionId(selection.control, positions),
+
     onPress: () => onOperate({ controlId, positionId }),
   }));
+  const position = findPosition(selection.control, getPositionId(selection.control, positions));
   const isIndicator = choices.length === 0;
   return (
     <ChoiceRow
-      title={name.toUpperCase()}
+      title={(position ? `${name} · now ${position.label}` : name).toUpperCase()}
       choices={
         isIndicator ? [{ label: 'Check or set it', onPress: () => onOperate({ controlId }) }] : choices
       }

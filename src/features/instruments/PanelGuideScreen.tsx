@@ -18,13 +18,15 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useAppContext, useResolvedContent } from '../../state/hooks';
 import { layout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 
 function PanelIntro({ panel }: { panel: Panel }): ReactElement {
+  const { isNarrow } = useTheme();
   const { panels } = useAppContext().content.getFlightDeck();
   return (
-    <View style={[layout.row, { alignItems: 'flex-start', gap: SPACING.md }]}>
-      <View style={[layout.fill, { gap: SPACING.xs }]}>
+    <View style={{ flexDirection: isNarrow ? 'column' : 'row', gap: SPACING.md }}>
+      <View style={[!isNarrow && layout.fill, { gap: SPACING.xs }]}>
         <Text variant="label" color="accent">
           {AREA_TITLES[panel.area].toUpperCase()}
         </Text>

@@ -38,6 +38,6 @@ export function useCompanion(isInteractive: boolean): CompanionChoice {
       )}
     </>
   );
-  if (isNdShown) return { companion: 'nd', companionButtons };
+  if (isNdShown) return { companion: isShort && !isInteractive ? 'ndOnly' : 'nd', companionButtons };
   return { companion: isLarge ? 'largeKeypad' : fallbackCompanion, companionButtons };
 }

@@ -13,7 +13,7 @@ type Tab = keyof typeof LARGE_KEYPAD;
 
 const TABS: Tab[] = ['Pages', 'Letters', 'Numbers'];
 const TAB_OPTIONS = TABS.map((tab) => ({ value: tab, label: tab }));
-const FONT_SIZE = 20;
+const FONT_SIZE = 18;
 
 function hasKey(rows: KeyRows, key: McduKey | undefined): boolean {
   return rows.some((row) => row.some((rowKey) => rowKey === key));
