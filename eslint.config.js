@@ -11,6 +11,7 @@ const LAYERS = [
   'navigation',
   'state',
   'instruments',
+  'scene',
   'ui',
   'database',
   'content',

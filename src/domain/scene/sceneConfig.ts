@@ -1,0 +1,21 @@
+export const TIMES_OF_DAY = ['day', 'dusk', 'night'] as const;
+export const WEATHERS = ['clear', 'haze', 'overcast', 'lowVis'] as const;
+export const SCENE_QUALITIES = ['full', 'reduced'] as const;
+
+export type TimeOfDay = (typeof TIMES_OF_DAY)[number];
+export type Weather = (typeof WEATHERS)[number];
+export type SceneQuality = (typeof SCENE_QUALITIES)[number];
+
+/** Low visibility is the CAT I minimum, at which the PAPI shows from the threshold. */
+export const VISIBILITIES_M: Record<Weather, number> = {
+  clear: 40000,
+  haze: 5000,
+  overcast: 12000,
+  lowVis: 550,
+};
+
+export interface SceneConditions {
+  timeOfDay: TimeOfDay;
+  weather: Weather;
+  visibilityM: number;
+}
