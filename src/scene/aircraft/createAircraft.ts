@@ -1,0 +1,7 @@
+import { Group } from 'three';
+
+import type { PartContext, ScenePart } from '../core/scenePart';
+
+export function createAircraft(_context: PartContext): ScenePart {
+  return { object: new Group() };
+}

@@ -1,0 +1,7 @@
+import { Group } from 'three';
+
+import type { CockpitPart, PartContext } from '../core/scenePart';
+
+export function createCockpit(_context: PartContext): CockpitPart {
+  return { object: new Group(), findControlId: () => undefined };
+}

@@ -1,0 +1,25 @@
+import { WebGLRenderer } from 'three';
+
+import type { SceneContext } from '../sceneRenderer';
+
+export function createRenderer(gl: SceneContext): WebGLRenderer {
+  const { drawingBufferWidth: width, drawingBufferHeight: height } = gl;
+  const canvas = {
+    width,
+    height,
+    addEventListener: () => undefined,
+    removeEventListener: () => undefined,
+    getContext: () => gl,
+  };
+  const renderer = new WebGLRenderer({ canvas: canvas as unknown as HTMLCanvasElement });
+  renderer.autoClear = false;
+  renderer.debug.onShaderError = (_gl, program, vertexShader, fragmentShader) => {
+    const logs = [
+      gl.getProgramInfoLog(program),
+      gl.getShaderInfoLog(vertexShader),
+      gl.getShaderInfoLog(fragmentShader),
+    ];
+    throw new Error(`Shader program failed to link: ${logs.join('\n')}`);
+  };
+  return renderer;
+}
