@@ -29,7 +29,7 @@ export function* buildScene({ gl, conditions, quality, textures }: SceneOptions)
   const outside = new Scene();
   const parts: ScenePart[] = [];
   for (const createPart of [createSky, createGround, createStructures, createAircraft, createAirportLights]) {
-    const part = createPart(context);
+    const part = createPart(context, renderer);
     parts.push(part);
     outside.add(part.object);
     yield parts.length / 6;

@@ -12,6 +12,9 @@ export function createRenderer(gl: SceneContext): WebGLRenderer {
     getContext: () => gl,
   };
   const renderer = new WebGLRenderer({ canvas: canvas as unknown as HTMLCanvasElement });
+  // three assumes the initial GL state, which an earlier scene on this context has changed.
+  gl.disable(gl.BLEND);
+  gl.disable(gl.POLYGON_OFFSET_FILL);
   renderer.autoClear = false;
   renderer.debug.onShaderError = (_gl, program, vertexShader, fragmentShader) => {
     const logs = [

@@ -3,7 +3,7 @@ import { InstancedMesh, type Material, Mesh, type Object3D, ShaderMaterial, Text
 function disposeMaterial(material: Material): void {
   if (material instanceof ShaderMaterial) {
     for (const { value } of Object.values(material.uniforms)) {
-      if (value instanceof Texture) value.dispose();
+      if (value instanceof Texture) (value.renderTarget ?? value).dispose();
     }
   }
   material.dispose();

@@ -1,6 +1,8 @@
-import { Color, Vector3 } from 'three';
+import { Color, MathUtils, Vector3 } from 'three';
 
 import type { SceneConditions } from '../../domain/scene/sceneConfig';
+import { createClearSky } from './clearSky';
+import { TIME_SETTINGS, WEATHER_SETTINGS } from './skySettings';
 
 /** The values of the uniforms in atmosphereGlsl.ts. */
 export interface Lighting {
@@ -13,21 +15,53 @@ export interface Lighting {
   darkness: number;
 }
 
-const LIGHTS = {
-  day: { sun: [1.25, 1.17, 1.03], sky: [0.24, 0.32, 0.48], fog: [0.55, 0.68, 0.85], y: 0.9, darkness: 0 },
-  dusk: { sun: [0.9, 0.4, 0.15], sky: [0.14, 0.16, 0.25], fog: [0.35, 0.25, 0.25], y: 0.08, darkness: 0.6 },
-  night: { sun: [0.02, 0.028, 0.045], sky: [0.012, 0.017, 0.032], fog: [0.008, 0.011, 0.02], y: 0.4, darkness: 1 },
-};
+type LightColors = Pick<Lighting, 'sunColor' | 'skyColor' | 'fogColor' | 'sunwardFogColor'>;
 
-export function calculateLighting({ timeOfDay, visibilityM }: SceneConditions): Lighting {
-  const { sun, sky, fog, y, darkness } = LIGHTS[timeOfDay];
+/** Meteorological visibility is the distance at which this fraction of an object's contrast remains. */
+const THRESHOLD_CONTRAST = 0.05;
+/** The sine of the elevation at which the sky gives the fog its colour. */
+const HORIZON_HEIGHT = 0.045;
+/** The depth of the fog or haze that the sun and the sky are seen through. */
+export const FOG_DEPTH_M = 320;
+/** Stands for the eye's adaptation and the glow of the airport, so that unlit shapes remain readable. */
+const MIN_SKY_COLOR = new Color(0.03, 0.038, 0.062);
+
+function calculateClearColors(conditions: SceneConditions, extinctionPerM: number): LightColors {
+  const sky = createClearSky(conditions);
+  const sunlight = sky.getSunlight(0);
+  const fogOpacity = 1 - Math.exp(-extinctionPerM * FOG_DEPTH_M);
+  // Droplets scatter all colours alike, so the light that they take from the sun whitens the fog and the sky.
+  const scattered = sunlight.clone().multiplyScalar(fogOpacity * 0.5);
   return {
-    sunDirection: new Vector3(-0.7, y, 0.7).normalize(),
-    sunColor: new Color().fromArray(sun),
-    skyColor: new Color().fromArray(sky),
-    fogColor: new Color().fromArray(fog),
-    sunwardFogColor: new Color().fromArray(fog),
-    extinctionPerM: -Math.log(0.05) / visibilityM,
-    darkness,
+    sunColor: sunlight.multiplyScalar(1 - fogOpacity),
+    skyColor: sky.meanRadiance.clone().lerp(sky.getRadiance(2, HORIZON_HEIGHT), 0.25).add(scattered),
+    fogColor: sky.getRadiance(2.2, HORIZON_HEIGHT).add(scattered),
+    sunwardFogColor: sky.getRadiance(0.25, HORIZON_HEIGHT).add(scattered),
   };
+}
+
+function calculateOvercastColors({ timeOfDay }: SceneConditions): LightColors {
+  const fogColor = new Color(...TIME_SETTINGS[timeOfDay].overcastColor);
+  const sunwardFogColor = new Color(...TIME_SETTINGS[timeOfDay].sunwardOvercastColor);
+  return {
+    sunColor: sunwardFogColor.clone().multiplyScalar(0.2),
+    skyColor: fogColor.clone().lerp(sunwardFogColor, 0.2).multiplyScalar(1.25),
+    fogColor,
+    sunwardFogColor,
+  };
+}
+
+export function calculateLighting(conditions: SceneConditions): Lighting {
+  const { azimuthDeg, elevationDeg, darkness } = TIME_SETTINGS[conditions.timeOfDay];
+  const extinctionPerM = -Math.log(THRESHOLD_CONTRAST) / conditions.visibilityM;
+  const colors = WEATHER_SETTINGS[conditions.weather].isOvercast
+    ? calculateOvercastColors(conditions)
+    : calculateClearColors(conditions, extinctionPerM);
+  colors.skyColor.add(MIN_SKY_COLOR);
+  const sunDirection = new Vector3().setFromSphericalCoords(
+    1,
+    MathUtils.degToRad(90 - elevationDeg),
+    MathUtils.degToRad(180 - azimuthDeg),
+  );
+  return { ...colors, sunDirection, extinctionPerM, darkness };
 }

@@ -1,0 +1,66 @@
+import type { TimeOfDay, Weather } from '../../domain/scene/sceneConfig';
+
+type Rgb = [red: number, green: number, blue: number];
+
+interface TimeSettings {
+  /** Of the sun, or of the moon at night. */
+  azimuthDeg: number;
+  elevationDeg: number;
+  /** The elevation that colours the sky. The eye sees no reddening in a low moon's sky. */
+  scatteringElevationDeg: number;
+  /** Exposure and white balance, which multiply the direct light and the sky. */
+  sunExposure: Rgb;
+  skyExposure: Rgb;
+  /** The base of a closed cloud layer, away from the sun and towards it. */
+  overcastColor: Rgb;
+  sunwardOvercastColor: Rgb;
+  darkness: number;
+}
+
+export const TIME_SETTINGS: Record<TimeOfDay, TimeSettings> = {
+  day: {
+    azimuthDeg: 235,
+    elevationDeg: 42,
+    scatteringElevationDeg: 42,
+    sunExposure: [1.45, 1.5, 1.6],
+    skyExposure: [2.3, 2.7, 3.1],
+    overcastColor: [0.56, 0.61, 0.68],
+    sunwardOvercastColor: [0.85, 0.86, 0.86],
+    darkness: 0,
+  },
+  dusk: {
+    azimuthDeg: 232,
+    elevationDeg: 3,
+    scatteringElevationDeg: 1.5,
+    sunExposure: [1.9, 2.5, 4.5],
+    skyExposure: [5.6, 5.4, 7],
+    overcastColor: [0.1, 0.115, 0.185],
+    sunwardOvercastColor: [0.4, 0.23, 0.19],
+    darkness: 0.6,
+  },
+  night: {
+    azimuthDeg: 108,
+    elevationDeg: 9.5,
+    scatteringElevationDeg: 25,
+    sunExposure: [0.04, 0.06, 0.11],
+    skyExposure: [0.026, 0.034, 0.058],
+    overcastColor: [0.0125, 0.0125, 0.017],
+    sunwardOvercastColor: [0.014, 0.017, 0.026],
+    darkness: 1,
+  },
+};
+
+interface WeatherSettings {
+  /** Per kilometre at sea level. */
+  mieCoefficient: number;
+  /** A closed layer of stratocumulus hides the sky and the sun. */
+  isOvercast: boolean;
+  cumulusCount: number;
+}
+
+export const WEATHER_SETTINGS: Record<Weather, WeatherSettings> = {
+  clear: { mieCoefficient: 0.005, isOvercast: false, cumulusCount: 64 },
+  haze: { mieCoefficient: 0.035, isOvercast: false, cumulusCount: 20 },
+  overcast: { mieCoefficient: 0.005, isOvercast: true, cumulusCount: 0 },
+  lowVis: { mieCoefficient: 0.005, isOvercast: true, cumulusCount: 0 },
+};
