@@ -35,8 +35,8 @@ export interface SceneOptions {
 export interface SceneRenderer {
   /** Draws and presents one frame. */
   render: (frame: SceneFrame) => void;
-  /** Returns the cockpit control at `point` of the last frame, in fractions of the view from its top left. */
-  findControlId: (point: Point) => string | undefined;
+  /** Returns the deck millimetres under `point`, which is in fractions of the last frame from its top left. */
+  findDeckPoint: (point: Point) => Point | undefined;
   /** Releases every GL resource. */
   dispose: () => void;
 }

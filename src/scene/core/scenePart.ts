@@ -1,5 +1,6 @@
 import type { Matrix4, Object3D, PerspectiveCamera, Ray, Texture } from 'three';
 
+import type { Point } from '../../domain/geometry/rect';
 import type { SceneConditions, SceneQuality } from '../../domain/scene/sceneConfig';
 import type { SceneFrame } from '../../domain/scene/sceneFrame';
 import type { TextureId } from '../sceneRenderer';
@@ -35,7 +36,7 @@ export interface ScenePart {
 
 export interface CockpitPart extends ScenePart {
   /** `ray` starts at the eye and is in aircraft coordinates. */
-  findControlId: (ray: Ray) => string | undefined;
+  findDeckPoint: (ray: Ray) => Point | undefined;
 }
 
 /** The sky is drawn first. Ground layers write no depth and take the orders from `ground` up to -1. */
