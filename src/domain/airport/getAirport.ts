@@ -79,3 +79,9 @@ export function getAirport(): Airport {
   cachedAirport ??= createAirport();
   return cachedAirport;
 }
+
+export function getStartPosition(startId: string): StartPosition {
+  const startPosition = getAirport().startPositions.find(({ id }) => id === startId);
+  if (!startPosition) throw new Error(`Unknown startId "${startId}"`);
+  return startPosition;
+}

@@ -66,13 +66,26 @@ export function samplePolyline(points: Point[], maxSpacingM: number): Pose[] {
 }
 
 /** Returns the fraction of `segment`, from 0 to 1, at which it is nearest to `point`. */
-export function getNearestFraction({ start, end, lengthM }: Segment, point: Point): number {
+function getNearestFraction({ start, end, lengthM }: Segment, point: Point): number {
   const dotProduct = (point.x - start.x) * (end.x - start.x) + (point.y - start.y) * (end.y - start.y);
   return clampValue(dotProduct / (lengthM * lengthM), 0, 1);
 }
 
 export function getDistanceToSegment(segment: Segment, point: Point): number {
   return getDistance(point, interpolatePoint(segment.start, segment.end, getNearestFraction(segment, point)));
+}
+
+/** Returns the distance along `segments` at which they are nearest to `point`, and how near that is. */
+export function projectPoint(segments: Segment[], point: Point): { distanceM: number; deviationM: number } {
+  let distanceM = 0;
+  let deviationM = Infinity;
+  for (const segment of segments) {
+    const segmentDeviationM = getDistanceToSegment(segment, point);
+    if (segmentDeviationM >= deviationM) continue;
+    deviationM = segmentDeviationM;
+    distanceM = segment.startDistanceM + getNearestFraction(segment, point) * segment.lengthM;
+  }
+  return { distanceM, deviationM };
 }
 
 /** Shifts each vertex by `rightM` at right angles to the mean heading of its two segments. */
