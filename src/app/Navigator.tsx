@@ -29,11 +29,16 @@ import { VoiceScreen } from '../features/settings/VoiceScreen';
 import type { RouteParams } from '../navigation/routes';
 import { useAppContext, useSetting } from '../state/hooks';
 import { useReducedMotion, useTheme } from '../ui/theme';
+import { SceneSetupScreen } from '../features/taxi/SceneSetupScreen';
+import { TaxiScreen } from '../features/taxi/TaxiScreen';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
 // These screens use horizontal drags themselves, so on iOS only a swipe from the edge goes back.
 const DRAWING_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
+// The native stack locks the orientation while this screen is on top. The tiller lies on the back gesture's edge.
+const TAXI_SCREEN_OPTIONS = { orientation: 'landscape', gestureEnabled: false, autoHideHomeIndicator: true } as const;
 
 export function Navigator(): ReactElement {
   const { content, services } = useAppContext();
@@ -55,7 +60,7 @@ export function Navigator(): ReactElement {
   return (
     <NavigationContainer theme={navigationTheme}>
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, orientation: 'default', animation }}>
         {isDisclaimerAccepted ? (
           <>
             <Stack.Screen name="Home" getComponent={() => HomeScreen} />
@@ -77,7 +82,9 @@ export function Navigator(): ReactElement {
               <Stack.Screen name="DeckMap" getComponent={() => DeckMapScreen} />
               <Stack.Screen name="FlowPractice" getComponent={() => FlowPracticeScreen} />
             </Stack.Group>
-            <Stack.Screen name="NoteEditor" getComponent={() => NoteEditorScreen} />
+            <Stack.Screen name="SceneSetup" getComponent={() => SceneSetupScreen} />
+<Stack.Screen name="Taxi" getComponent={() => TaxiScreen} options={TAXI_SCREEN_OPTIONS} />
+<Stack.Screen name="NoteEditor" getComponent={() => NoteEditorScreen} />
             <Stack.Screen name="Bookmarks" getComponent={() => BookmarksScreen} />
             <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
             <Stack.Screen name="Voice" getComponent={() => VoiceScreen} />

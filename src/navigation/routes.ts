@@ -1,6 +1,7 @@
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { ContentRef } from '../domain/content/contentRef';
+import type { TaxiStart } from '../domain/taxi/taxiState';
 
 // A type alias, because React Navigation's ParamListBase constraint needs an implicit index signature.
 export type RouteParams = {
@@ -16,6 +17,8 @@ export type RouteParams = {
   PanelGuide: { panelId: string; controlId?: string };
   DisplayGuide: { displayId: string; calloutId?: string };
   DeckMap: undefined;
+SceneSetup: undefined;
+Taxi: TaxiStart;
   WalkthroughList: undefined;
   Walkthrough: { walkthroughId: string; stepId?: string };
   McduTryIt: { walkthroughId: string };

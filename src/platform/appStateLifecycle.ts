@@ -3,10 +3,8 @@ import { AppState } from 'react-native';
 import type { LifecycleService } from '../services/services';
 
 export const appStateLifecycle: LifecycleService = {
-  subscribeToBackground(listener) {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state !== 'active') listener();
-    });
+  subscribeToActivity(listener) {
+    const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
     return () => subscription.remove();
   },
 };

@@ -7,6 +7,7 @@ import { createExpoDisplay } from './expoDisplay';
 import { expoHaptics } from './expoHaptics';
 import { expoSpeech } from './expoSpeech';
 import type { Services } from '../services/services';
+import { expoGraphics } from './expoGraphics';
 
 export function createNativeServices(): Services {
   return {
@@ -14,7 +15,8 @@ export function createNativeServices(): Services {
     speech: expoSpeech,
     haptics: expoHaptics,
     display: createExpoDisplay(),
-    lifecycle: appStateLifecycle,
+    graphics: expoGraphics,
+lifecycle: appStateLifecycle,
     getTimeMs: () => Date.now(),
     createId: () => randomUUID(),
   };

@@ -1,6 +1,7 @@
 import type { Dialect } from 'kysely';
 
 import type { Voice } from '../domain/speech/voice';
+import type { GraphicsService } from './graphics';
 
 export interface SqliteConnection {
   /** Runs a statement without parameters. */
@@ -40,8 +41,8 @@ export interface DisplayService {
 }
 
 export interface LifecycleService {
-  /** Calls `listener` each time the app leaves the foreground. Returns the function that unsubscribes. */
-  subscribeToBackground: (listener: () => void) => () => void;
+  /** Calls `listener` each time the app enters or leaves the foreground. Returns the function that unsubscribes. */
+subscribeToActivity: (listener: (isActive: boolean) => void) => () => void;
 }
 
 /** Everything that the app needs from the device. An entry point constructs it and passes it to `App`. */
@@ -50,6 +51,7 @@ export interface Services {
   speech: SpeechService;
   haptics: HapticsService;
   display: DisplayService;
+graphics: GraphicsService;
   lifecycle: LifecycleService;
   getTimeMs: () => number;
   createId: () => string;

@@ -3,6 +3,7 @@ import * as instrumentScenarios from './instruments';
 import * as mcduScenarios from './mcdu';
 import * as normalScenarios from './normal';
 import * as userDataScenarios from './userData';
+import * as taxiScenarios from './taxi';
 
 export const SCENARIOS = {
   checklist: normalScenarios.captureChecklist,
@@ -18,7 +19,9 @@ export const SCENARIOS = {
   walkthrough: mcduScenarios.captureWalkthrough,
   freePractice: mcduScenarios.captureFreePractice,
   approaches: mcduScenarios.captureApproaches,
-  flightData: userDataScenarios.captureFlightData,
+  taxi: taxiScenarios.captureTaxi,
+taxiClearance: taxiScenarios.captureTaxiClearance,
+flightData: userDataScenarios.captureFlightData,
   notes: userDataScenarios.captureNotes,
   settings: userDataScenarios.captureSettings,
   failures: userDataScenarios.captureFailures,

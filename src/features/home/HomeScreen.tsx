@@ -8,6 +8,7 @@ import { AppTitle } from '../../components/AppTitle';
 import type { ScreenProps } from '../../navigation/routes';
 import { Screen, ScreenScrollView } from '../../ui/Screen';
 import { SPACING } from '../../ui/tokens';
+import { SceneTile } from './SceneTile';
 
 const TILES = [
   { route: 'NormalList', title: 'Normal', icon: 'list-checks', color: 'success' },
@@ -29,7 +30,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
             <Tile key={route} {...tile} onPress={() => navigation.navigate(route)} />
           ))}
         </View>
-        <FlightDataCard />
+        <SceneTile onPress={() => navigation.navigate('SceneSetup')} />
+<FlightDataCard />
         <View style={styles.tiles}>
           <CompactTile icon="bookmark" title="Bookmarks" onPress={() => navigation.navigate('Bookmarks')} />
           <CompactTile icon="settings" title="Settings" onPress={() => navigation.navigate('Settings')} />

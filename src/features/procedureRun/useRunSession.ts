@@ -31,7 +31,9 @@ export function useRunSession(procedureId: string): RunSession {
 
   useFocusEffect(
     useCallback(() => {
-      const unsubscribe = context.services.lifecycle.subscribeToBackground(session.readAloud.pause);
+      const unsubscribe = context.services.lifecycle.subscribeToActivity((isActive) => {
+if (!isActive) session.readAloud.pause();
+});
       return () => {
         session.readAloud.pause();
         unsubscribe();

@@ -1,0 +1,71 @@
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+
+import { createTaxiSession } from './createTaxiSession';
+import { TaxiDebrief } from './TaxiDebrief';
+import { TaxiView } from './TaxiView';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useWakeLock } from '../../components/useWakeLock';
+import { getTaxiClearance } from '../../domain/taxi/clearances';
+import { getDebrief } from '../../domain/taxi/debrief';
+import type { TaxiStart } from '../../domain/taxi/taxiState';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useSetting } from '../../state/hooks';
+import { EmptyState } from '../../ui/EmptyState';
+import { layout } from '../../ui/layout';
+import { MeasuredView } from '../../ui/MeasuredView';
+import { Screen, ScreenScrollView } from '../../ui/Screen';
+import { ThemeProvider } from '../../ui/ThemeProvider';
+import { COLORS } from '../../ui/tokens';
+
+function UnsupportedScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <Screen header={<ScreenHeader title="3D Cockpit" isCompact />}>
+      <ScreenScrollView>
+        <EmptyState
+          icon="monitor-off"
+          title="3D view not supported on this device"
+          message="The flight deck map shows every panel without it."
+          action={{ label: 'Open the flight deck map', onPress: () => navigation.replace('DeckMap') }}
+        />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+function Taxi({ start, onRestart }: { start: TaxiStart; onRestart: () => void }): ReactElement {
+  const [session] = useState(() => createTaxiSession(start));
+  const [hasFailed, setHasFailed] = useState(false);
+  const isFinished = useStore(session.hudStore, ({ status }) => status.isFinished);
+  const textScale = useSetting('textScale');
+  const clearance = 'clearanceId' in start ? getTaxiClearance(start.clearanceId) : undefined;
+  const debrief = isFinished ? getDebrief(session.hudStore.getState().taxi) : undefined;
+  useWakeLock();
+
+  if (hasFailed) return <UnsupportedScreen />;
+  if (clearance && debrief) return <TaxiDebrief title={clearance.title} debrief={debrief} onRestart={onRestart} />;
+  // The controls lie over the scene, so they are dark in both themes.
+  return (
+    <ThemeProvider preference="dark" textScale={textScale}>
+      <StatusBar hidden />
+      <GestureHandlerRootView style={layout.fill}>
+        <MeasuredView
+          style={styles.scene}
+          renderContent={(size) => <TaxiView session={session} size={size} phrase={clearance?.phrase} onError={() => setHasFailed(true)} />}
+        />
+      </GestureHandlerRootView>
+    </ThemeProvider>
+  );
+}
+
+export function TaxiScreen({ route: { params } }: ScreenProps<'Taxi'>): ReactElement {
+  const [attemptIndex, setAttemptIndex] = useState(0);
+  return <Taxi key={attemptIndex} start={params} onRestart={() => setAttemptIndex(attemptIndex + 1)} />;
+}
+
+const styles = StyleSheet.create({ scene: { flex: 1, overflow: 'hidden', backgroundColor: COLORS.dark.background } });

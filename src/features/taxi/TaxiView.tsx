@@ -1,0 +1,72 @@
+import { useMemo, useState, type ReactElement } from 'react';
+
+import type { TaxiSession } from './createTaxiSession';
+import { HudButton } from './hud/HudButton';
+import { HudMessage } from './hud/HudMessage';
+import { TaxiHud } from './hud/TaxiHud';
+import { LookAround } from './LookAround';
+import { SceneLoading } from './SceneLoading';
+import { SceneSurface } from '../../components/scene/SceneSurface';
+import { useIsForeground } from '../../components/scene/useIsForeground';
+import { useSceneQuality } from '../../components/scene/useSceneQuality';
+import type { Control } from '../../domain/flightDeck/panel';
+import type { Point, Size } from '../../domain/geometry/rect';
+import { VISIBILITIES_M } from '../../domain/scene/sceneConfig';
+import type { SceneRenderer } from '../../scene/sceneRenderer';
+import { useAppContext, useResolvedContent, useSetting } from '../../state/hooks';
+
+const TAP_TOLERANCE_MM = 12;
+
+interface TaxiViewProps {
+  session: TaxiSession;
+  size: Size;
+  phrase: string | undefined;
+  
+  onError: () => void;
+}
+
+function ControlMessage({ control, onClose }: { control: Control; onClose: () => void }): ReactElement {
+  return (
+    <HudMessage icon="info" color="accent" title={control.name} text={useResolvedContent(control.description)}>
+      <HudButton label="Close" icon="x" onPress={onClose} />
+    </HudMessage>
+  );
+}
+
+export function TaxiView({ session, size, phrase, onError }: TaxiViewProps): ReactElement {
+  const { content } = useAppContext();
+  const quality = useSceneQuality();
+  const timeOfDay = useSetting('sceneTimeOfDay');
+  const weather = useSetting('sceneWeather');
+  const conditions = useMemo(() => ({ timeOfDay, weather, visibilityM: VISIBILITIES_M[weather] }), [timeOfDay, weather]);
+  const isForeground = useIsForeground();
+  const [loading, setLoading] = useState<{ fraction: number; renderer?: SceneRenderer }>({ fraction: 0 });
+  const [control, setControl] = useState<Control>();
+
+  function describeControl({ x, y }: Point): void {
+    const deckPoint = loading.renderer?.findDeckPoint({ x: x / size.width, y: y / size.height });
+    setControl(deckPoint && content.getFlightDeck().findControlAt(deckPoint, TAP_TOLERANCE_MM)?.control);
+  }
+
+  // The controls stay mounted while the scene is rebuilt, so the thrust lever keeps its position.
+  return (
+    <>
+      <SceneSurface
+        key={`${size.width} ${size.height} ${quality}`}
+        size={size}
+        quality={quality}
+        conditions={conditions}
+        isRunning={isForeground}
+        getFrame={session.advanceFrame}
+        onProgress={(fraction) => setLoading({ fraction })}
+        onReady={(renderer) => setLoading({ fraction: 1, renderer })}
+        onError={onError}
+      />
+      <LookAround session={session} onTap={describeControl} />
+      <TaxiHud session={session} size={size}>
+        {control && <ControlMessage control={control} onClose={() => setControl(undefined)} />}
+      </TaxiHud>
+      {!loading.renderer && <SceneLoading fraction={loading.fraction} phrase={phrase} />}
+    </>
+  );
+}

@@ -1,0 +1,107 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { Advisories, QualityOffer } from './Advisories';
+import { HudButton } from './HudButton';
+import { HudSlider } from './HudSlider';
+import { PASS_THROUGH } from './hudStyles';
+import { MovingMap } from './MovingMap';
+import { StatusPlate } from './StatusPlate';
+import type { Size } from '../../../domain/geometry/rect';
+import { createView } from '../../../domain/scene/sceneView';
+import { toggleParkingBrake } from '../../../domain/taxi/actions';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { SPACING } from '../../../ui/tokens';
+import type { TaxiSession } from '../createTaxiSession';
+
+function ParkingBrakeButton({ session: { hudStore, applyAction } }: { session: TaxiSession }): ReactElement {
+  const isSet = useStore(hudStore, ({ status }) => status.isParkingBrakeSet);
+  return (
+    <HudButton
+      label={isSet ? 'Release the parking brake' : 'Set the parking brake'}
+      text={isSet ? 'Park on' : 'Park off'}
+      fill={isSet ? 'warning' : undefined}
+      onPress={() => applyAction(toggleParkingBrake)}
+    />
+  );
+}
+
+function ViewButtons({ session: { getView, updateView } }: { session: TaxiSession }): ReactElement {
+  const [mode, setMode] = useState(getView().mode);
+  const otherMode = mode === 'cockpit' ? 'external' : 'cockpit';
+
+  function switchView(): void {
+    updateView(() => createView(otherMode));
+    setMode(otherMode);
+  }
+
+  return (
+    <>
+      <HudButton label="Centre the view" icon="crosshair" onPress={() => updateView(() => createView(mode))} />
+      <HudButton label={mode === 'cockpit' ? 'Outside view' : 'Cockpit view'} icon={mode === 'cockpit' ? 'plane' : 'armchair'} onPress={switchView} />
+    </>
+  );
+}
+
+interface TaxiHudProps {
+  session: TaxiSession;
+  size: Size;
+  /** A message that the screen adds to the advisories. */
+  children: ReactNode;
+}
+
+/** The left thumb has the tiller; the right thumb has the thrust and the brakes. */
+export function TaxiHud({ session, size, children }: TaxiHudProps): ReactElement {
+  const navigation = useAppNavigation();
+  const insets = useSafeAreaInsets();
+  const [isMapShown, setIsMapShown] = useState(true);
+  const isLandscape = size.width > size.height;
+  const padding = {
+    paddingTop: insets.top + SPACING.sm,
+    paddingBottom: insets.bottom + SPACING.sm,
+    paddingLeft: Math.max(insets.left, SPACING.sm),
+    paddingRight: Math.max(insets.right, SPACING.sm),
+  };
+
+  return (
+    <View style={[StyleSheet.absoluteFill, PASS_THROUGH, styles.hud, padding]}>
+      <View style={[PASS_THROUGH, styles.row]}>
+        <HudButton label="Back" icon="chevron-left" onPress={() => navigation.goBack()} />
+        {isLandscape && <StatusPlate session={session} />}
+        <View style={[PASS_THROUGH, styles.spacer]} />
+        <ViewButtons session={session} />
+        <HudButton label={isMapShown ? 'Hide the map' : 'Show the map'} icon="map" onPress={() => setIsMapShown(!isMapShown)} />
+      </View>
+      {!isLandscape && <StatusPlate session={session} />}
+      <View style={[PASS_THROUGH, styles.middle]}>{isMapShown && <MovingMap session={session} size={Math.min(200, 0.31 * Math.min(size.width, size.height))} />}</View>
+      <View style={[PASS_THROUGH, styles.messages, isLandscape && [styles.floatingMessages, { top: padding.paddingTop + 56 }]]}>
+        <Advisories session={session} />
+        <QualityOffer session={session} />
+        {children}
+      </View>
+      <View style={[PASS_THROUGH, styles.row, styles.controls]}>
+        <HudSlider label="Tiller" kind="tiller" length={Math.min(240, size.width * (isLandscape ? 0.26 : 0.42))} onChange={(value) => session.setControl('tiller', value)} />
+        <View style={[PASS_THROUGH, styles.spacer]} />
+        <View style={styles.brakes}>
+          <ParkingBrakeButton session={session} />
+          <HudButton label="Brake" text="Brake" onHoldChange={(isHeld) => session.setControl('brake', isHeld ? 1 : 0)} style={styles.brake} />
+        </View>
+        <HudSlider label="Thrust" kind="lever" length={Math.min(200, size.height * 0.4)} onChange={(value) => session.setControl('thrust', value)} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hud: { gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  spacer: { flexGrow: 1 },
+  middle: { flex: 1 },
+  messages: { alignItems: 'center', gap: SPACING.sm },
+  floatingMessages: { position: 'absolute', left: '22%', right: '16%' },
+  controls: { alignItems: 'flex-end' },
+  brakes: { minWidth: 92, gap: SPACING.sm },
+  brake: { height: 64 },
+});

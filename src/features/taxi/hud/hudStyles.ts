@@ -1,0 +1,14 @@
+import type { ViewStyle } from 'react-native';
+
+import { RADIUS } from '../../../ui/tokens';
+
+/** The translucent plate behind every element that lies over the scene. */
+export const HUD_PLATE: ViewStyle = {
+  borderRadius: RADIUS.lg,
+  borderWidth: 1,
+  borderColor: 'rgba(242,246,251,0.16)',
+  backgroundColor: 'rgba(11,17,25,0.78)',
+};
+
+/** Lets touches between a container's children reach the scene. */
+export const PASS_THROUGH: ViewStyle = { pointerEvents: 'box-none' };
