@@ -6,7 +6,12 @@ import type { GlViewProps, GraphicsService } from '../src/services/graphics';
 
 function GlView({ onContextCreate, style }: GlViewProps): ReactElement {
   // The browser's context has no flushEXP.
-  return <expoGraphics.GlView style={style} onContextCreate={(gl) => onContextCreate(Object.assign(gl, { flushEXP: () => gl.flush() }))} />;
+  return (
+    <expoGraphics.GlView
+      style={style}
+      onContextCreate={(gl) => onContextCreate(Object.assign(gl, { flushEXP: () => gl.flush() }))}
+    />
+  );
 }
 
 export const browserGraphics: GraphicsService = {

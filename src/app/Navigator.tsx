@@ -26,11 +26,11 @@ import { NoteEditorScreen } from '../features/noteEditor/NoteEditorScreen';
 import { ProcedureRunScreen } from '../features/procedureRun/ProcedureRunScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { VoiceScreen } from '../features/settings/VoiceScreen';
+import { SceneSetupScreen } from '../features/taxi/SceneSetupScreen';
+import { TaxiScreen } from '../features/taxi/TaxiScreen';
 import type { RouteParams } from '../navigation/routes';
 import { useAppContext, useSetting } from '../state/hooks';
 import { useReducedMotion, useTheme } from '../ui/theme';
-import { SceneSetupScreen } from '../features/taxi/SceneSetupScreen';
-import { TaxiScreen } from '../features/taxi/TaxiScreen';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -38,7 +38,11 @@ const Stack = createNativeStackNavigator<RouteParams>();
 const DRAWING_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 // The native stack locks the orientation while this screen is on top. The tiller lies on the back gesture's edge.
-const TAXI_SCREEN_OPTIONS = { orientation: 'landscape', gestureEnabled: false, autoHideHomeIndicator: true } as const;
+const TAXI_SCREEN_OPTIONS = {
+  orientation: 'landscape',
+  gestureEnabled: false,
+  autoHideHomeIndicator: true,
+} as const;
 
 export function Navigator(): ReactElement {
   const { content, services } = useAppContext();
@@ -83,8 +87,8 @@ export function Navigator(): ReactElement {
               <Stack.Screen name="FlowPractice" getComponent={() => FlowPracticeScreen} />
             </Stack.Group>
             <Stack.Screen name="SceneSetup" getComponent={() => SceneSetupScreen} />
-<Stack.Screen name="Taxi" getComponent={() => TaxiScreen} options={TAXI_SCREEN_OPTIONS} />
-<Stack.Screen name="NoteEditor" getComponent={() => NoteEditorScreen} />
+            <Stack.Screen name="Taxi" getComponent={() => TaxiScreen} options={TAXI_SCREEN_OPTIONS} />
+            <Stack.Screen name="NoteEditor" getComponent={() => NoteEditorScreen} />
             <Stack.Screen name="Bookmarks" getComponent={() => BookmarksScreen} />
             <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
             <Stack.Screen name="Voice" getComponent={() => VoiceScreen} />

@@ -17,8 +17,8 @@ export type RouteParams = {
   PanelGuide: { panelId: string; controlId?: string };
   DisplayGuide: { displayId: string; calloutId?: string };
   DeckMap: undefined;
-SceneSetup: undefined;
-Taxi: TaxiStart;
+  SceneSetup: undefined;
+  Taxi: TaxiStart;
   WalkthroughList: undefined;
   Walkthrough: { walkthroughId: string; stepId?: string };
   McduTryIt: { walkthroughId: string };

@@ -4,10 +4,10 @@ import { appStateLifecycle } from './appStateLifecycle';
 import { excludeDirectoryFromBackup } from './backupExclusion';
 import { openExpoConnection } from './expoDatabase';
 import { createExpoDisplay } from './expoDisplay';
+import { expoGraphics } from './expoGraphics';
 import { expoHaptics } from './expoHaptics';
 import { expoSpeech } from './expoSpeech';
 import type { Services } from '../services/services';
-import { expoGraphics } from './expoGraphics';
 
 export function createNativeServices(): Services {
   return {
@@ -16,7 +16,7 @@ export function createNativeServices(): Services {
     haptics: expoHaptics,
     display: createExpoDisplay(),
     graphics: expoGraphics,
-lifecycle: appStateLifecycle,
+    lifecycle: appStateLifecycle,
     getTimeMs: () => Date.now(),
     createId: () => randomUUID(),
   };

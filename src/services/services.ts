@@ -1,7 +1,7 @@
 import type { Dialect } from 'kysely';
 
-import type { Voice } from '../domain/speech/voice';
 import type { GraphicsService } from './graphics';
+import type { Voice } from '../domain/speech/voice';
 
 export interface SqliteConnection {
   /** Runs a statement without parameters. */
@@ -42,7 +42,7 @@ export interface DisplayService {
 
 export interface LifecycleService {
   /** Calls `listener` each time the app enters or leaves the foreground. Returns the function that unsubscribes. */
-subscribeToActivity: (listener: (isActive: boolean) => void) => () => void;
+  subscribeToActivity: (listener: (isActive: boolean) => void) => () => void;
 }
 
 /** Everything that the app needs from the device. An entry point constructs it and passes it to `App`. */
@@ -51,7 +51,7 @@ export interface Services {
   speech: SpeechService;
   haptics: HapticsService;
   display: DisplayService;
-graphics: GraphicsService;
+  graphics: GraphicsService;
   lifecycle: LifecycleService;
   getTimeMs: () => number;
   createId: () => string;

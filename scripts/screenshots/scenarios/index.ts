@@ -2,8 +2,8 @@ import * as abnormalScenarios from './abnormal';
 import * as instrumentScenarios from './instruments';
 import * as mcduScenarios from './mcdu';
 import * as normalScenarios from './normal';
-import * as userDataScenarios from './userData';
 import * as taxiScenarios from './taxi';
+import * as userDataScenarios from './userData';
 
 export const SCENARIOS = {
   checklist: normalScenarios.captureChecklist,
@@ -20,8 +20,8 @@ export const SCENARIOS = {
   freePractice: mcduScenarios.captureFreePractice,
   approaches: mcduScenarios.captureApproaches,
   taxi: taxiScenarios.captureTaxi,
-taxiClearance: taxiScenarios.captureTaxiClearance,
-flightData: userDataScenarios.captureFlightData,
+  taxiClearance: taxiScenarios.captureTaxiClearance,
+  flightData: userDataScenarios.captureFlightData,
   notes: userDataScenarios.captureNotes,
   settings: userDataScenarios.captureSettings,
   failures: userDataScenarios.captureFailures,

@@ -22,7 +22,13 @@ interface SceneSurfaceProps extends SceneLoopCallbacks {
   isRunning: boolean;
 }
 
-export function SceneSurface({ size, quality, conditions, isRunning, ...callbacks }: SceneSurfaceProps): ReactElement {
+export function SceneSurface({
+  size,
+  quality,
+  conditions,
+  isRunning,
+  ...callbacks
+}: SceneSurfaceProps): ReactElement {
   const { graphics } = useAppContext().services;
   const [gl, setGl] = useState<GlContext>();
   const [textures, setTextures] = useState<SceneOptions['textures']>();
@@ -38,7 +44,10 @@ export function SceneSurface({ size, quality, conditions, isRunning, ...callback
 
   useEffect(() => {
     if (gl || !isRunning) return undefined;
-    const timeoutId = setTimeout(() => onError(new Error(`No GL context after ${CONTEXT_TIMEOUT_MS} ms`)), CONTEXT_TIMEOUT_MS);
+    const timeoutId = setTimeout(
+      () => onError(new Error(`No GL context after ${CONTEXT_TIMEOUT_MS} ms`)),
+      CONTEXT_TIMEOUT_MS,
+    );
     return () => clearTimeout(timeoutId);
   }, [gl, isRunning]);
 
@@ -68,7 +77,14 @@ export function SceneSurface({ size, quality, conditions, isRunning, ...callback
   return (
     <graphics.GlView
       onContextCreate={setGl}
-      style={{ position: 'absolute', left: (size.width - width) / 2, top: (size.height - height) / 2, width, height, transform: [{ scale }] }}
+      style={{
+        position: 'absolute',
+        left: (size.width - width) / 2,
+        top: (size.height - height) / 2,
+        width,
+        height,
+        transform: [{ scale }],
+      }}
     />
   );
 }

@@ -11,7 +11,8 @@ export function createView(mode: ViewMode): SceneView {
 /** In the cockpit the picture follows the finger. Outside, the aircraft does. */
 export function dragView(view: SceneView, offsetPx: Point): SceneView {
   const limits = VIEW_LIMITS[view.mode];
-  const degreesPerPixel = view.mode === 'cockpit' ? DEGREES_PER_PIXEL.cockpit / view.zoom : -DEGREES_PER_PIXEL.external;
+  const degreesPerPixel =
+    view.mode === 'cockpit' ? DEGREES_PER_PIXEL.cockpit / view.zoom : -DEGREES_PER_PIXEL.external;
   return {
     ...view,
     yawDeg: clampValue(view.yawDeg - offsetPx.x * degreesPerPixel, ...limits.yawDeg),

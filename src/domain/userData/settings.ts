@@ -1,5 +1,12 @@
+import {
+  SCENE_QUALITIES,
+  TIMES_OF_DAY,
+  WEATHERS,
+  type SceneQuality,
+  type TimeOfDay,
+  type Weather,
+} from '../scene/sceneConfig';
 import { WEIGHT_UNITS, type WeightUnit } from '../units/weight';
-import { SCENE_QUALITIES, TIMES_OF_DAY, WEATHERS, type SceneQuality, type TimeOfDay, type Weather } from '../scene/sceneConfig';
 
 export const SPEECH_RATES = [1, 1.25, 1.5, 1.75, 2] as const;
 export const TEXT_SCALES = [1, 1.15, 1.3, 1.5] as const;
@@ -20,11 +27,11 @@ export interface Settings {
   recallMode: boolean;
   guidedPractice: boolean;
   largeKeypad: boolean;
-sceneTimeOfDay: TimeOfDay;
-sceneWeather: Weather;
-sceneStartId: string | null;
-/** Null until the user chooses. */
-sceneQuality: SceneQuality | null;
+  sceneTimeOfDay: TimeOfDay;
+  sceneWeather: Weather;
+  sceneStartId: string | null;
+  /** Null until the user chooses. */
+  sceneQuality: SceneQuality | null;
   disclaimerAcceptedVersion: number;
   lastRunId: string | null;
 }
@@ -41,10 +48,10 @@ export const DEFAULT_SETTINGS: Settings = {
   recallMode: false,
   guidedPractice: true,
   largeKeypad: false,
-sceneTimeOfDay: 'day',
-sceneWeather: 'clear',
-sceneStartId: null,
-sceneQuality: null,
+  sceneTimeOfDay: 'day',
+  sceneWeather: 'clear',
+  sceneStartId: null,
+  sceneQuality: null,
   disclaimerAcceptedVersion: 0,
   lastRunId: null,
 };
@@ -71,10 +78,10 @@ const VALIDATORS: Record<keyof Settings, Validator> = {
   recallMode: isBoolean,
   guidedPractice: isBoolean,
   largeKeypad: isBoolean,
-sceneTimeOfDay: createEnumValidator(TIMES_OF_DAY),
-sceneWeather: createEnumValidator(WEATHERS),
-sceneStartId: isNullableString,
-sceneQuality: createEnumValidator(SCENE_QUALITIES),
+  sceneTimeOfDay: createEnumValidator(TIMES_OF_DAY),
+  sceneWeather: createEnumValidator(WEATHERS),
+  sceneStartId: isNullableString,
+  sceneQuality: createEnumValidator(SCENE_QUALITIES),
   disclaimerAcceptedVersion: Number.isInteger,
   lastRunId: isNullableString,
 };

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { FlightDataCard } from './FlightDataCard';
 import { CompactTile, Tile, type TileContent } from './HomeTiles';
 import { ResumeCard } from './ResumeCard';
+import { SceneTile } from './SceneTile';
 import { AppTitle } from '../../components/AppTitle';
 import type { ScreenProps } from '../../navigation/routes';
 import { Screen, ScreenScrollView } from '../../ui/Screen';
 import { SPACING } from '../../ui/tokens';
-import { SceneTile } from './SceneTile';
 
 const TILES = [
   { route: 'NormalList', title: 'Normal', icon: 'list-checks', color: 'success' },
@@ -31,7 +31,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
           ))}
         </View>
         <SceneTile onPress={() => navigation.navigate('SceneSetup')} />
-<FlightDataCard />
+        <FlightDataCard />
         <View style={styles.tiles}>
           <CompactTile icon="bookmark" title="Bookmarks" onPress={() => navigation.navigate('Bookmarks')} />
           <CompactTile icon="settings" title="Settings" onPress={() => navigation.navigate('Settings')} />

@@ -10,7 +10,11 @@ import { Touchable } from '../../ui/Touchable';
 
 export function SceneTile({ onPress }: { onPress: () => void }): ReactElement {
   return (
-    <Touchable aria-label="3D Cockpit" onPress={onPress} style={[useCardStyles().card, layout.row, { gap: SPACING.md }]}>
+    <Touchable
+      aria-label="3D Cockpit"
+      onPress={onPress}
+      style={[useCardStyles().card, layout.row, { gap: SPACING.md }]}
+    >
       <Icon name="tower-control" size={28} color="accent" />
       <View style={layout.fill}>
         <Text variant="heading">3D Cockpit</Text>

@@ -32,8 +32,8 @@ export function useRunSession(procedureId: string): RunSession {
   useFocusEffect(
     useCallback(() => {
       const unsubscribe = context.services.lifecycle.subscribeToActivity((isActive) => {
-if (!isActive) session.readAloud.pause();
-});
+        if (!isActive) session.readAloud.pause();
+      });
       return () => {
         session.readAloud.pause();
         unsubscribe();

@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector, useCompetingGestures, usePanGesture, usePinchGesture, useSimultaneousGestures, useTapGesture } from 'react-native-gesture-handler';
+import {
+  GestureDetector,
+  useCompetingGestures,
+  usePanGesture,
+  usePinchGesture,
+  useSimultaneousGestures,
+  useTapGesture,
+} from 'react-native-gesture-handler';
 
 import type { TaxiSession } from './createTaxiSession';
 import type { Point } from '../../domain/geometry/rect';
@@ -23,11 +30,22 @@ export function LookAround({ session: { updateView }, onTap }: LookAroundProps):
     runOnJS: true,
     onUpdate: ({ scaleChange }) => updateView((view) => zoomView(view, scaleChange)),
   });
-  const tap = useTapGesture({ testID: 'scene-tap', runOnJS: true, maxDistance: 10, onActivate: ({ x, y }) => onTap({ x, y }) });
+  const tap = useTapGesture({
+    testID: 'scene-tap',
+    runOnJS: true,
+    maxDistance: 10,
+    onActivate: ({ x, y }) => onTap({ x, y }),
+  });
 
   return (
     <GestureDetector gesture={useCompetingGestures(useSimultaneousGestures(pan, pinch), tap)}>
-      <View accessible role="img" aria-label="3D view of the airport" collapsable={false} style={StyleSheet.absoluteFill} />
+      <View
+        accessible
+        role="img"
+        aria-label="3D view of the airport"
+        collapsable={false}
+        style={StyleSheet.absoluteFill}
+      />
     </GestureDetector>
   );
 }

@@ -30,7 +30,13 @@ export function RouteMap({ label, pose, routePoints, trackPoints, style }: Route
       style={style}
       render={(visibleRect, scale) => (
         <>
-          <AirportMap visibleRect={visibleRect} scale={scale} routePoints={routePoints} trackPoints={trackPoints} clearedStopBarIds={NO_STOP_BAR_IDS} />
+          <AirportMap
+            visibleRect={visibleRect}
+            scale={scale}
+            routePoints={routePoints}
+            trackPoints={trackPoints}
+            clearedStopBarIds={NO_STOP_BAR_IDS}
+          />
           {pose && <AircraftSymbol position={pose.position} headingDeg={pose.headingDeg} scale={scale} />}
         </>
       )}

@@ -33,6 +33,11 @@ export function SceneLoading({ fraction, phrase }: SceneLoadingProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  cover: { alignItems: 'center', justifyContent: 'center', padding: SPACING.xl, backgroundColor: COLORS.dark.background },
+  cover: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACING.xl,
+    backgroundColor: COLORS.dark.background,
+  },
   content: { width: '100%', maxWidth: 420, gap: SPACING.lg },
 });

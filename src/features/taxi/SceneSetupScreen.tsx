@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import {  useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RouteMap } from './RouteMap';
@@ -43,13 +43,20 @@ const QUALITY_OPTIONS = [
 
 function ConditionsCard(): ReactElement {
   const { actions, services } = useAppContext();
-  const hint = services.graphics.isLowMemoryDevice() ? 'This device has little memory: Reduced is recommended.' : 'Reduced is smoother on an older phone.';
+  const hint = services.graphics.isLowMemoryDevice()
+    ? 'This device has little memory: Reduced is recommended.'
+    : 'Reduced is smoother on an older phone.';
   return (
     <Card>
       <SettingSelector settingKey="sceneTimeOfDay" label="Time" options={TIME_OPTIONS} />
       <SettingSelector settingKey="sceneWeather" label="Weather" options={WEATHER_OPTIONS} />
       <Field label="Quality" hint={hint}>
-        <SegmentedControl label="Quality" options={QUALITY_OPTIONS} value={useSceneQuality()} onChange={(sceneQuality) => actions.updateSettings({ sceneQuality })} />
+        <SegmentedControl
+          label="Quality"
+          options={QUALITY_OPTIONS}
+          value={useSceneQuality()}
+          onChange={(sceneQuality) => actions.updateSettings({ sceneQuality })}
+        />
       </Field>
     </Card>
   );
@@ -62,8 +69,8 @@ export function SceneSetupScreen({ navigation }: ScreenProps<'SceneSetup'>): Rea
   // A content update can remove the stored position.
   const startId = (startPositions.find(({ id }) => id === storedStartId) ?? startPositions[0])?.id ?? '';
   const [clearance, setClearance] = useState<TaxiClearance>();
-  const start = useMemo((): TaxiStart => (clearance ? { clearanceId: clearance.id } : { startId }), [clearance, startId]);
-  const { motion, run } = useMemo(() => createTaxiState(start), [start]);
+  const start: TaxiStart = clearance ? { clearanceId: clearance.id } : { startId };
+  const { motion, run } = createTaxiState(start);
 
   const footer = (
     <BottomBar>
@@ -74,8 +81,18 @@ export function SceneSetupScreen({ navigation }: ScreenProps<'SceneSetup'>): Rea
   return (
     <Screen header={<ScreenHeader title="3D Cockpit" breadcrumb="Home" />} footer={footer}>
       <ScreenScrollView>
-        <RouteMap label="Airport map with the start position" pose={motion} routePoints={run?.route.points} style={{ height: 180 }} />
-        <SegmentedControl label="Exercise" options={MODE_OPTIONS} value={clearance && TAXI_CLEARANCES[0]} onChange={setClearance} />
+        <RouteMap
+          label="Airport map with the start position"
+          pose={motion}
+          routePoints={run?.route.points}
+          style={{ height: 180 }}
+        />
+        <SegmentedControl
+          label="Exercise"
+          options={MODE_OPTIONS}
+          value={clearance && TAXI_CLEARANCES[0]}
+          onChange={setClearance}
+        />
         {clearance ? (
           <ListCard>
             {TAXI_CLEARANCES.map((option) => (
@@ -85,7 +102,12 @@ export function SceneSetupScreen({ navigation }: ScreenProps<'SceneSetup'>): Rea
                 aria-checked={option === clearance}
                 title={option.title}
                 description={option === clearance ? `“${option.phrase}”` : undefined}
-                accessory={<Icon name={option === clearance ? 'circle-dot' : 'circle'} color={option === clearance ? 'accent' : 'outline'} />}
+                accessory={
+                  <Icon
+                    name={option === clearance ? 'circle-dot' : 'circle'}
+                    color={option === clearance ? 'accent' : 'outline'}
+                  />
+                }
                 onPress={() => setClearance(option)}
               />
             ))}

@@ -19,12 +19,23 @@ interface TaxiDebriefProps {
   onRestart: () => void;
 }
 
-export function TaxiDebrief({ title, debrief: { items, isPassed, durationS, routePoints, trackPoints }, onRestart }: TaxiDebriefProps): ReactElement {
+export function TaxiDebrief({
+  title,
+  debrief: { items, isPassed, durationS, routePoints, trackPoints },
+  onRestart,
+}: TaxiDebriefProps): ReactElement {
   return (
     <Screen header={<ScreenHeader title={title} isCompact />}>
       <SplitView
         drawingSize="small"
-        drawing={<RouteMap label="The cleared route and your track" routePoints={routePoints} trackPoints={trackPoints} style={layout.fill} />}
+        drawing={
+          <RouteMap
+            label="The cleared route and your track"
+            routePoints={routePoints}
+            trackPoints={trackPoints}
+            style={layout.fill}
+          />
+        }
         textKey=""
         actions={<DebriefButtons onRestart={onRestart} />}
       >
@@ -32,8 +43,16 @@ export function TaxiDebrief({ title, debrief: { items, isPassed, durationS, rout
           {`${isPassed ? 'A clean taxi' : 'Debrief'} · ${formatDuration(durationS)}`}
         </Text>
         {items.map((item) => (
-          <View key={item.id} accessible aria-label={`${item.label}, ${item.isPassed ? 'passed' : 'failed'}. ${item.summary}`} style={{ flexDirection: 'row', gap: SPACING.md }}>
-            <Icon name={item.isPassed ? 'circle-check' : 'circle-x'} color={item.isPassed ? 'success' : 'warning'} />
+          <View
+            key={item.id}
+            accessible
+            aria-label={`${item.label}, ${item.isPassed ? 'passed' : 'failed'}. ${item.summary}`}
+            style={{ flexDirection: 'row', gap: SPACING.md }}
+          >
+            <Icon
+              name={item.isPassed ? 'circle-check' : 'circle-x'}
+              color={item.isPassed ? 'success' : 'warning'}
+            />
             <View style={layout.fill}>
               <Text variant="bodyStrong">{item.label}</Text>
               <Text variant="caption" color="textSecondary">

@@ -48,7 +48,8 @@ function Taxi({ start, onRestart }: { start: TaxiStart; onRestart: () => void })
   useWakeLock();
 
   if (hasFailed) return <UnsupportedScreen />;
-  if (clearance && debrief) return <TaxiDebrief title={clearance.title} debrief={debrief} onRestart={onRestart} />;
+  if (clearance && debrief)
+    return <TaxiDebrief title={clearance.title} debrief={debrief} onRestart={onRestart} />;
   // The controls lie over the scene, so they are dark in both themes.
   return (
     <ThemeProvider preference="dark" textScale={textScale}>
@@ -56,7 +57,14 @@ function Taxi({ start, onRestart }: { start: TaxiStart; onRestart: () => void })
       <GestureHandlerRootView style={layout.fill}>
         <MeasuredView
           style={styles.scene}
-          renderContent={(size) => <TaxiView session={session} size={size} phrase={clearance?.phrase} onError={() => setHasFailed(true)} />}
+          renderContent={(size) => (
+            <TaxiView
+              session={session}
+              size={size}
+              phrase={clearance?.phrase}
+              onError={() => setHasFailed(true)}
+            />
+          )}
         />
       </GestureHandlerRootView>
     </ThemeProvider>
@@ -68,4 +76,6 @@ export function TaxiScreen({ route: { params } }: ScreenProps<'Taxi'>): ReactEle
   return <Taxi key={attemptIndex} start={params} onRestart={() => setAttemptIndex(attemptIndex + 1)} />;
 }
 
-const styles = StyleSheet.create({ scene: { flex: 1, overflow: 'hidden', backgroundColor: COLORS.dark.background } });
+const styles = StyleSheet.create({
+  scene: { flex: 1, overflow: 'hidden', backgroundColor: COLORS.dark.background },
+});

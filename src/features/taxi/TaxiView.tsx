@@ -21,13 +21,18 @@ interface TaxiViewProps {
   session: TaxiSession;
   size: Size;
   phrase: string | undefined;
-  
+
   onError: () => void;
 }
 
 function ControlMessage({ control, onClose }: { control: Control; onClose: () => void }): ReactElement {
   return (
-    <HudMessage icon="info" color="accent" title={control.name} text={useResolvedContent(control.description)}>
+    <HudMessage
+      icon="info"
+      color="accent"
+      title={control.name}
+      text={useResolvedContent(control.description)}
+    >
       <HudButton label="Close" icon="x" onPress={onClose} />
     </HudMessage>
   );
@@ -38,7 +43,10 @@ export function TaxiView({ session, size, phrase, onError }: TaxiViewProps): Rea
   const quality = useSceneQuality();
   const timeOfDay = useSetting('sceneTimeOfDay');
   const weather = useSetting('sceneWeather');
-  const conditions = useMemo(() => ({ timeOfDay, weather, visibilityM: VISIBILITIES_M[weather] }), [timeOfDay, weather]);
+  const conditions = useMemo(
+    () => ({ timeOfDay, weather, visibilityM: VISIBILITIES_M[weather] }),
+    [timeOfDay, weather],
+  );
   const isForeground = useIsForeground();
   const [loading, setLoading] = useState<{ fraction: number; renderer?: SceneRenderer }>({ fraction: 0 });
   const [control, setControl] = useState<Control>();

@@ -7,23 +7,30 @@ import { useSceneQuality } from '../../../components/scene/useSceneQuality';
 import { requestClearance, resetToPavement, startPushback } from '../../../domain/taxi/actions';
 import { useAppContext } from '../../../state/hooks';
 import type { HudState, TaxiSession } from '../createTaxiSession';
+import type { Hazard } from '../../../domain/taxi/hazards';
 
-type Advisory = 'offPavement' | 'obstacle' | 'stopBar' | 'tooFast' | 'clearance' | 'pushback' | undefined;
+type Advisory = Hazard | 'stopBar' | 'tooFast' | 'clearance' | 'pushback' | undefined;
 
 /** Returns the most urgent one. */
 function selectAdvisory({ status }: HudState): Advisory {
-  if (status.hazard) return status.hazard === 'offPavement' ? 'offPavement' : 'obstacle';
+  if (status.hazard) return status.hazard;
   if (status.hasStopBarWarning) return 'stopBar';
   if (status.canRequestClearance) return 'clearance';
   if (status.isTooFastToSteer) return 'tooFast';
   return status.canPushBack ? 'pushback' : undefined;
 }
 
-export function Advisories({ session: { hudStore, applyAction } }: { session: TaxiSession }): ReactElement | undefined {
+export function Advisories({
+  session: { hudStore, applyAction },
+}: {
+  session: TaxiSession;
+}): ReactElement | undefined {
   const advisory = useStore(hudStore, selectAdvisory);
   const { playHaptic } = useAppContext();
   const isAlert = advisory === 'offPavement' || advisory === 'obstacle' || advisory === 'stopBar';
-  const resetButton = <HudButton label="Reset" text="Reset" fill="accent" onPress={() => applyAction(resetToPavement)} />;
+  const resetButton = (
+    <HudButton label="Reset" text="Reset" fill="accent" onPress={() => applyAction(resetToPavement)} />
+  );
 
   useEffect(() => {
     if (isAlert) playHaptic('alert');
@@ -31,17 +38,60 @@ export function Advisories({ session: { hudStore, applyAction } }: { session: Ta
 
   switch (advisory) {
     case 'offPavement':
-      return <HudMessage icon="triangle-alert" color="warning" title="Off the taxiway, reset?" text="The main wheels cut inside the nose wheel’s path.">{resetButton}</HudMessage>;
+      return (
+        <HudMessage
+          icon="triangle-alert"
+          color="warning"
+          title="Off the taxiway, reset?"
+          text="The main wheels cut inside the nose wheel’s path."
+        >
+          {resetButton}
+        </HudMessage>
+      );
     case 'obstacle':
-      return <HudMessage icon="triangle-alert" color="warning" title="Too close to an obstacle, reset?">{resetButton}</HudMessage>;
+      return (
+        <HudMessage icon="triangle-alert" color="warning" title="Too close to an obstacle, reset?">
+          {resetButton}
+        </HudMessage>
+      );
     case 'stopBar':
-      return <HudMessage icon="octagon-x" color="warning" title="You crossed a lit stop bar" text="Hold short of red lights until you are cleared and they go out." />;
+      return (
+        <HudMessage
+          icon="octagon-x"
+          color="warning"
+          title="You crossed a lit stop bar"
+          text="Hold short of red lights until you are cleared and they go out."
+        />
+      );
     case 'tooFast':
-      return <HudMessage icon="gauge" color="text" title="Slow down to steer" text="This is the trainer’s limit, not the aircraft’s." />;
+      return (
+        <HudMessage
+          icon="gauge"
+          color="text"
+          title="Slow down to steer"
+          text="This is the trainer’s limit, not the aircraft’s."
+        />
+      );
     case 'clearance':
-      return <HudButton label="Request clearance" text="Request clearance" icon="radio-tower" fill="accent" onPress={() => applyAction(requestClearance)} />;
+      return (
+        <HudButton
+          label="Request clearance"
+          text="Request clearance"
+          icon="radio-tower"
+          fill="accent"
+          onPress={() => applyAction(requestClearance)}
+        />
+      );
     case 'pushback':
-      return <HudButton label="Push back" text="Push back" icon="undo-2" fill="accent" onPress={() => applyAction(startPushback)} />;
+      return (
+        <HudButton
+          label="Push back"
+          text="Push back"
+          icon="undo-2"
+          fill="accent"
+          onPress={() => applyAction(startPushback)}
+        />
+      );
     case undefined:
       return undefined;
   }
@@ -54,7 +104,12 @@ export function QualityOffer({ session: { hudStore } }: { session: TaxiSession }
   if (useSceneQuality() === 'reduced' || !hasSlowFrames || isDismissed) return null;
   return (
     <HudMessage icon="turtle" color="text" title="The picture is slow">
-      <HudButton label="Reduce quality" text="Reduce quality" fill="accent" onPress={() => actions.updateSettings({ sceneQuality: 'reduced' })} />
+      <HudButton
+        label="Reduce quality"
+        text="Reduce quality"
+        fill="accent"
+        onPress={() => actions.updateSettings({ sceneQuality: 'reduced' })}
+      />
       <HudButton label="Keep full quality" icon="x" onPress={() => setIsDismissed(true)} />
     </HudMessage>
   );

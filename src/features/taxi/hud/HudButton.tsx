@@ -21,7 +21,15 @@ interface HudButtonProps {
 }
 
 /** Gesture Handler's Pressable, because React Native's ignores a touch while another finger holds a slider. */
-export function HudButton({ label, text, icon, fill, onPress, onHoldChange, style }: HudButtonProps): ReactElement {
+export function HudButton({
+  label,
+  text,
+  icon,
+  fill,
+  onPress,
+  onHoldChange,
+  style,
+}: HudButtonProps): ReactElement {
   const { colors } = useTheme();
   const color = fill ? 'onFill' : 'text';
   return (
@@ -31,7 +39,12 @@ export function HudButton({ label, text, icon, fill, onPress, onHoldChange, styl
       onPress={onPress}
       onPressIn={() => onHoldChange?.(true)}
       onPressOut={() => onHoldChange?.(false)}
-      style={({ pressed }) => [styles.button, fill && { backgroundColor: colors[fill] }, pressed && styles.pressed, style]}
+      style={({ pressed }) => [
+        styles.button,
+        fill && { backgroundColor: colors[fill] },
+        pressed && styles.pressed,
+        style,
+      ]}
     >
       {icon && <Icon name={icon} size={20} color={color} />}
       {text && (

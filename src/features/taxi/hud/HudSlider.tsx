@@ -52,7 +52,9 @@ export function HudSlider({ label, kind, length, onChange }: HudSliderProps): Re
     },
   });
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [isTiller ? { translateX: (value.get() * travel) / 2 } : { translateY: (0.5 - value.get()) * travel }],
+    transform: [
+      isTiller ? { translateX: (value.get() * travel) / 2 } : { translateY: (0.5 - value.get()) * travel },
+    ],
   }));
 
   function stepValue(direction: number): void {
@@ -72,8 +74,13 @@ export function HudSlider({ label, kind, length, onChange }: HudSliderProps): Re
         aria-valuemax={100}
         aria-valuenow={Math.round(100 * settledValue)}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) => stepValue(nativeEvent.actionName === 'increment' ? 1 : -1)}
-        style={[styles.track, isTiller ? { width: length, height: THICKNESS } : { width: THICKNESS, height: length }]}
+        onAccessibilityAction={({ nativeEvent }) =>
+          stepValue(nativeEvent.actionName === 'increment' ? 1 : -1)
+        }
+        style={[
+          styles.track,
+          isTiller ? { width: length, height: THICKNESS } : { width: THICKNESS, height: length },
+        ]}
       >
         <View style={[styles.slot, isTiller ? { width: travel, height: 4 } : { width: 4, height: travel }]} />
         <Animated.View style={[styles.thumb, isTiller ? styles.tillerThumb : styles.leverThumb, thumbStyle]}>
@@ -88,8 +95,19 @@ export function HudSlider({ label, kind, length, onChange }: HudSliderProps): Re
 
 const styles = StyleSheet.create({
   track: { ...HUD_PLATE, alignItems: 'center', justifyContent: 'center' },
-  slot: { position: 'absolute', pointerEvents: 'none', borderRadius: 2, backgroundColor: COLORS.dark.outline },
-  thumb: { pointerEvents: 'none', alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.md, backgroundColor: COLORS.dark.accent },
+  slot: {
+    position: 'absolute',
+    pointerEvents: 'none',
+    borderRadius: 2,
+    backgroundColor: COLORS.dark.outline,
+  },
+  thumb: {
+    pointerEvents: 'none',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.md,
+    backgroundColor: COLORS.dark.accent,
+  },
   tillerThumb: { width: THUMB_LENGTH, height: THICKNESS - 2 * PADDING },
   leverThumb: { width: THICKNESS - 2 * PADDING, height: THUMB_LENGTH },
 });

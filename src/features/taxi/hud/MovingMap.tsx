@@ -10,7 +10,13 @@ import type { TaxiSession } from '../createTaxiSession';
 
 const VISIBLE_SIZE_M = 420;
 
-export function MovingMap({ session: { hudStore }, size }: { session: TaxiSession; size: number }): ReactElement {
+export function MovingMap({
+  session: { hudStore },
+  size,
+}: {
+  session: TaxiSession;
+  size: number;
+}): ReactElement {
   // Whole metres and degrees, so that an aircraft at rest redraws nothing.
   const x = useStore(hudStore, ({ taxi }) => Math.round(taxi.motion.position.x));
   const y = useStore(hudStore, ({ taxi }) => Math.round(taxi.motion.position.y));
@@ -25,7 +31,12 @@ export function MovingMap({ session: { hudStore }, size }: { session: TaxiSessio
       style={[HUD_PLATE, { width: size, height: size }]}
       render={(visibleRect, scale) => (
         <>
-          <AirportMap visibleRect={visibleRect} scale={scale} routePoints={routePoints} clearedStopBarIds={clearedStopBarIds} />
+          <AirportMap
+            visibleRect={visibleRect}
+            scale={scale}
+            routePoints={routePoints}
+            clearedStopBarIds={clearedStopBarIds}
+          />
           <AircraftSymbol position={{ x, y }} headingDeg={headingDeg} scale={scale} />
         </>
       )}

@@ -32,7 +32,9 @@ export function StatusPlate({ session: { hudStore } }: { session: TaxiSession })
         </Text>
         {instruction && (
           <Text variant="footnote" color="textSecondary">
-            {distanceM === undefined ? locationLabel : `In ${formatQuantity(distanceM, 'm')} · ${locationLabel}`}
+            {distanceM === undefined
+              ? locationLabel
+              : `In ${formatQuantity(distanceM, 'm')} · ${locationLabel}`}
           </Text>
         )}
       </View>

@@ -39,8 +39,16 @@ function ViewButtons({ session: { getView, updateView } }: { session: TaxiSessio
 
   return (
     <>
-      <HudButton label="Centre the view" icon="crosshair" onPress={() => updateView(() => createView(mode))} />
-      <HudButton label={mode === 'cockpit' ? 'Outside view' : 'Cockpit view'} icon={mode === 'cockpit' ? 'plane' : 'armchair'} onPress={switchView} />
+      <HudButton
+        label="Centre the view"
+        icon="crosshair"
+        onPress={() => updateView(() => createView(mode))}
+      />
+      <HudButton
+        label={mode === 'cockpit' ? 'Outside view' : 'Cockpit view'}
+        icon={mode === 'cockpit' ? 'plane' : 'armchair'}
+        onPress={switchView}
+      />
     </>
   );
 }
@@ -72,23 +80,52 @@ export function TaxiHud({ session, size, children }: TaxiHudProps): ReactElement
         {isLandscape && <StatusPlate session={session} />}
         <View style={[PASS_THROUGH, styles.spacer]} />
         <ViewButtons session={session} />
-        <HudButton label={isMapShown ? 'Hide the map' : 'Show the map'} icon="map" onPress={() => setIsMapShown(!isMapShown)} />
+        <HudButton
+          label={isMapShown ? 'Hide the map' : 'Show the map'}
+          icon="map"
+          onPress={() => setIsMapShown(!isMapShown)}
+        />
       </View>
       {!isLandscape && <StatusPlate session={session} />}
-      <View style={[PASS_THROUGH, styles.middle]}>{isMapShown && <MovingMap session={session} size={Math.min(200, 0.31 * Math.min(size.width, size.height))} />}</View>
-      <View style={[PASS_THROUGH, styles.messages, isLandscape && [styles.floatingMessages, { top: padding.paddingTop + 56 }]]}>
+      <View style={[PASS_THROUGH, styles.middle]}>
+        {isMapShown && (
+          <MovingMap session={session} size={Math.min(200, 0.31 * Math.min(size.width, size.height))} />
+        )}
+      </View>
+      <View
+        style={[
+          PASS_THROUGH,
+          styles.messages,
+          isLandscape && [styles.floatingMessages, { top: padding.paddingTop + 56 }],
+        ]}
+      >
         <Advisories session={session} />
         <QualityOffer session={session} />
         {children}
       </View>
       <View style={[PASS_THROUGH, styles.row, styles.controls]}>
-        <HudSlider label="Tiller" kind="tiller" length={Math.min(240, size.width * (isLandscape ? 0.26 : 0.42))} onChange={(value) => session.setControl('tiller', value)} />
+        <HudSlider
+          label="Tiller"
+          kind="tiller"
+          length={Math.min(240, size.width * (isLandscape ? 0.26 : 0.42))}
+          onChange={(value) => session.setControl('tiller', value)}
+        />
         <View style={[PASS_THROUGH, styles.spacer]} />
         <View style={styles.brakes}>
           <ParkingBrakeButton session={session} />
-          <HudButton label="Brake" text="Brake" onHoldChange={(isHeld) => session.setControl('brake', isHeld ? 1 : 0)} style={styles.brake} />
+          <HudButton
+            label="Brake"
+            text="Brake"
+            onHoldChange={(isHeld) => session.setControl('brake', isHeld ? 1 : 0)}
+            style={styles.brake}
+          />
         </View>
-        <HudSlider label="Thrust" kind="lever" length={Math.min(200, size.height * 0.4)} onChange={(value) => session.setControl('thrust', value)} />
+        <HudSlider
+          label="Thrust"
+          kind="lever"
+          length={Math.min(200, size.height * 0.4)}
+          onChange={(value) => session.setControl('thrust', value)}
+        />
       </View>
     </View>
   );
