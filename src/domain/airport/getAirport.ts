@@ -51,7 +51,7 @@ function createAirport(): Airport {
   const { taxiways, turns } = createGraph(junctions);
   const { pavement, isOnPavement } = createPavement(taxiways, junctions);
   const stopBars = createStopBars();
-  const network = { taxiways, turns, pavement, stopBars };
+  const network = { taxiways, turns, pavement, stopBars, isOnPavement };
   const runwayMarkings = createRunwayMarkings();
   return {
     ...network,
@@ -70,7 +70,6 @@ function createAirport(): Airport {
     lights: [...createRunwayLights(junctions), ...createTaxiwayLights(network)],
     papiUnits: PAPI_UNITS,
     startPositions: createStartPositions(stopBars),
-    isOnPavement,
   };
 }
 

@@ -4,6 +4,7 @@ import { APRON_RECT, RUNWAY_RECT, TAXIWAY_WIDTH_M } from './layout';
 import {
   createCurve,
   getDistanceToSegment,
+  getLength,
   getSegments,
   insetCorner,
   offsetPolyline,
@@ -22,6 +23,8 @@ const CELL_ROW_COUNT = 1000;
 const EDGE_PROBE_OFFSET_M = 0.15;
 const EDGE_SAMPLE_SPACING_M = 20;
 const EDGE_BISECTION_COUNT = 6;
+/** Shorter parts only repeat a straight edge, where a curve leaves it at a tangent. */
+const MIN_EDGE_LENGTH_M = 4;
 
 const AREAS: PavementArea[] = [
   // The pavement overruns each threshold, under the threshold and runway end lights.
@@ -142,7 +145,7 @@ function findEdges(ribbons: PavementRibbon[], isOnPavement: PavementTest): Point
   ];
   return sides
     .flatMap((points) => findExposedParts(points, isOnPavement))
-    .filter((points) => points.length > 1);
+    .filter((points) => getLength(getSegments(points)) > MIN_EDGE_LENGTH_M);
 }
 
 export function createPavement(

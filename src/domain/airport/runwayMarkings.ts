@@ -6,7 +6,9 @@ import { getOffsetPoint, movePose } from './pose';
 import type { Rect } from '../geometry/rect';
 
 const LINE_WIDTH_M = 0.9;
-const STRIPE_WIDTH_M = 1.8;
+const TOUCHDOWN_STRIPE_WIDTH_M = 1.8;
+/** At the nominal 1.8 m, the outer stripes would merge with the side stripes. */
+const THRESHOLD_STRIPE_WIDTH_M = 1.7;
 const INNER_EDGE_OFFSET_M = 9;
 const DESIGNATOR_DISTANCE_M = 48;
 const CENTER_LINE_START_M = 69;
@@ -46,15 +48,15 @@ function createEndStripes(end: RunwayEnd): Rect[] {
   const thresholdStripes = createRange(0, 5, 1).map((index) => ({
     distanceM: 6,
     lengthM: 30,
-    offsetM: 1.7 + index * 3.4,
-    widthM: 1.7,
+    offsetM: (1 + 2 * index) * THRESHOLD_STRIPE_WIDTH_M,
+    widthM: THRESHOLD_STRIPE_WIDTH_M,
   }));
   const touchdownStripes = TOUCHDOWN_ZONE_PAIRS.flatMap(({ distanceM, stripeCount }) =>
     createRange(0, stripeCount - 1, 1).map((index) => ({
       distanceM,
       lengthM: 22.5,
-      offsetM: INNER_EDGE_OFFSET_M + index * (STRIPE_WIDTH_M + 1.5),
-      widthM: STRIPE_WIDTH_M,
+      offsetM: INNER_EDGE_OFFSET_M + index * (TOUCHDOWN_STRIPE_WIDTH_M + 1.5),
+      widthM: TOUCHDOWN_STRIPE_WIDTH_M,
     })),
   );
   const aimingPoint = {

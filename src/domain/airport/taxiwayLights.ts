@@ -120,7 +120,8 @@ export function createTaxiwayLights({
   turns,
   pavement,
   stopBars,
-}: Pick<Airport, 'taxiways' | 'turns' | 'pavement' | 'stopBars'>): AirportLight[] {
+  isOnPavement,
+}: Pick<Airport, 'taxiways' | 'turns' | 'pavement' | 'stopBars' | 'isOnPavement'>): AirportLight[] {
   return [
     ...taxiways
       .filter(({ kind }) => kind !== 'runway' && kind !== 'stand')
@@ -130,7 +131,7 @@ export function createTaxiwayLights({
     ...turns
       .filter((turn) => turn.taxiways[1].kind !== 'stand')
       .flatMap((turn) => createCenterLights(sampleTurn(turn), turn.taxiways[1], stopBars)),
-    ...createEdgeLights(pavement.edges),
+    ...createEdgeLights(pavement.edges).filter(({ position }) => !isOnPavement(position)),
     ...stopBars.flatMap(createHoldingLights),
     ...createObstacleLights(),
   ];

@@ -1,5 +1,5 @@
-import { createMotion } from './motion';
 import { findResetPose } from './location';
+import { createMotion } from './motion';
 import { findStand, planPushback } from './pushback';
 import { findLitStopBarAhead } from './stopBars';
 import type { TaxiState } from './taxiState';

@@ -1,0 +1,15 @@
+export const MAP_COLORS = {
+  pavement: '#46515F',
+  runway: '#727F8F',
+  runwayMarking: '#E9EEF4',
+  centerLine: '#A8954A',
+  building: '#2C6F93',
+  parkedAircraft: '#222C39',
+  stopBar: '#FF4D4D',
+  route: '#3DDC84',
+  track: '#FF7BF1',
+  tag: '#05080C',
+  taxiwayName: '#FFD83D',
+  name: '#F2F6FB',
+  aircraft: '#FFFFFF',
+};
