@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { Pose } from '../../domain/airport/airport';
-import { expandRect, getBoundingRect, growRect, type Point } from '../../domain/geometry/rect';
+import { expandRect,  growRect, type Point } from '../../domain/geometry/rect';
 import { AircraftSymbol } from '../../instruments/airport/AircraftSymbol';
 import { AirportMap } from '../../instruments/airport/AirportMap';
 import { StaticDrawing } from '../../instruments/viewer/DrawingFrame';
+import { getPointsMapRect } from '../../instruments/airport/mapGeometry';
 
 const MIN_VISIBLE_SIZE_M = 460;
 const MARGIN_M = 80;
@@ -22,11 +23,11 @@ interface RouteMapProps {
 /** The part of the airport that holds `pose`, the route and the track. */
 export function RouteMap({ label, pose, routePoints, trackPoints, style }: RouteMapProps): ReactElement {
   const points = [...(pose ? [pose.position] : []), ...(routePoints ?? []), ...(trackPoints ?? [])];
-  const bounds = getBoundingRect(points.map(({ x, y }) => ({ x, y: -y, width: 0, height: 0 })));
+  
   return (
     <StaticDrawing
       label={label}
-      rect={growRect(expandRect(bounds, MARGIN_M), MIN_VISIBLE_SIZE_M)}
+      rect={growRect(expandRect(getPointsMapRect(points), MARGIN_M), MIN_VISIBLE_SIZE_M)}
       style={style}
       render={(visibleRect, scale) => (
         <>

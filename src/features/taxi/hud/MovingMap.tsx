@@ -7,6 +7,7 @@ import { AircraftSymbol } from '../../../instruments/airport/AircraftSymbol';
 import { AirportMap } from '../../../instruments/airport/AirportMap';
 import { StaticDrawing } from '../../../instruments/viewer/DrawingFrame';
 import type { TaxiSession } from '../createTaxiSession';
+import { getPointsMapRect } from '../../../instruments/airport/mapGeometry';
 
 const VISIBLE_SIZE_M = 420;
 
@@ -27,7 +28,7 @@ export function MovingMap({
   return (
     <StaticDrawing
       label="Moving map"
-      rect={growRect({ x, y: -y, width: 0, height: 0 }, VISIBLE_SIZE_M)}
+      rect={growRect(getPointsMapRect([{ x, y }]), VISIBLE_SIZE_M)}
       style={[HUD_PLATE, { width: size, height: size }]}
       render={(visibleRect, scale) => (
         <>
