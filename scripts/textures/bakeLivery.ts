@@ -1,7 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Page } from 'playwright-core';
-import { PNG } from 'pngjs';
+import { PNG, type PNGWithMetadata } from 'pngjs';
 
 import { LIVERY_REGIONS, LIVERY_SIZE } from '../../src/scene/aircraft/liveryAtlas';
 import { launchChromium } from '../chromium';
@@ -14,7 +14,7 @@ import { drawRegion } from './livery/svgShapes';
 const OUTPUT_PATH = path.resolve(__dirname, '../../assets/scene/livery.png');
 const FONT_PATH = require.resolve('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf');
 
-async function renderRegions(page: Page, regions: string[]): Promise<PNG> {
+async function renderRegions(page: Page, regions: string[]): Promise<PNGWithMetadata> {
   await page.setContent(`<style>
     @font-face { font-family: Inter; src: url(data:font/ttf;base64,${readFileSync(FONT_PATH, 'base64')}) }
     body { margin: 0; background: black }

@@ -12,7 +12,7 @@ import type { SceneQuality } from '../../domain/scene/sceneConfig';
 import type { PartContext, ScenePart } from '../core/scenePart';
 import { createLampBatch } from '../lights/createLampBatch';
 
-const DETAILS: Record<SceneQuality, number> = { full: 1, reduced: 0.6 };
+const DETAILS: Record<SceneQuality, number> = { full: 1, reduced: 0.55 };
 
 /** Far below the real speed, which would alias at the frame rate. */
 const FAN_SPEED_RAD_PER_S = 14;
@@ -29,6 +29,7 @@ export function createOwnAircraft(context: PartContext): Required<ScenePart> {
   const detail = DETAILS[context.quality];
   const material = createAirframeMaterial(context);
   const body = new Mesh(createSurfaceGeometry(createBodySurfaces(detail)), material);
+  body.name = 'body';
   const wings = new Mesh(createSurfaceGeometry(createWingSurfaces(detail)), material);
   const noseWheels = createPivotedMesh(createNoseWheels(detail), [0, 0, NOSE_GEAR_STATION_M], material);
   noseWheels.name = 'noseWheels';

@@ -57,7 +57,7 @@ void main() {
   brightness /= 1.0 + pow(distanceM / (RANGE_M * lampOutput.x * lampOutput.x), 2.0);
 
   float glow = getLightGlow(distanceM);
-  float haloRadiusPx = coreRadiusPx * (3.0 + 4.0 * uDarkness * sqrt(lensRadiusPx / coreRadiusPx) + 3.0 * glow);
+  float haloRadiusPx = coreRadiusPx * (3.5 + 5.0 * uDarkness * sqrt(lensRadiusPx / coreRadiusPx) + 2.5 * glow);
   haloRadiusPx += glow * FOG_HALO_RADIUS_M * sqrt(lampOutput.x) * pixelsPerM;
   haloRadiusPx = max(min(haloRadiusPx * uHaloScale, 0.25 * uViewportHeightPx), 2.5 * coreRadiusPx);
 
@@ -65,7 +65,7 @@ void main() {
   vColor = lampColor;
   vHaloToCoreRatio = haloRadiusPx / coreRadiusPx;
   vCoreBrightness = 4.0 * brightness;
-  vHaloBrightness = min(brightness, 2.5) * (0.25 + 0.2 * glow) * mix(0.4, 1.0, uDarkness);
+  vHaloBrightness = min(brightness, 2.5) * (0.4 + 0.15 * glow) * mix(0.4, 1.0, uDarkness);
 
   vec4 viewPosition = viewMatrix * worldPosition;
   viewPosition.xyz *= 1.0 - DEPTH_OFFSET_M / distanceM;

@@ -13,6 +13,9 @@ export type AerofoilSection = [
   cantDeg: number,
 ];
 
+/** Enough for a door or an antenna. */
+export const THIN_PLATE_DETAIL: Detail = 0.2;
+
 /** The NACA four-digit thickness distribution, for a chord and a thickness of 1. */
 function getHalfThickness(chordFraction: number): number {
   const x = chordFraction;

@@ -1,5 +1,6 @@
 import { CubicInterpolant } from 'three';
 
+import { loftAerofoil, THIN_PLATE_DETAIL } from './aerofoil';
 import { FINISHES } from './finishes';
 import {
   getFractions,
@@ -63,6 +64,8 @@ const BELLY_FAIRING: PodSection[] = [
   [22.6, 1.85, 2.5, 0.5],
 ];
 
+const ANTENNA_STATIONS_M = [7.4, 21.6];
+
 export interface FuselageSection {
   centerHeightM: number;
   halfHeightM: number;
@@ -116,10 +119,24 @@ function createApuExhaust(detail: Detail): Surface {
   );
 }
 
+function createBladeAntenna(stationM: number): Surface {
+  const { centerHeightM, halfHeightM } = getFuselageSection(stationM);
+  const crownHeightM = centerHeightM + halfHeightM;
+  return loftAerofoil(
+    [
+      [0, crownHeightM - 0.02, stationM, 0.42, 0.12, 90],
+      [0, crownHeightM + 0.36, stationM + 0.3, 0.2, 0.02, 90],
+    ],
+    THIN_PLATE_DETAIL,
+    FINISHES.whitePaint,
+  );
+}
+
 export function createFuselage(detail: Detail): Surface[] {
   return [
     loftSkin(detail),
     loftPod({ rightM: 0, sections: BELLY_FAIRING, squareness: 0.35 }, 28 * detail, FINISHES.greyPaint),
     createApuExhaust(detail),
+    ...ANTENNA_STATIONS_M.map(createBladeAntenna),
   ];
 }

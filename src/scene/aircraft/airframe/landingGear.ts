@@ -1,4 +1,4 @@
-import { loftAerofoil } from './aerofoil';
+import { loftAerofoil, THIN_PLATE_DETAIL } from './aerofoil';
 import { FINISHES, type Finish } from './finishes';
 import {
   addMirrorImages,
@@ -80,7 +80,7 @@ export function createRightMainGear(detail: Detail): Surface[] {
       [rightM + 0.24, 1.3, MAIN_GEAR_STATION_M - 0.28, 0.56, 0.06, 90],
       [rightM + 0.4, 2.9, MAIN_GEAR_STATION_M - 0.5, 1, 0.04, 90],
     ],
-    0.2,
+    THIN_PLATE_DETAIL,
     FINISHES.greyPaint,
   );
   return [
@@ -113,7 +113,7 @@ export function createNoseGearLeg(detail: Detail): Surface[] {
       [0.42, 1.28, NOSE_GEAR_STATION_M + 0.05, 0.85, 0.03, 90],
       [0.34, 1.85, NOSE_GEAR_STATION_M - 0.05, 1.05, 0.03, 90],
     ],
-    0.2,
+    THIN_PLATE_DETAIL,
     FINISHES.whitePaint,
   );
   return [
