@@ -1,13 +1,11 @@
-import { Group, Raycaster, Scene, Vector2 } from 'three';
-
 import { createAircraft } from './aircraft/createAircraft';
 import { createCockpit } from './cockpit/createCockpit';
 import { createAtmosphere } from './core/atmosphere';
 import { createCameraRig } from './core/cameraRig';
 import { createRenderer } from './core/createRenderer';
 import { createTextures } from './core/createTextures';
-import { disposeObject } from './core/disposeObject';
-import type { PartContext, ScenePart } from './core/scenePart';
+import { createSceneGraph } from './core/sceneGraph';
+import type { PartContext } from './core/scenePart';
 import { createGround } from './ground/createGround';
 import { createAirportLights } from './lights/createAirportLights';
 import type { SceneBuild, SceneOptions } from './sceneRenderer';
@@ -15,7 +13,6 @@ import { createSky } from './sky/createSky';
 import { createStructures } from './structures/createStructures';
 
 export function* buildScene({ gl, conditions, quality, textures }: SceneOptions): SceneBuild {
-  const renderer = createRenderer(gl);
   const rig = createCameraRig(gl.drawingBufferWidth / gl.drawingBufferHeight);
   const context: PartContext = {
     conditions,
@@ -26,45 +23,47 @@ export function* buildScene({ gl, conditions, quality, textures }: SceneOptions)
     aircraftMatrix: rig.aircraftMatrix,
     viewportHeightPx: gl.drawingBufferHeight,
   };
-  const outside = new Scene();
-  const parts: ScenePart[] = [];
-  for (const createPart of [createSky, createGround, createStructures, createAircraft, createAirportLights]) {
-    const part = createPart(context, renderer);
-    parts.push(part);
-    outside.add(part.object);
-    yield parts.length / 6;
+  const { renderer, disposeRenderer } = createRenderer(gl);
+  const graph = createSceneGraph(renderer, rig, context.atmosphere);
+
+  const steps = [
+    () => graph.addOutsidePart(createSky(context, renderer)),
+    () => graph.addOutsidePart(createGround(context)),
+    () => graph.addOutsidePart(createStructures(context)),
+    () => graph.addOutsidePart(createAircraft(context)),
+    () => graph.addOutsidePart(createAirportLights(context)),
+    () => graph.addCockpit(createCockpit(context)),
+    // Last, because a part may change a texture's settings.
+    ...Object.values(context.textures).map((texture) => () => renderer.initTexture(texture)),
+  ];
+
+  function dispose(): void {
+    graph.dispose();
+    Object.values(context.textures).forEach((texture) => texture.dispose());
+    disposeRenderer();
+    // expo-gl only queues the deletions.
+    gl.flushEXP();
   }
-  const cockpit = createCockpit(context);
-  const mount = new Group().add(cockpit.object);
-  mount.matrixAutoUpdate = false;
-  mount.matrix = rig.aircraftMatrix;
-  const inside = new Scene().add(mount);
+
+  let isComplete = false;
+  try {
+    for (const [index, runStep] of steps.entries()) {
+      runStep();
+      yield (index + 1) / steps.length;
+    }
+    isComplete = true;
+  } finally {
+    if (!isComplete) dispose();
+  }
+
   return {
     render: (frame) => {
-      rig.update(frame);
-      context.atmosphere.update(rig.aircraftMatrix);
-      for (const part of parts) part.update?.(frame);
-      renderer.clear();
-      if (frame.view.mode === 'cockpit') {
-        cockpit.update?.(frame);
-        mount.matrixWorldNeedsUpdate = true;
-        gl.depthRange(0, 0.1);
-        renderer.render(inside, rig.cockpitCamera);
-      }
-      gl.depthRange(0.1, 1);
-      renderer.render(outside, rig.outsideCamera);
+      graph.drawFrame(frame);
+      // Waits for the GL thread, which bounds its queue to one frame.
       gl.flushEXP();
       gl.endFrameEXP();
     },
-    findControlId: ({ x, y }) => {
-      const raycaster = new Raycaster();
-      raycaster.setFromCamera(new Vector2(x * 2 - 1, 1 - y * 2), rig.cockpitCamera);
-      return cockpit.findControlId(raycaster.ray.applyMatrix4(rig.aircraftMatrix.clone().invert()));
-    },
-    dispose: () => {
-      disposeObject(outside);
-      disposeObject(inside);
-      renderer.dispose();
-    },
+    findControlId: graph.findControlId,
+    dispose,
   };
 }

@@ -1,4 +1,10 @@
 import { HORIZON_DISTANCE_M } from './scenePart';
+import { FLOODLIGHT_MASTS } from '../../domain/airport/layout';
+
+/** One row, from west to east. */
+const MASTS_GLSL = FLOODLIGHT_MASTS.map(
+  ({ position, heightM }) => `vec3(${position.x}, ${heightM}, ${-position.y})`,
+);
 
 // Colours are linear and already exposed: a white surface in daylight is near 1, and at night near 0.03.
 // Positions, normals and directions are in world coordinates; normals and directions have unit length.
@@ -69,8 +75,21 @@ vec3 getTaxiLight(vec3 worldPosition, vec3 normal) {
   return vec3(1.0, 0.93, 0.8) * (uDarkness * beam * beam * incidence * 2200.0 / (distanceSquared + 700.0));
 }
 
+float getMastLight(vec3 toMast, vec3 normal) {
+  float distanceSquared = dot(toMast, toMast) + 1.0;
+  // The constant term is the light that the concrete reflects.
+  float incidence = 0.3 + 0.7 * max(dot(normal, toMast) * inversesqrt(distanceSquared), 0.0);
+  return incidence * 2100.0 / (distanceSquared + 2200.0);
+}
+
 vec3 getFloodlight(vec3 worldPosition, vec3 normal) {
-  return vec3(0.0);
+  vec3 fromRow = worldPosition - clamp(worldPosition, ${MASTS_GLSL.at(0)}, ${MASTS_GLSL.at(-1)});
+  float reach = 1.0 - smoothstep(70.0, 210.0, length(fromRow.xz));
+  if (reach <= 0.0) return vec3(0.0);
+  float light = ${MASTS_GLSL.map((mast) => `getMastLight(${mast} - worldPosition, normal)`).join(' + ')};
+  // The lamps face the apron, to the south.
+  float beam = mix(0.12, 1.0, smoothstep(-16.0, -2.0, fromRow.z));
+  return vec3(1.0, 0.8, 0.55) * (light * beam * reach * uDarkness * uDarkness);
 }
 
 // All diffuse light; multiply it by the albedo. sunVisibility is 0 in shadow and 1 outside it.

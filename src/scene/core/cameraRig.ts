@@ -12,8 +12,8 @@ export const EYE_POSITION = new Vector3(
   -AIRCRAFT_GEOMETRY.eyeForwardM,
 );
 
-/** The default picture spans from 14 degrees above the horizon to 44 below it. */
-const COCKPIT_VIEW = { verticalFovDeg: 58, pitchDeg: -15, nearM: 0.05, farM: 10 };
+/** The default picture spans from 12 degrees above the horizon to 41 below it. */
+const COCKPIT_VIEW = { verticalFovDeg: 53, pitchDeg: -14.5, nearM: 0.05, farM: 10 };
 /** The default picture is from behind the left wing. */
 const ORBIT_VIEW = { verticalFovDeg: 40, yawDeg: 32, pitchDeg: -8, distanceM: 46, minHeightM: 1.2 };
 const ORBIT_TARGET = new Vector3(0, 4, -1);

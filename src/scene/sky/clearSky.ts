@@ -14,8 +14,8 @@ export interface ClearSky {
 
 const SAMPLE_AZIMUTHS_RAD = [0.5, 1.5, 2.6];
 const SAMPLE_HEIGHTS = [0.2, 0.5, 0.85];
-/** The share of the singly scattered light that is scattered again. */
-const MULTIPLE_SCATTERING_GAIN = 1.1;
+/** Light scattered more than once, over light scattered once. Blue is scattered most often. */
+const MULTIPLE_SCATTERING_GAIN = new Color(1.15, 1.3, 1.6);
 
 function calculateMean(getRadiance: ClearSky['getRadiance']): Color {
   const samples = SAMPLE_AZIMUTHS_RAD.flatMap((azimuthRad) =>
@@ -37,7 +37,7 @@ export function createClearSky({ timeOfDay, weather }: SceneConditions): ClearSk
     mieCoefficient: WEATHER_SETTINGS[weather].mieCoefficient,
   };
   const ambientLight = calculateMean((azimuthRad, height) => calculateRadiance(air, azimuthRad, height, []))
-    .multiplyScalar(MULTIPLE_SCATTERING_GAIN)
+    .multiply(MULTIPLE_SCATTERING_GAIN)
     .toArray();
   const getRadiance: ClearSky['getRadiance'] = (azimuthRad, height) =>
     calculateRadiance(air, azimuthRad, height, ambientLight).multiply(new Color(...skyExposure));

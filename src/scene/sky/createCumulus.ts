@@ -11,6 +11,7 @@ import {
 
 import { ALPHA_BLENDING, createSceneMaterial } from '../core/createSceneMaterial';
 import type { PartContext } from '../core/scenePart';
+import { createRandom } from '../ground/random';
 import type { ClearSky } from './clearSky';
 import { SKY_MAP_GLSL } from './skyMapGlsl';
 import { NOISE_GLSL } from './skyNoise';
@@ -22,11 +23,11 @@ const GOLDEN_ANGLE_RAD = Math.PI * (3 - Math.sqrt(5));
 
 /** Returns the centre of the base and the radius of each cloud in kilometres, from far to near. */
 function scatterClouds(cloudCount: number): Float32Array {
-  MathUtils.seededRandom(27);
+  const getRandom = createRandom(27);
   const clouds = Array.from({ length: cloudCount }, (_, index) => {
     const distanceKm = MathUtils.lerp(DISTANCE_RANGE_KM.max, DISTANCE_RANGE_KM.min, (index / cloudCount) ** 0.7);
-    const azimuthRad = index * GOLDEN_ANGLE_RAD + MathUtils.seededRandom() * 0.5;
-    const radiusKm = (0.45 + MathUtils.seededRandom() ** 2) * (0.7 + distanceKm / 25);
+    const azimuthRad = index * GOLDEN_ANGLE_RAD + getRandom() * 0.5;
+    const radiusKm = (0.45 + getRandom() ** 2) * (0.7 + distanceKm / 25);
     return [Math.cos(azimuthRad) * distanceKm, BASE_HEIGHT_KM, Math.sin(azimuthRad) * distanceKm, radiusKm];
   });
   return new Float32Array(clouds.flat());

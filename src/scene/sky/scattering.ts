@@ -8,7 +8,7 @@ const TOP_HEIGHT_KM = 60;
 const RAYLEIGH = { coefficients: [0.0058, 0.0135, 0.0331], scaleHeightKm: 8 } as const;
 const MIE = { scaleHeightKm: 1.2, anisotropy: 0.72 };
 /** Modelled with the density profile of air. */
-const OZONE_COEFFICIENTS = [0.0021, 0.0036, 0.0002] as const;
+const OZONE_COEFFICIENTS = [0.0036, 0.0056, 0.0003] as const;
 const CHANNELS = [0, 1, 2] as const;
 const STEP_COUNT = 10;
 

@@ -1,4 +1,6 @@
-import { DataTexture, LinearFilter, MathUtils, RepeatWrapping } from 'three';
+import { DataTexture, LinearFilter, RepeatWrapping } from 'three';
+
+import { createRandom } from '../ground/random';
 
 const SIZE_PX = 64;
 /** The texel offset between two layers of the noise. */
@@ -6,8 +8,8 @@ const LAYER_OFFSET = { x: 23, y: 11 };
 
 /** Red holds one layer of white noise and green the next, so one sample interpolates in three dimensions. */
 export function createNoiseTexture(): DataTexture {
-  MathUtils.seededRandom(320);
-  const values = Uint8Array.from({ length: SIZE_PX ** 2 }, () => MathUtils.seededRandom() * 256);
+  const getRandom = createRandom(320);
+  const values = Uint8Array.from({ length: SIZE_PX ** 2 }, () => getRandom() * 256);
   const pixels = new Uint8Array(values.length * 4);
   values.forEach((value, index) => {
     const x = (index + SIZE_PX - LAYER_OFFSET.x) % SIZE_PX;

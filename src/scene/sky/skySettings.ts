@@ -22,8 +22,8 @@ export const TIME_SETTINGS: Record<TimeOfDay, TimeSettings> = {
     azimuthDeg: 235,
     elevationDeg: 42,
     scatteringElevationDeg: 42,
-    sunExposure: [1.45, 1.5, 1.6],
-    skyExposure: [2.3, 2.7, 3.1],
+    sunExposure: [1.5, 1.56, 1.6],
+    skyExposure: [2.7, 3, 2.9],
     overcastColor: [0.56, 0.61, 0.68],
     sunwardOvercastColor: [0.85, 0.86, 0.86],
     darkness: 0,
@@ -32,8 +32,8 @@ export const TIME_SETTINGS: Record<TimeOfDay, TimeSettings> = {
     azimuthDeg: 232,
     elevationDeg: 3,
     scatteringElevationDeg: 1.5,
-    sunExposure: [1.9, 2.5, 4.5],
-    skyExposure: [5.6, 5.4, 7],
+    sunExposure: [2.6, 3.8, 5],
+    skyExposure: [6.6, 7.6, 8],
     overcastColor: [0.1, 0.115, 0.185],
     sunwardOvercastColor: [0.4, 0.23, 0.19],
     darkness: 0.6,
@@ -59,7 +59,7 @@ interface WeatherSettings {
 }
 
 export const WEATHER_SETTINGS: Record<Weather, WeatherSettings> = {
-  clear: { mieCoefficient: 0.005, isOvercast: false, cumulusCount: 64 },
+  clear: { mieCoefficient: 0.008, isOvercast: false, cumulusCount: 64 },
   haze: { mieCoefficient: 0.035, isOvercast: false, cumulusCount: 20 },
   overcast: { mieCoefficient: 0.005, isOvercast: true, cumulusCount: 0 },
   lowVis: { mieCoefficient: 0.005, isOvercast: true, cumulusCount: 0 },
