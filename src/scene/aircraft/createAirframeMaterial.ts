@@ -70,7 +70,7 @@ void main() {
   vec3 normal = normalize(vNormal + vec3(0.0, 1e-5, 0.0)) * (gl_FrontFacing ? 1.0 : -1.0);
   vec3 reflection = reflect(normalize(vWorldPosition - cameraPosition), normal);
 
-  vec3 color = shadeSurface(albedo * 0.88, vWorldPosition, normal, 0.9 * vFinish.x, getSunVisibility());
+  vec3 color = shadeSurface(albedo * 0.88, vWorldPosition, normal, 0.75 * vFinish.x, getSunVisibility());
   color = mix(color, albedo * getEnvironmentColor(reflection), 0.8 * vFinish.y);
   color *= mix(0.65, 1.0, smoothstep(0.5, 3.6, vLocalPosition.y + normal.y));
 
