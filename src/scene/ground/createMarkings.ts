@@ -37,7 +37,7 @@ function createTyreTracks({ taxiways }: Airport): Stroke[] {
 export function createMarkings(context: PartContext, airport: Airport): Mesh {
   const { markings, runway } = airport;
   const strokes: Stroke[] = [
-    ...createTyreTracks(airport),
+    ...(context.quality === 'full' ? createTyreTracks(airport) : []),
     ...markings.rects.map(({ rect, color }) => convertRectToStroke(rect, PAINTS[color])),
     ...markings.strokes.map(({ points, widthM, color }) => ({ points, widthM, paint: PAINTS[color] })),
   ];

@@ -58,9 +58,14 @@ float getRubber(vec2 point) {
 `;
 
 const MAIN_GLSL = /* glsl */ `
+const float FILTER_WIDTH_PX = 1.2;
+
 void main() {
-  vec2 footprint = vec2(length(vec2(dFdx(vExtent.x), dFdy(vExtent.x))), length(vec2(dFdx(vExtent.y), dFdy(vExtent.y))));
-  float coverage = getLineCoverage(vExtent.x, vExtent.z, footprint.x * 1.2) * getLineCoverage(vExtent.y, vExtent.w, footprint.y * 1.2);
+  vec2 extentDx = dFdx(vExtent.xy);
+  vec2 extentDy = dFdy(vExtent.xy);
+  vec2 footprint = FILTER_WIDTH_PX * sqrt(extentDx * extentDx + extentDy * extentDy);
+  float coverage = getLineCoverage(vExtent.x, vExtent.z, footprint.x);
+  coverage *= getLineCoverage(vExtent.y, vExtent.w, footprint.y);
   vec2 point = vec2(vPosition.x, -vPosition.z);
   vec4 surface = getSurface(point);
   vec3 up = vec3(0.0, 1.0, 0.0);

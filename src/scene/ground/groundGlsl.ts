@@ -15,12 +15,16 @@ uniform sampler2D uGround;
 // Fine grain in x and blotches in y, each from -0.5 to 0.5. The pattern repeats after periodM.
 vec2 sampleNoise(vec2 positionM, vec2 periodM) {
   vec2 uv = positionM / periodM;
-  // The ground is foreshortened along the screen's y axis, so two sharper samples share that footprint.
-  vec2 uvDx = dFdx(uv);
-  vec2 uvDy = dFdy(uv);
-  vec2 first = textureGrad(uGround, uv - 0.25 * uvDy, uvDx, 0.4 * uvDy).rg;
-  vec2 second = textureGrad(uGround, uv + 0.25 * uvDy, uvDx, 0.4 * uvDy).rg;
-  return 0.5 * (first + second) - 0.5;
+  #ifdef HAS_FINE_DETAIL
+    // The ground is foreshortened along the screen's y axis, so two sharper samples share that footprint.
+    vec2 uvDx = dFdx(uv);
+    vec2 uvDy = dFdy(uv);
+    vec2 first = textureGrad(uGround, uv - 0.25 * uvDy, uvDx, 0.4 * uvDy).rg;
+    vec2 second = textureGrad(uGround, uv + 0.25 * uvDy, uvDx, 0.4 * uvDy).rg;
+    return 0.5 * (first + second) - 0.5;
+  #else
+    return texture2D(uGround, uv).rg - 0.5;
+  #endif
 }
 `;
 

@@ -58,7 +58,7 @@ vec3 getHallColor(vec2 wall, vec2 footprintM, vec3 tangent) {
 vec3 shadeGlass(vec3 interior, float cloudiness) {
   vec3 mirrored = reflect(normalize(vPosition - cameraPosition), vNormal);
   vec3 reflection = getEnvironmentColor(normalize(mirrored + vec3(0.0, 0.1 + 0.3 * cloudiness, 0.0)));
-  return shadeSurface(vFinish.rgb, vPosition, vNormal, 0.9, 1.0) + reflection * vFinish.rgb * 2.6 + interior;
+  return shadeSurface(vFinish.rgb, vPosition, vNormal, 0.9, 1.0) + reflection * vFinish.rgb * 2.1 + interior;
 }
 
 void main() {
@@ -78,7 +78,7 @@ void main() {
   } else if (pattern == ${PATTERNS.panels}) {
     color *= 1.0 - 0.35 * getGridCoverage(wall, footprintM, vec2(3.0, 2.1), 0.06);
   } else if (pattern == ${PATTERNS.curtainWall}) {
-    vec3 glass = shadeGlass(getHallColor(wall, footprintM, tangent) * mix(0.07, 0.8, uDarkness), stain);
+    vec3 glass = shadeGlass(getHallColor(wall, footprintM, tangent) * mix(0.11, 0.8, uDarkness), stain);
     color = mix(glass, light * 0.33, getGridCoverage(wall, footprintM, vec2(2.4, 2.6), 0.13));
   } else if (pattern == ${PATTERNS.walkwayGlass}) {
     vec3 glass = shadeGlass(ROOM_LIGHT * 0.45 * uDarkness, stain);

@@ -33,8 +33,8 @@ export const FINISHES = {
   lightCladding: createFinish(0xbcc2c6, PATTERNS.cladding),
   darkCladding: createFinish(0x626b74, PATTERNS.cladding),
   blueCladding: createFinish(0x3a5f86, PATTERNS.cladding),
-  curtainWall: createFinish(0x24404e, PATTERNS.curtainWall),
+  curtainWall: createFinish(0x2e4248, PATTERNS.curtainWall),
   tintedGlass: createFinish(0x16292f, PATTERNS.tintedGlass),
-  walkwayGlass: createFinish(0x24404e, PATTERNS.walkwayGlass),
+  walkwayGlass: createFinish(0x2e4248, PATTERNS.walkwayGlass),
   lamp: createFinish(0xfff0d6, PATTERNS.lamp),
 };

@@ -3,7 +3,7 @@ import { centerSpan, createBox, createLathe, createTube, divideSpan } from '../s
 import type { Piece, StructureModel } from '../structureModel';
 
 const WINDSOCK_HEIGHT_M = 6.5;
-const STAND_BOARD_CENTER_M = 9.2;
+const STAND_BOARD_CENTER_M = 7.2;
 
 function createPole(baseRadiusM: number, heightM: number): Piece {
   return [
@@ -70,11 +70,12 @@ export function createStandBoard(name: string): StructureModel {
     pieces: [
       createPole(0.22, STAND_BOARD_CENTER_M),
       [FINISHES.rubber, createBox([-1.7, 1.7], centerSpan(STAND_BOARD_CENTER_M, 2.3), [0, 0.3])],
-      [FINISHES.steel, createBox([-0.8, 0.8], [4.8, 6.9], [0, 0.4])],
-      [FINISHES.rubber, createBox([-0.65, 0.65], [5.3, 6.75], [0.4, 0.5])],
+      [FINISHES.steel, createBox([-0.8, 0.8], [3.9, 5.7], [0, 0.4])],
+      [FINISHES.rubber, createBox([-0.65, 0.65], [4.3, 5.55], [0.4, 0.5])],
     ],
     shadowBoxes: [],
     signFaces: [
+      { segments: [{ kind: 'location', text: 'A320' }], center: [0, 5.15, 0.56], heightM: 0.5 },
       { segments: [{ kind: 'location', text: name }], center: [0, STAND_BOARD_CENTER_M, 0.4], heightM: 2.2 },
     ],
   };

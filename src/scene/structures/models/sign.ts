@@ -13,10 +13,10 @@ export function createSign(segments: SignSegment[]): StructureModel {
   const xSpan = centerSpan(0, calculateLegendWidthM(segments, FACE_HEIGHT_M) + 2 * FRAME_WIDTH_M);
   const centerY = LEG_HEIGHT_M + FRAME_WIDTH_M + FACE_HEIGHT_M / 2;
   const ySpan = centerSpan(centerY, FACE_HEIGHT_M + 2 * FRAME_WIDTH_M);
-  const zSpan: Span = [-0.4, -0.1];
+  const zSpan: Span = [-0.3, -0.06];
   return {
     pieces: [
-      [FINISHES.rubber, createBox(xSpan, ySpan, zSpan)],
+      [FINISHES.steel, createBox(xSpan, ySpan, zSpan)],
       ...xSpan.map((x): Piece => [
         FINISHES.steel,
         createBox(centerSpan(x * 0.7, 0.14), [0, LEG_HEIGHT_M], zSpan),
