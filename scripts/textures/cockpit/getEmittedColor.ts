@@ -14,6 +14,6 @@ const BACKLIT_COLORS: Record<string, string> = {
 
 /** Returns the light that a shape of `color` emits at night. An unlit opaque shape hides the light under it. */
 export function getEmittedColor(color: string): string {
-  if (LAMP_COLORS.some((lampColor) => color.startsWith(lampColor))) return color;
+  if (LAMP_COLORS.includes(color)) return color;
   return BACKLIT_COLORS[color] ?? (color.length === OPAQUE_HEX_LENGTH ? '#000000' : 'transparent');
 }

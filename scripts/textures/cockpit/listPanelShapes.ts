@@ -3,11 +3,12 @@ import type { ControlPositions, Panel, PanelPlacement } from '../../../src/domai
 import { buildPanelGeometry } from '../../../src/instruments/panels/buildPanelGeometry';
 import { LAYERS, type PanelShape } from '../../../src/instruments/panels/shapes';
 
-/** The scene models the handles of these controls, so the texture ends at the layer below them. */
+/** The scene adds the handles and pictures of these controls, so the texture ends at the layer below them. */
 const TOP_LAYERS: Partial<Record<ControlAppearance['type'], number>> = {
   thrustLever: LAYERS.body,
   tiller: LAYERS.detail,
   sidestick: LAYERS.handleShadow,
+  screen: LAYERS.body,
 };
 
 /** Returns every shape of one copy of `panel`, in paint order. */

@@ -6,7 +6,7 @@ import { createFurniture } from './furniture';
 import { createGlareshield } from './glareshield';
 import { createHandles } from './handles';
 import { createDisplayMaterial, createPanelMaterial, createTrimMaterial } from './materials';
-import { createShell } from './shell';
+import { createFittings, createShell } from './shell';
 import { createTrimGeometry } from './trim';
 import type { Point } from '../../domain/geometry/rect';
 import { AIRCRAFT_GEOMETRY } from '../../domain/scene/sceneFrame';
@@ -24,10 +24,9 @@ export function createCockpit(context: PartContext): CockpitPart {
 
   const panels = new Mesh(createPanelGeometry(context.quality), createPanelMaterial(context, worldToCockpit));
   panels.renderOrder = RENDER_ORDERS.panels;
-  const leftTrim = new Mesh(
-    createTrimGeometry([...createGlareshield(), ...createFurniture(), ...createShell()]),
-    trimMaterial,
-  );
+  const fittings = context.quality === 'full' ? createFittings() : [];
+  const trims = [...createGlareshield(), ...createFurniture(), ...fittings, ...createShell()];
+  const leftTrim = new Mesh(createTrimGeometry(trims), trimMaterial);
   leftTrim.renderOrder = RENDER_ORDERS.trim;
   const rightTrim = leftTrim.clone();
   rightTrim.scale.x = -1;

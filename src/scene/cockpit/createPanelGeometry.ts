@@ -18,7 +18,7 @@ interface Relief {
   isClosed: boolean;
 }
 
-const CELL_SIZE = { width: 90, height: 30 };
+const CELL_SIZE = { width: 100, height: 40 };
 const KNOB_ANGLES_DEG = createRange(0, 360, 10).slice(1);
 /** From the skirt to the centre, in fractions of the knob's radius. */
 const KNOB_PROFILE = [

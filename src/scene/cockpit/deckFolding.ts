@@ -77,7 +77,7 @@ export const FACETS: Facet[] = [
     getTopY: getGlareshieldTopY,
   })),
   createFacet(front, foldGlareshield, { x: -292, y: 0, width: 584, height: 91 }),
-  createFacet(front, createPlaneFold(91, [0, -334, -622], 130), { x: -130, y: 91, width: 260, height: 28 }),
+  createFacet(front, createPlaneFold(91, [0, -334, -620], 144), { x: -130, y: 91, width: 260, height: 28 }),
   createFacet(front, foldMainPanel, { x: -757, y: 119, width: 1514, height: 200 }),
   createFacet(front, foldMainPanel, { x: -253, y: 319, width: 506, height: 180 }),
   ...[-757, 253].map((x) => createFacet(front, foldTable, { x, y: 319, width: 504, height: 69 })),

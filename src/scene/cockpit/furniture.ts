@@ -10,7 +10,7 @@ import {
 } from './deckFolding';
 import { FLOOR_Y } from './shell';
 import { subdivideRows } from './surface';
-import { createRoundedBox, createTube, type Trim } from './trim';
+import { createRoundedBox, createTube, type Trim, type TubeNode } from './trim';
 
 const SEAT_X = -530;
 
@@ -20,10 +20,7 @@ function createSide(color: Trim['color'], edge: Vector3[], y: number): Trim {
 }
 
 function createRim(edge: Vector3[], radius: number): Trim {
-  return createTube(
-    'structure',
-    ...edge.map(({ x, y, z }): [number, number, number, number] => [x - radius, y, z, radius]),
-  );
+  return createTube('structure', ...edge.map(({ x, y, z }): TubeNode => [x - radius, y, z, radius]));
 }
 
 function createPedestalBody(): Trim[] {
@@ -34,7 +31,7 @@ function createPedestalBody(): Trim[] {
   return [
     createSide('structure', [footwellPoint, ...centerPanelEdge, ...forwardEdge], FLOOR_Y),
     createSide('structure', [...forwardEdge.slice(-1), ...aftEdge, foldPedestal({ x: 0, y: 1303 })], FLOOR_Y),
-    createSide('padding', foldLine(foldQuadrant, { x: -107, y: 683 }, { x: -107, y: 943 }, 9), FLOOR_Y),
+    createSide('padding', foldLine(foldQuadrant, { x: -107, y: 683 }, { x: -107, y: 943 }, 7), FLOOR_Y),
     createRim(forwardEdge, 7),
     createRim(aftEdge, 7),
   ];
@@ -51,7 +48,10 @@ function createOverheadHousing(): Trim[] {
 
 /** Fills the gap between the main panel and the side wall. */
 function createPanelSurround(): Trim {
-  const rows = [-757, -1060].map((x) => foldLine(foldMainPanel, { x, y: 60 }, { x, y: 390 }, 6));
+  const rows = [
+    foldLine(foldMainPanel, { x: -757, y: 70 }, { x: -757, y: 390 }, 6),
+    foldLine(foldMainPanel, { x: -920, y: 70 }, { x: -1080, y: 390 }, 6),
+  ];
   return { color: 'structure', rows };
 }
 

@@ -86,12 +86,17 @@ export function createHandles(material: Material): Handles {
   const sidesticks = createPair(createSidestick(), SIDESTICK, foldLeftConsole(SIDESTICK));
   const [captainTiller] = tillers;
 
+  function setThrust(thrust: number): void {
+    for (const lever of levers)
+      lever.rotation.x = convertToRadians(LEVER_IDLE_DEG - thrust * LEVER_TAXI_TRAVEL_DEG);
+  }
+  setThrust(0);
+
   return {
     object: new Group().add(...levers, ...tillers, ...sidesticks),
     deckPoints,
     update({ thrust, tiller }) {
-      for (const lever of levers)
-        lever.rotation.x = convertToRadians(LEVER_IDLE_DEG - thrust * LEVER_TAXI_TRAVEL_DEG);
+      setThrust(thrust);
       // The two tillers are not linked.
       if (captainTiller) captainTiller.rotation.y = convertToRadians(-tiller * TILLER_TRAVEL_DEG);
     },

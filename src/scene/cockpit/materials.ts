@@ -7,34 +7,39 @@ import type { PartContext } from '../core/scenePart';
 /** Samples a larger mipmap than the default, which keeps small legends readable. */
 const SHARPNESS_BIAS = '-0.6';
 
-export function createTrimMaterial({ atmosphere }: PartContext, worldToCockpit: Matrix4): ShaderMaterial {
+export function createTrimMaterial(
+  { atmosphere, quality }: PartContext,
+  worldToCockpit: Matrix4,
+): ShaderMaterial {
   return createSceneMaterial(atmosphere, {
     side: DoubleSide,
+    defines: { SUN_PATCHES: quality === 'full' },
     uniforms: { uWorldToCockpit: { value: worldToCockpit } },
     vertexShader: /* glsl */ `${INTERIOR_LIGHT_GLSL}
       attribute vec3 albedo;
+      varying vec3 vReflectance;
       void main() {
         lightVertex();
         // A satin finish reflects more at a grazing angle, which outlines the dark parts.
         vec3 toEye = normalize((modelViewMatrix * vec4(position, 1.0)).xyz);
         float grazing = 1.0 - abs(dot(toEye, normalize(normalMatrix * normal + 1e-6)));
-        vec3 reflectance = albedo + 0.03 * grazing * grazing;
-        vFrontLight *= reflectance;
-        vBackLight *= reflectance;
+        vReflectance = albedo + 0.03 * grazing * grazing;
       }`,
     fragmentShader: /* glsl */ `${SURFACE_LIGHT_GLSL}
+      varying vec3 vReflectance;
       void main() {
-        gl_FragColor = encodeOutput(getSurfaceLight());
+        gl_FragColor = encodeOutput(vReflectance * getSurfaceLight());
       }`,
   });
 }
 
 export function createPanelMaterial(
-  { atmosphere, textures }: PartContext,
+  { atmosphere, quality, textures }: PartContext,
   worldToCockpit: Matrix4,
 ): ShaderMaterial {
   return createSceneMaterial(atmosphere, {
     side: DoubleSide,
+    defines: { SUN_PATCHES: quality === 'full' },
     uniforms: {
       uWorldToCockpit: { value: worldToCockpit },
       uPanels: { value: textures['cockpit-panels'] },
@@ -54,7 +59,7 @@ export function createPanelMaterial(
         vec3 albedo = texture2D(uPanels, vUv, ${SHARPNESS_BIAS}).rgb;
         vec3 lights = texture2D(uLights, vUv, ${SHARPNESS_BIAS}).rgb;
         // By day the lit legends keep their printed colour.
-        vec3 emission = mix(albedo * max(lights.r, lights.g) * 0.6, lights * 0.85, uDarkness);
+        vec3 emission = mix(albedo * max(lights.r, lights.g) * 0.6, lights * 1.2, uDarkness);
         gl_FragColor = encodeOutput(albedo * getSurfaceLight() + emission);
       }`,
   });

@@ -1,6 +1,8 @@
-import type { Coordinates } from './surface';
-import { createRoundedBox, createSheet, createTube, type Trim } from './trim';
-import { createWindowFrames, PILLARS } from './windows';
+import { foldMainPanel } from './deckFolding';
+import { type Coordinates, createRange } from './surface';
+import { createRoundedBox, createSheet, createTube, type Trim, type TubeNode } from './trim';
+import { createWindowFrames, createWindowScrews, PILLARS } from './windows';
+import { getPolarPoint } from '../../domain/geometry/polar';
 
 export const FLOOR_Y = -1150;
 const REAR_Z = 1150;
@@ -33,6 +35,30 @@ const SPINE = CEILING.map(([, y, z]): Coordinates => [0, y, z]);
 const SKIRTING = WAIST.map(([x, , z]): Coordinates => [x, FLOOR_Y, z]);
 const FLOOR_CENTER = SKIRTING.map(([, y, z]): Coordinates => [0, y, z]);
 
+/** Beside the main panel, in deck coordinates. */
+const AIR_OUTLET_CENTER = { x: -830, y: 225 };
+/** From the rim to the nozzle, as [radius, height]. */
+const AIR_OUTLET_BANDS: { color: Trim['color']; profile: [number, number][] }[] = [
+  {
+    color: 'frame',
+    profile: [
+      [42, 0],
+      [38, 7],
+      [33, 4],
+    ],
+  },
+  {
+    color: 'padding',
+    profile: [
+      [34, 2],
+      [26, 16],
+      [14, 22],
+      [12, 6],
+      [0, 6],
+    ],
+  },
+];
+
 function createLining(): Trim[] {
   return [
     createSheet('carpet', FLOOR_CENTER, SKIRTING),
@@ -50,11 +76,8 @@ function createMouldings(): Trim[] {
       const radius = index === 0 ? 15 : 26;
       return createTube(index === 0 ? 'padding' : 'frame', [...sill, radius * 1.2], [...header, radius]);
     }),
-    createTube('frame', ...HEADER.map(([x, y, z]): [...Coordinates, number] => [x, y, z, 16])),
-    createTube(
-      'structure',
-      ...SILL.slice(1).map(([x, y, z]): [...Coordinates, number] => [x, y - 14, z, 26]),
-    ),
+    createTube('frame', ...HEADER.map(([x, y, z]): TubeNode => [x, y, z, 16])),
+    createTube('structure', ...SILL.slice(1).map(([x, y, z]): TubeNode => [x, y - 14, z, 26])),
   ];
 }
 
@@ -87,10 +110,25 @@ function createRearWall(): Trim[] {
   ];
 }
 
-function createFittings(): Trim[] {
+function createAirOutlet(): Trim[] {
+  return AIR_OUTLET_BANDS.map(({ color, profile }) => ({
+    color,
+    isClosed: true,
+    rows: profile.map(([radius, height]) =>
+      createRange(18, 360, 19).map((angleDeg) =>
+        foldMainPanel(getPolarPoint(AIR_OUTLET_CENTER, radius, angleDeg), height),
+      ),
+    ),
+  }));
+}
+
+/** The left half of the small parts, which reduced quality leaves out. */
+export function createFittings(): Trim[] {
   return [
+    ...createWindowScrews(),
+    ...createAirOutlet(),
     // The sliding window's operating handle.
-    createRoundedBox('lining', [-1010, -335, -190], [46, 44, 110], 10),
+    createRoundedBox('frame', [-1012, -343, -190], [46, 44, 110], 10),
     createTube(
       'black',
       [-1000, -325, -190, 11],
@@ -102,22 +140,16 @@ function createFittings(): Trim[] {
     // The grab handle above it.
     createTube('black', [-790, 262, -220, 9], [-765, 222, -195, 10], [-800, 222, -20, 10], [-830, 266, 5, 9]),
     // The stowed sun visor.
-    createRoundedBox('padding', [-545, 238, -385], [290, 14, 90], 6, -18),
+    createRoundedBox('structure', [-520, 246, -300], [270, 12, 130], 6, -16),
     // The standby compass housing, and the eye position indicator under it.
     createRoundedBox('padding', [0, 168, -560], [76, 70, 84], 12),
-    createTube('white', [-22, 92, -622, 7], [-22, 99, -622, 7]),
-    createTube('red', [0, 92, -606, 7], [0, 99, -606, 7]),
-    createRoundedBox('black', [0, 82, -630], [64, 10, 70], 4),
+    createTube('white', [-15, 93, -630, 5], [-15, 98, -630, 5]),
+    createTube('red', [0, 93, -616, 5], [0, 98, -616, 5]),
+    createRoundedBox('black', [0, 86, -636], [46, 8, 56], 4),
   ];
 }
 
 /** The left half of the fuselage's interior. */
 export function createShell(): Trim[] {
-  return [
-    ...createLining(),
-    ...createWindowFrames(),
-    ...createMouldings(),
-    ...createRearWall(),
-    ...createFittings(),
-  ];
+  return [...createLining(), ...createWindowFrames(), ...createMouldings(), ...createRearWall()];
 }

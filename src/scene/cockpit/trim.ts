@@ -1,4 +1,4 @@
-import { type BufferGeometry, Color, Float32BufferAttribute, Vector2, Vector3 } from 'three';
+import { type BufferGeometry, Color, Float32BufferAttribute, Vector3 } from 'three';
 
 import {
   type Coordinates,
@@ -9,15 +9,16 @@ import {
   type Surface,
 } from './surface';
 import { convertToRadians } from '../../domain/geometry/polar';
+import type { Point } from '../../domain/geometry/rect';
 
 export const TRIM_COLORS = {
-  lining: '#9AA6AD',
-  frame: '#66757F',
+  lining: '#AAB6BD',
+  frame: '#6A7B85',
   structure: '#4B6370',
-  padding: '#2B3138',
+  padding: '#262B30',
   black: '#16191D',
   carpet: '#343C48',
-  fabric: '#3B4763',
+  fabric: '#3A4658',
   metal: '#B4BABE',
   white: '#F0F0EA',
   red: '#D3282C',
@@ -30,23 +31,31 @@ export interface Trim extends Surface {
 
 export type TubeNode = [x: number, y: number, z: number, radius: number];
 
-const SHEET_STEP_COUNT = 4;
-const TUBE_ANGLES_RAD = createRange(0, 2 * Math.PI, 10).slice(1);
+const SHEET_STEP_COUNT = 3;
+const TUBE_ANGLES_RAD = createRange(0, 2 * Math.PI, 8).slice(1);
 /** Oblique, so that no tube runs parallel to it. */
 const TUBE_REFERENCE_AXIS = new Vector3(0.7, 0.1, 0.7).normalize();
-const CORNER_DIRECTIONS = [0, 1, 2, 3].map((quadrant) =>
-  createRange(0, 90, 3).map((angleDeg) =>
-    new Vector2(1, 0).rotateAround(new Vector2(), convertToRadians(quadrant * 90 + angleDeg)),
-  ),
-);
-const CORNER_SIGNS = [new Vector2(1, 1), new Vector2(-1, 1), new Vector2(-1, -1), new Vector2(1, -1)];
+const BOX_CORNER_STEP_COUNT = 2;
+const CORNER_SIGNS = [
+  [1, 1],
+  [-1, 1],
+  [-1, -1],
+  [1, -1],
+] as const;
 
 /** Returns the outline of a rounded rectangle that is centred on the origin. */
-export function listRoundedRectPoints(width: number, height: number, radius: number): Vector2[] {
-  const cornerCenter = new Vector2(width / 2 - radius, height / 2 - radius);
-  return CORNER_SIGNS.flatMap((signs, quadrant) =>
-    (CORNER_DIRECTIONS[quadrant] ?? []).map((direction) =>
-      cornerCenter.clone().multiply(signs).addScaledVector(direction, radius),
+export function listRoundedRectPoints(
+  width: number,
+  height: number,
+  radius: number,
+  cornerStepCount: number,
+): Point[] {
+  return CORNER_SIGNS.flatMap(([signX, signY], quadrant) =>
+    createRange((quadrant * Math.PI) / 2, ((quadrant + 1) * Math.PI) / 2, cornerStepCount).map(
+      (angleRad) => ({
+        x: signX * (width / 2 - radius) + radius * Math.cos(angleRad),
+        y: signY * (height / 2 - radius) + radius * Math.sin(angleRad),
+      }),
     ),
   );
 }
@@ -96,7 +105,12 @@ export function createRoundedBox(
   const cosine = Math.cos(convertToRadians(tiltDeg));
   const sine = Math.sin(convertToRadians(tiltDeg));
   function createRing(y: number, inset: number, scale = 1): Vector3[] {
-    return listRoundedRectPoints(width - 2 * inset, depth - 2 * inset, radius - inset / 2).map((point) => {
+    return listRoundedRectPoints(
+      width - 2 * inset,
+      depth - 2 * inset,
+      radius - inset / 2,
+      BOX_CORNER_STEP_COUNT,
+    ).map((point) => {
       const z = point.y * scale;
       return new Vector3(point.x * scale, y * cosine - z * sine, y * sine + z * cosine).add(origin);
     });

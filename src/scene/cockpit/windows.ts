@@ -1,7 +1,8 @@
 import { Vector3 } from 'three';
 
-import type { Coordinates } from './surface';
+import { type Coordinates, createRange } from './surface';
 import { listRoundedRectPoints, type Trim } from './trim';
+import { getPolarPoint } from '../../domain/geometry/polar';
 
 interface Pillar {
   sill: Coordinates;
@@ -14,18 +15,22 @@ export interface WindowBay {
   width: number;
   height: number;
   outwardNormal: Vector3;
+  /** From the middle of one edge to the middle of the opposite one. */
+  across: Vector3;
+  upward: Vector3;
   /** `x` and `y` are millimetres from the centre: aft or outboard, and up. */
   getPoint: (x: number, y: number) => Vector3;
 }
 
-const CENTER_POST: Pillar = { sill: [0, -345, -1060], header: [0, 235, -550] };
-const FRONT_PILLAR: Pillar = { sill: [-910, -345, -720], header: [-770, 235, -330] };
+const CENTER_POST: Pillar = { sill: [0, -372, -1082], header: [0, 235, -550] };
+const FRONT_PILLAR: Pillar = { sill: [-915, -372, -738], header: [-770, 235, -330] };
 const MIDDLE_PILLAR: Pillar = { sill: [-1110, -330, 110], header: [-880, 235, 170] };
 const REAR_PILLAR: Pillar = { sill: [-1190, -240, 660], header: [-950, 215, 560] };
 
 /** The left side, from the centre line aft. */
 export const PILLARS = [CENTER_POST, FRONT_PILLAR, MIDDLE_PILLAR, REAR_PILLAR];
 
+const CORNER_STEP_COUNT = 6;
 /** Each band runs from the lining to the glass, as [inset from the bay's edge, depth, corner radius]. */
 const FRAME_BANDS: { color: Trim['color']; profile: Coordinates[] }[] = [
   {
@@ -56,6 +61,9 @@ const FRAME_BANDS: { color: Trim['color']; profile: Coordinates[] }[] = [
   },
 ];
 
+const SCREW = { inset: 35.5, depth: 19.5, radius: 3 };
+const SCREW_ANGLES_DEG = createRange(0, 360, 6).slice(1);
+
 function createBay(first: Pillar, second: Pillar): WindowBay {
   const firstSill = new Vector3(...first.sill);
   const secondSill = new Vector3(...second.sill);
@@ -72,7 +80,15 @@ function createBay(first: Pillar, second: Pillar): WindowBay {
       .lerp(secondSill, x / width + 0.5)
       .lerp(headerPoint, y / height + 0.5);
   }
-  return { center: getPoint(0, 0), width, height, outwardNormal: across.cross(upward).normalize(), getPoint };
+  return {
+    center: getPoint(0, 0),
+    width,
+    height,
+    across,
+    upward,
+    outwardNormal: across.clone().cross(upward).normalize(),
+    getPoint,
+  };
 }
 
 /** The left windscreen, sliding window and fixed window. */
@@ -82,14 +98,33 @@ export const WINDOW_BAYS = [
   createBay(MIDDLE_PILLAR, REAR_PILLAR),
 ];
 
+/** The screw heads along the two pillars of each frame. */
+export function createWindowScrews(): Trim[] {
+  return WINDOW_BAYS.flatMap(({ width, height, outwardNormal, getPoint }) =>
+    [SCREW.inset - width / 2, width / 2 - SCREW.inset].flatMap((x) =>
+      createRange(-0.36 * height, 0.36 * height, 5).map((y): Trim => {
+        const createRing = (radius: number, depth: number): Vector3[] =>
+          SCREW_ANGLES_DEG.map((angleDeg) => getPolarPoint({ x, y }, radius, angleDeg)).map((point) =>
+            getPoint(point.x, point.y).addScaledVector(outwardNormal, depth),
+          );
+        return {
+          color: 'frame',
+          isClosed: true,
+          rows: [createRing(SCREW.radius, SCREW.depth), createRing(0, SCREW.depth - 2)],
+        };
+      }),
+    ),
+  );
+}
+
 export function createWindowFrames(): Trim[] {
   return WINDOW_BAYS.flatMap(({ width, height, outwardNormal, getPoint }) =>
     FRAME_BANDS.map(({ color, profile }) => ({
       color,
       isClosed: true,
       rows: profile.map(([inset, depth, radius]) =>
-        listRoundedRectPoints(width - 2 * inset, height - 2 * inset, radius).map(({ x, y }) =>
-          getPoint(x, y).addScaledVector(outwardNormal, depth),
+        listRoundedRectPoints(width - 2 * inset, height - 2 * inset, radius, CORNER_STEP_COUNT).map(
+          ({ x, y }) => getPoint(x, y).addScaledVector(outwardNormal, depth),
         ),
       ),
     })),
