@@ -16,6 +16,7 @@ import { HeadingMarks } from '../../../src/instruments/displays/efis/nd/HeadingM
 import { createMapProjection } from '../../../src/instruments/displays/efis/nd/mapProjection';
 import { NdReadouts } from '../../../src/instruments/displays/efis/nd/NdReadouts';
 import { OwnAircraft } from '../../../src/instruments/displays/efis/nd/OwnAircraft';
+import { FlightModeAnnunciator } from '../../../src/instruments/displays/efis/pfd/FlightModeAnnunciator';
 import { Pfd } from '../../../src/instruments/displays/efis/pfd/Pfd';
 import type { PfdProps } from '../../../src/instruments/displays/efis/pfd/pfdProps';
 import { TAKEOFF_PFD } from '../../../src/instruments/displays/efis/situations/pfdSituations';
@@ -31,13 +32,13 @@ export const ND_PROJECTION = createMapProjection('arc', ND_RANGE_NM, 0);
 
 const TAXI_PFD: PfdProps = {
   ...TAKEOFF_PFD,
-  modes: { armedVerticalMode: 'CLB', armedLateralMode: 'NAV' },
+  modes: {},
   speed: { ...TAKEOFF_PFD.speed, airspeedKt: 0, trendKt: undefined },
   // The setting that the EFIS control panel's window shows.
   altitude: { ...TAKEOFF_PFD.altitude, baroSetting: { qnhHpa: 1013 } },
   headingDeg: 0,
   trackDeg: 0,
-  // The bars appear when the takeoff modes engage.
+  // The flight directors are on, but their bars appear only when the takeoff modes engage.
   flightDirector: undefined,
 };
 
@@ -71,7 +72,15 @@ export function renderTaxiScreens(mcdu: Mcdu): Record<ScreenId, ReactElement> {
   const { attitude, altitude } = TAXI_PFD;
   const mcduState = createSetupState(mcdu, { scenario: 'preflightRoute', keys: ['F_PLN'] });
   return {
-    pfd: <Pfd {...TAXI_PFD} />,
+    pfd: (
+      <>
+        <Pfd {...TAXI_PFD} />
+        <FlightModeAnnunciator
+          modes={{ armedVerticalMode: 'CLB', armedLateralMode: 'NAV' }}
+          isFlightDirectorOn
+        />
+      </>
+    ),
     nd: <FixedNd />,
     ewd: <EngineWarningDisplay {...EWD_TAKEOFF_MEMO} rightMessages={[]} />,
     sd: (
