@@ -1,8 +1,9 @@
 import { LIT_COLORS, PANEL_COLORS, PRINT_COLORS } from '../../../src/instruments/panels/panelColors';
+import { SEGMENT_COLOR } from '../../../src/instruments/panels/console/drawSegmentWindow';
 
 const OPAQUE_HEX_LENGTH = '#RRGGBB'.length;
-const SEGMENT_WINDOW_COLOR = '#FFC56B';
-const LAMP_COLORS = [...Object.values(LIT_COLORS), SEGMENT_WINDOW_COLOR];
+
+const LAMP_COLORS = [...Object.values(LIT_COLORS), SEGMENT_COLOR];
 
 /** The integral lighting is incandescent: it shines through the print and spills onto the knobs. */
 const BACKLIT_COLORS: Record<string, string> = {

@@ -39,8 +39,8 @@ export function SceneSurface({
   const onError = useEffectEvent(callbacks.onError);
 
   useEffect(() => {
-    loadSceneTextures(graphics).then(setTextures, (error: unknown) => onError(error));
-  }, [graphics]);
+    loadSceneTextures(graphics, quality).then(setTextures, (error: unknown) => onError(error));
+  }, [graphics, quality]);
 
   useEffect(() => {
     if (gl || !isRunning) return undefined;

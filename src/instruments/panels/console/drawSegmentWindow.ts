@@ -7,7 +7,7 @@ import { PANEL_COLORS } from '../panelColors';
 import { fillPath, LAYERS, type PanelShape, type PathShape } from '../shapes';
 import { drawText } from '../text';
 
-const SEGMENT_COLOR = '#FFC56B';
+export const SEGMENT_COLOR = '#FFC56B';
 const CAPTION_HEIGHT = 4.6;
 const PADDING = 2.2;
 
