@@ -63,7 +63,7 @@ export function* buildScene({ gl, conditions, quality, textures }: SceneOptions)
       gl.flushEXP();
       gl.endFrameEXP();
     },
-    findControlId: graph.findControlId,
+    findDeckPoint: graph.findDeckPoint,
     dispose,
   };
 }

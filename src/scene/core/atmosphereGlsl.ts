@@ -78,8 +78,8 @@ vec3 getTaxiLight(vec3 worldPosition, vec3 normal) {
 float getMastLight(vec3 toMast, vec3 normal) {
   float distanceSquared = dot(toMast, toMast) + 1.0;
   // The constant term is the light that the concrete reflects.
-  float incidence = 0.3 + 0.7 * max(dot(normal, toMast) * inversesqrt(distanceSquared), 0.0);
-  return incidence * 2100.0 / (distanceSquared + 2200.0);
+  float incidence = 0.17 + max(dot(normal, toMast) * inversesqrt(distanceSquared), 0.0);
+  return incidence * 2000.0 / (distanceSquared + 1500.0);
 }
 
 vec3 getFloodlight(vec3 worldPosition, vec3 normal) {
@@ -89,7 +89,7 @@ vec3 getFloodlight(vec3 worldPosition, vec3 normal) {
   float light = ${MASTS_GLSL.map((mast) => `getMastLight(${mast} - worldPosition, normal)`).join(' + ')};
   // The lamps face the apron, to the south.
   float beam = mix(0.12, 1.0, smoothstep(-16.0, -2.0, fromRow.z));
-  return vec3(1.0, 0.8, 0.55) * (light * beam * reach * uDarkness * uDarkness);
+  return vec3(1.0, 0.84, 0.64) * (light * beam * reach * uDarkness * uDarkness);
 }
 
 // All diffuse light; multiply it by the albedo. sunVisibility is 0 in shadow and 1 outside it.

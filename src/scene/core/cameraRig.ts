@@ -1,7 +1,7 @@
 import { Euler, MathUtils, Matrix4, PerspectiveCamera, Quaternion, Vector3 } from 'three';
 
-import { AIRCRAFT_GEOMETRY, type SceneFrame, type SceneView } from '../../domain/scene/sceneFrame';
 import { HORIZON_DISTANCE_M } from './scenePart';
+import { AIRCRAFT_GEOMETRY, type SceneFrame, type SceneView } from '../../domain/scene/sceneFrame';
 
 const { degToRad, radToDeg } = MathUtils;
 
@@ -15,7 +15,7 @@ export const EYE_POSITION = new Vector3(
 /** The default picture spans from 12 degrees above the horizon to 41 below it. */
 const COCKPIT_VIEW = { verticalFovDeg: 53, pitchDeg: -14.5, nearM: 0.05, farM: 10 };
 /** The default picture is from behind the left wing. */
-const ORBIT_VIEW = { verticalFovDeg: 40, yawDeg: 32, pitchDeg: -8, distanceM: 46, minHeightM: 1.2 };
+const ORBIT_VIEW = { verticalFovDeg: 40, yawDeg: 42, pitchDeg: -8, distanceM: 44, minHeightM: 1.2 };
 const ORBIT_TARGET = new Vector3(0, 4, -1);
 const FAR_M = HORIZON_DISTANCE_M * 1.5;
 

@@ -1,11 +1,11 @@
 import { Group, type Object3D, Raycaster, Scene, Vector2, type WebGLRenderer } from 'three';
 
-import type { Point } from '../../domain/geometry/rect';
-import type { SceneFrame } from '../../domain/scene/sceneFrame';
 import type { Atmosphere } from './atmosphere';
 import type { CameraRig } from './cameraRig';
 import { disposeObject } from './disposeObject';
 import type { CockpitPart, ScenePart } from './scenePart';
+import type { Point } from '../../domain/geometry/rect';
+import type { SceneFrame } from '../../domain/scene/sceneFrame';
 
 /** The cockpit has the depth values below this, and the outside those above it. */
 const DEPTH_SPLIT = 0.1;
@@ -15,11 +15,15 @@ export interface SceneGraph {
   addOutsidePart: (part: ScenePart) => void;
   addCockpit: (part: CockpitPart) => void;
   drawFrame: (frame: SceneFrame) => void;
-  findControlId: (point: Point) => string | undefined;
+  findDeckPoint: (point: Point) => Point | undefined;
   dispose: () => void;
 }
 
-export function createSceneGraph(renderer: WebGLRenderer, rig: CameraRig, atmosphere: Atmosphere): SceneGraph {
+export function createSceneGraph(
+  renderer: WebGLRenderer,
+  rig: CameraRig,
+  atmosphere: Atmosphere,
+): SceneGraph {
   const gl = renderer.getContext();
   const cockpitMount = new Group();
   cockpitMount.matrixAutoUpdate = false;
@@ -62,11 +66,11 @@ export function createSceneGraph(renderer: WebGLRenderer, rig: CameraRig, atmosp
       gl.depthRange(DEPTH_SPLIT, 1);
       renderer.render(outside, rig.outsideCamera);
     },
-    findControlId: ({ x, y }) => {
+    findDeckPoint: ({ x, y }) => {
       if (!isCockpitVisible) return undefined;
       const raycaster = new Raycaster();
       raycaster.setFromCamera(new Vector2(x * 2 - 1, 1 - y * 2), rig.cockpitCamera);
-      return cockpit?.findControlId(raycaster.ray.applyMatrix4(rig.aircraftMatrix.clone().invert()));
+      return cockpit?.findDeckPoint(raycaster.ray.applyMatrix4(rig.aircraftMatrix.clone().invert()));
     },
     dispose: () => {
       disposeObject(outside);

@@ -1,12 +1,12 @@
 import { Camera, Scene, type Texture, type WebGLRenderer, WebGLRenderTarget } from 'three';
 
-import type { SceneQuality } from '../../domain/scene/sceneConfig';
-import { disposeObject } from '../core/disposeObject';
-import type { PartContext } from '../core/scenePart';
 import { createClearSky } from './clearSky';
 import { createBackdrop } from './createBackdrop';
 import { createCumulus } from './createCumulus';
 import { createNoiseTexture } from './skyNoise';
+import type { SceneQuality } from '../../domain/scene/sceneConfig';
+import { disposeObject } from '../core/disposeObject';
+import type { PartContext } from '../core/scenePart';
 
 const MAP_SIZES_PX: Record<SceneQuality, number> = { full: 2048, reduced: 1024 };
 
@@ -23,6 +23,9 @@ export function bakeSkyMap(context: PartContext, renderer: WebGLRenderer): Textu
     renderer.render(layers, new Camera());
   } finally {
     renderer.setRenderTarget(null);
+    // three has just called drawBuffers([BACK]). On iOS the default framebuffer is a framebuffer object,
+    // which rejects the call and stays unchanged; this clears the error flag.
+    renderer.getContext().getError();
     disposeObject(layers);
   }
   return target.texture;

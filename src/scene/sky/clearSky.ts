@@ -1,8 +1,8 @@
 import { Color, Vector3 } from 'three';
 
-import type { SceneConditions } from '../../domain/scene/sceneConfig';
 import { type Air, calculateSkyRadiance, calculateSunlight } from './scattering';
 import { TIME_SETTINGS, WEATHER_SETTINGS } from './skySettings';
+import type { SceneConditions } from '../../domain/scene/sceneConfig';
 
 /** The exposed light of a sky without clouds. */
 export interface ClearSky {

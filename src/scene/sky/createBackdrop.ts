@@ -9,12 +9,12 @@ import {
   type Texture,
 } from 'three';
 
-import { createSceneMaterial } from '../core/createSceneMaterial';
-import type { PartContext } from '../core/scenePart';
 import type { ClearSky } from './clearSky';
 import { SKY_MAP_GLSL } from './skyMapGlsl';
 import { NOISE_GLSL } from './skyNoise';
 import { WEATHER_SETTINGS } from './skySettings';
+import { createSceneMaterial } from '../core/createSceneMaterial';
+import type { PartContext } from '../core/scenePart';
 
 const TABLE_SIZE = 20;
 const CIRRUS_HEIGHT_KM = 4;

@@ -9,13 +9,13 @@ import {
   ZeroFactor,
 } from 'three';
 
-import { ALPHA_BLENDING, createSceneMaterial } from '../core/createSceneMaterial';
-import type { PartContext } from '../core/scenePart';
-import { createRandom } from '../ground/random';
 import type { ClearSky } from './clearSky';
 import { SKY_MAP_GLSL } from './skyMapGlsl';
 import { NOISE_GLSL } from './skyNoise';
 import { WEATHER_SETTINGS } from './skySettings';
+import { ALPHA_BLENDING, createSceneMaterial } from '../core/createSceneMaterial';
+import type { PartContext } from '../core/scenePart';
+import { createRandom } from '../ground/random';
 
 const BASE_HEIGHT_KM = 1.5;
 const DISTANCE_RANGE_KM = { min: 5, max: 36 };
@@ -25,7 +25,11 @@ const GOLDEN_ANGLE_RAD = Math.PI * (3 - Math.sqrt(5));
 function scatterClouds(cloudCount: number): Float32Array {
   const getRandom = createRandom(27);
   const clouds = Array.from({ length: cloudCount }, (_, index) => {
-    const distanceKm = MathUtils.lerp(DISTANCE_RANGE_KM.max, DISTANCE_RANGE_KM.min, (index / cloudCount) ** 0.7);
+    const distanceKm = MathUtils.lerp(
+      DISTANCE_RANGE_KM.max,
+      DISTANCE_RANGE_KM.min,
+      (index / cloudCount) ** 0.7,
+    );
     const azimuthRad = index * GOLDEN_ANGLE_RAD + getRandom() * 0.5;
     const radiusKm = (0.45 + getRandom() ** 2) * (0.7 + distanceKm / 25);
     return [Math.cos(azimuthRad) * distanceKm, BASE_HEIGHT_KM, Math.sin(azimuthRad) * distanceKm, radiusKm];

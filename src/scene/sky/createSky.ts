@@ -1,9 +1,9 @@
 import { BackSide, BoxGeometry, Mesh, type WebGLRenderer } from 'three';
 
-import { createSceneMaterial } from '../core/createSceneMaterial';
-import { type PartContext, RENDER_ORDERS, type ScenePart } from '../core/scenePart';
 import { bakeSkyMap } from './bakeSkyMap';
 import { SKY_MAP_GLSL } from './skyMapGlsl';
+import { createSceneMaterial } from '../core/createSceneMaterial';
+import { type PartContext, RENDER_ORDERS, type ScenePart } from '../core/scenePart';
 
 const BOX_SIZE_M = 2000;
 

@@ -1,8 +1,8 @@
 import { Color, MathUtils, Vector3 } from 'three';
 
-import type { SceneConditions } from '../../domain/scene/sceneConfig';
 import { createClearSky } from './clearSky';
 import { TIME_SETTINGS, WEATHER_SETTINGS } from './skySettings';
+import type { SceneConditions } from '../../domain/scene/sceneConfig';
 
 /** The values of the uniforms in atmosphereGlsl.ts. */
 export interface Lighting {
@@ -31,7 +31,7 @@ function calculateClearColors(conditions: SceneConditions, extinctionPerM: numbe
   const sunlight = sky.getSunlight(0);
   const fogOpacity = 1 - Math.exp(-extinctionPerM * FOG_DEPTH_M);
   // Droplets scatter all colours alike, so the light that they take from the sun whitens the fog and the sky.
-  const scattered = sunlight.clone().multiplyScalar(fogOpacity * 0.5);
+  const scattered = sunlight.clone().multiplyScalar(fogOpacity * 0.8);
   return {
     sunColor: sunlight.multiplyScalar(1 - fogOpacity),
     skyColor: sky.meanRadiance.clone().lerp(sky.getRadiance(2, HORIZON_HEIGHT), 0.25).add(scattered),

@@ -32,9 +32,9 @@ export const TIME_SETTINGS: Record<TimeOfDay, TimeSettings> = {
     azimuthDeg: 232,
     elevationDeg: 3,
     scatteringElevationDeg: 1.5,
-    sunExposure: [2.6, 3.8, 5],
-    skyExposure: [6.6, 7.6, 8],
-    overcastColor: [0.1, 0.115, 0.185],
+    sunExposure: [4, 6, 4.6],
+    skyExposure: [6, 7.1, 9.6],
+    overcastColor: [0.105, 0.14, 0.235],
     sunwardOvercastColor: [0.4, 0.23, 0.19],
     darkness: 0.6,
   },
@@ -43,9 +43,9 @@ export const TIME_SETTINGS: Record<TimeOfDay, TimeSettings> = {
     elevationDeg: 9.5,
     scatteringElevationDeg: 25,
     sunExposure: [0.04, 0.06, 0.11],
-    skyExposure: [0.026, 0.034, 0.058],
-    overcastColor: [0.0125, 0.0125, 0.017],
-    sunwardOvercastColor: [0.014, 0.017, 0.026],
+    skyExposure: [0.034, 0.05, 0.085],
+    overcastColor: [0.011, 0.0135, 0.023],
+    sunwardOvercastColor: [0.014, 0.019, 0.033],
     darkness: 1,
   },
 };
@@ -60,7 +60,7 @@ interface WeatherSettings {
 
 export const WEATHER_SETTINGS: Record<Weather, WeatherSettings> = {
   clear: { mieCoefficient: 0.008, isOvercast: false, cumulusCount: 64 },
-  haze: { mieCoefficient: 0.035, isOvercast: false, cumulusCount: 20 },
+  haze: { mieCoefficient: 0.035, isOvercast: false, cumulusCount: 40 },
   overcast: { mieCoefficient: 0.005, isOvercast: true, cumulusCount: 0 },
   lowVis: { mieCoefficient: 0.005, isOvercast: true, cumulusCount: 0 },
 };
