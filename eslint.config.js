@@ -38,8 +38,13 @@ const importZones = [
     from: './src/platform',
     message: 'Only the entry points import platform/.',
   },
-  { target: './src/scene', from: './src', except: ['./scene', './domain'], message: 'src/scene/ imports only three and domain/.' },
-{ target: ['./src', './index.ts'], from: ['./dev', './test', './scripts'] },
+  {
+    target: './src/scene',
+    from: './src',
+    except: ['./scene', './domain'],
+    message: 'src/scene/ imports only three and domain/.',
+  },
+  { target: ['./src', './index.ts'], from: ['./dev', './test', './scripts'] },
 ];
 
 const DEVICE_PACKAGES = {

@@ -17,7 +17,9 @@ function halveImage({ width, height, data }: Pick<PNG, 'width' | 'height' | 'dat
     const row = 2 * Math.floor(pixelIndex / output.width);
     const column = 2 * (pixelIndex % output.width);
     const start = row * rowLength + column * CHANNEL_COUNT + (index % CHANNEL_COUNT);
-    output.data[index] = Math.round(blockOffsets.reduce((sum, offset) => sum + data.readUInt8(start + offset), 0) / 4);
+    output.data[index] = Math.round(
+      blockOffsets.reduce((sum, offset) => sum + data.readUInt8(start + offset), 0) / 4,
+    );
   }
   return output;
 }

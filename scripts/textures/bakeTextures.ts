@@ -2,15 +2,15 @@
 import { bakeCockpit } from './bakeCockpit';
 import { bakeGround } from './bakeGround';
 import { bakeLivery } from './bakeLivery';
-import { bakeSigns } from './bakeSigns';
 import { bakeReducedTextures } from './bakeReducedTextures';
+import { bakeSigns } from './bakeSigns';
 
 async function bakeTextures(): Promise<void> {
   await bakeCockpit();
   await bakeGround();
   await bakeLivery();
   await bakeSigns();
-bakeReducedTextures();
+  bakeReducedTextures();
 }
 
 void bakeTextures();

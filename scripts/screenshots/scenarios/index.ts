@@ -21,6 +21,7 @@ export const SCENARIOS = {
   approaches: mcduScenarios.captureApproaches,
   taxi: taxiScenarios.captureTaxi,
   taxiClearance: taxiScenarios.captureTaxiClearance,
+  sceneFailure: taxiScenarios.captureSceneFailure,
   flightData: userDataScenarios.captureFlightData,
   notes: userDataScenarios.captureNotes,
   settings: userDataScenarios.captureSettings,

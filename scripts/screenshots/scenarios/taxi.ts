@@ -1,4 +1,4 @@
-import type { Page } from 'playwright-core';
+import type { Page, Route } from 'playwright-core';
 
 import { getControl, pressControls } from '../../preview/appPage';
 import type { Scenario } from '../scenario';
@@ -31,6 +31,10 @@ export const captureTaxi: Scenario = async (page, capture) => {
   await startScene(page);
   await waitForScene(page);
   await capture('taxi-cockpit');
+  const { width = 0, height = 0 } = page.viewportSize() ?? {};
+  // On a phone, the captain's EFIS panel.
+  await page.mouse.click(width * 0.69, height * 0.7);
+  await capture('taxi-control');
   await pressControls(page, 'Outside view');
   await startRolling(page);
   await page.getByText('You crossed a lit stop bar').waitFor();
@@ -46,4 +50,17 @@ export const captureTaxiClearance: Scenario = async (page, capture) => {
   await startScene(page);
   await waitForScene(page);
   await capture('taxi-clearance');
+  await pressControls(page, 'End and see the debrief');
+  await capture('taxi-debrief');
+};
+
+export const captureSceneFailure: Scenario = async (page, capture) => {
+  const textureRoutes: Route[] = [];
+  await page.route('**/*.png', (route) => void textureRoutes.push(route));
+  await pressControls(page, '3D Cockpit');
+  await startScene(page);
+  await capture('taxi-loading');
+  await Promise.all(textureRoutes.map((route) => route.abort()));
+  await page.getByText('3D view not supported on this device').waitFor();
+  await capture('taxi-unsupported');
 };

@@ -1,5 +1,5 @@
-import { LIT_COLORS, PANEL_COLORS, PRINT_COLORS } from '../../../src/instruments/panels/panelColors';
 import { SEGMENT_COLOR } from '../../../src/instruments/panels/console/drawSegmentWindow';
+import { LIT_COLORS, PANEL_COLORS, PRINT_COLORS } from '../../../src/instruments/panels/panelColors';
 
 const OPAQUE_HEX_LENGTH = '#RRGGBB'.length;
 

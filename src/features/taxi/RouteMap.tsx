@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { Pose } from '../../domain/airport/airport';
-import { expandRect,  growRect, type Point } from '../../domain/geometry/rect';
+import { expandRect, growRect, type Point } from '../../domain/geometry/rect';
 import { AircraftSymbol } from '../../instruments/airport/AircraftSymbol';
 import { AirportMap } from '../../instruments/airport/AirportMap';
-import { StaticDrawing } from '../../instruments/viewer/DrawingFrame';
 import { getPointsMapRect } from '../../instruments/airport/mapGeometry';
+import { StaticDrawing } from '../../instruments/viewer/DrawingFrame';
 
 const MIN_VISIBLE_SIZE_M = 460;
 const MARGIN_M = 80;
@@ -23,7 +23,7 @@ interface RouteMapProps {
 /** The part of the airport that holds `pose`, the route and the track. */
 export function RouteMap({ label, pose, routePoints, trackPoints, style }: RouteMapProps): ReactElement {
   const points = [...(pose ? [pose.position] : []), ...(routePoints ?? []), ...(trackPoints ?? [])];
-  
+
   return (
     <StaticDrawing
       label={label}

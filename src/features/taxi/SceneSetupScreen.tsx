@@ -1,4 +1,4 @@
-import {  useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RouteMap } from './RouteMap';

@@ -41,7 +41,10 @@ function UnsupportedScreen(): ReactElement {
 function Taxi({ start, onRestart }: { start: TaxiStart; onRestart: () => void }): ReactElement {
   const [session] = useState(() => createTaxiSession(start));
   const [hasFailed, setHasFailed] = useState(false);
-  const isFinished = useStore(session.hudStore, ({ status }) => status.isFinished);
+  const isFinished = useStore(
+    session.hudStore,
+    ({ status, isAbandoned }) => status.isFinished || isAbandoned,
+  );
   const textScale = useSetting('textScale');
   const clearance = 'clearanceId' in start ? getTaxiClearance(start.clearanceId) : undefined;
   const debrief = isFinished ? getDebrief(session.hudStore.getState().taxi) : undefined;

@@ -15,6 +15,8 @@ export interface HudState {
   taxi: TaxiState;
   status: TaxiStatus;
   hasSlowFrames: boolean;
+  /** True when the user has ended a clearance before its end. */
+  isAbandoned: boolean;
 }
 
 /** One taxi, which outlives the GL context, a resize and a change of quality. */
@@ -24,6 +26,7 @@ export interface TaxiSession {
   getView: () => SceneView;
   updateView: (update: (view: SceneView) => SceneView) => void;
   applyAction: (action: (state: TaxiState) => TaxiState) => void;
+  abandon: () => void;
   /** Advances the model by `elapsedS`, and returns what to draw. */
   advanceFrame: (elapsedS: number) => SceneFrame;
 }
@@ -35,7 +38,12 @@ export function createTaxiSession(start: TaxiStart): TaxiSession {
   let view = createView('cockpit');
   let timeS = 0;
   let hudTimeS = 0;
-  const hudStore = createStore((): HudState => ({ taxi, status: getTaxiStatus(taxi), hasSlowFrames: false }));
+  const hudStore = createStore((): HudState => ({
+    taxi,
+    status: getTaxiStatus(taxi),
+    hasSlowFrames: false,
+    isAbandoned: false,
+  }));
 
   function updateHud(): void {
     hudTimeS = timeS;
@@ -51,6 +59,7 @@ export function createTaxiSession(start: TaxiStart): TaxiSession {
       taxi = action(taxi);
       updateHud();
     },
+    abandon: () => hudStore.setState({ taxi, isAbandoned: true }),
     advanceFrame(elapsedS) {
       timeS += elapsedS;
       taxi = advanceTaxi(taxi, controls, elapsedS);

@@ -28,7 +28,9 @@ describe('the scene setup', () => {
   });
 
   it('starts with reduced quality on a low-memory device', async () => {
-    const { builds } = await startScene([], { graphics: createFakeGraphicsService({ isLowMemoryDevice: () => true }) });
+    const { builds } = await startScene([], {
+      graphics: createFakeGraphicsService({ isLowMemoryDevice: () => true }),
+    });
     expect(builds[0].options.quality).toBe('reduced');
   });
 });
@@ -93,7 +95,10 @@ describe('the scene', () => {
   });
 
   it('locks landscape only while it is on top', async () => {
-    const getOrientations = () => screen.container.queryAll((node) => node.type === 'RNSScreen').map((node) => node.props.screenOrientation);
+    const getOrientations = () =>
+      screen.container
+        .queryAll((node) => node.type === 'RNSScreen')
+        .map((node) => node.props.screenOrientation);
     await startScene();
     expect(getOrientations().at(-1)).toBe('landscape');
     await press('Back');

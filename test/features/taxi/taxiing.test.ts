@@ -1,11 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createGestureController, fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import {
+  createGestureController,
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 
 import { contentManifest } from '../../../src/content/manifest.generated';
 import { createFlightDeck } from '../../../src/domain/flightDeck/flightDeck';
 import { getCenter } from '../../../src/domain/geometry/rect';
 import { flushAsyncWork, press } from '../../fixtures/appDriver';
-import { startScene, stepSlider } from '../../fixtures/sceneDriver';
+import { resizeScene, startScene, stepSlider } from '../../fixtures/sceneDriver';
 
 async function startRolling(startLabel) {
   const scene = await startScene([startLabel]);
@@ -89,7 +93,13 @@ describe('the taxi advisories', () => {
 describe('the view', () => {
   it('turns with a drag', async () => {
     const { runFrames, getFrame } = await startScene();
-    await act(async () => fireGestureHandler(getByGestureTestId('scene-pan'), [{ translationX: 0 }, { translationX: 0 }, { translationX: -100 }]));
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId('scene-pan'), [
+        { translationX: 0 },
+        { translationX: 0 },
+        { translationX: -100 },
+      ]),
+    );
     await runFrames(1);
     expect(getFrame().view.yawDeg).toBeGreaterThan(0);
   });
@@ -105,7 +115,34 @@ describe('the view', () => {
     const { rect, control } = createFlightDeck(contentManifest.loadPanels()).getControl('apu-start');
     const { builds } = await startScene();
     builds[0].renderer.findDeckPoint.mockReturnValue(getCenter(rect));
-    await act(async () => fireGestureHandler(getByGestureTestId('scene-tap'), [{ x: 1, y: 1 }, { x: 1, y: 1 }]));
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId('scene-tap'), [
+        { x: 1, y: 1 },
+        { x: 1, y: 1 },
+      ]),
+    );
     expect(screen.getByText(control.description)).toBeOnTheScreen();
+  });
+});
+
+describe('a clearance', () => {
+  it('shows its next instruction', async () => {
+    await startScene(['Follow a clearance', /^Stand 1 to/]);
+    expect(screen.getByText('Push back from the stand')).toBeOnTheScreen();
+  });
+
+  it('reports a crossed stop bar in its debrief', async () => {
+    const { runSeconds } = await startRolling('Follow a clearance');
+    await runSeconds(13);
+    await press('End and see the debrief');
+    expect(screen.getByLabelText(/^Stop bars, failed/)).toBeOnTheScreen();
+  });
+
+  it('starts from its beginning with Again', async () => {
+    const { runSeconds } = await startRolling('Follow a clearance');
+    await runSeconds(5);
+    await press('End and see the debrief', 'Again');
+    await resizeScene({ width: 844, height: 390 });
+    expect(screen.getByLabelText('Ground speed 0 knots')).toBeOnTheScreen();
   });
 });

@@ -5,9 +5,9 @@ import { HudButton } from './HudButton';
 import { HudMessage } from './HudMessage';
 import { useSceneQuality } from '../../../components/scene/useSceneQuality';
 import { requestClearance, resetToPavement, startPushback } from '../../../domain/taxi/actions';
+import type { Hazard } from '../../../domain/taxi/hazards';
 import { useAppContext } from '../../../state/hooks';
 import type { HudState, TaxiSession } from '../createTaxiSession';
-import type { Hazard } from '../../../domain/taxi/hazards';
 
 type Advisory = Hazard | 'stopBar' | 'tooFast' | 'clearance' | 'pushback' | undefined;
 
@@ -43,7 +43,7 @@ export function Advisories({
           icon="triangle-alert"
           color="warning"
           title="Off the taxiway, reset?"
-          text="The main wheels cut inside the nose wheel’s path."
+          text="In a turn, the main wheels run inside the nose wheel’s path."
         >
           {resetButton}
         </HudMessage>

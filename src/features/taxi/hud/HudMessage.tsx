@@ -37,14 +37,16 @@ export function HudMessage({ icon, color, title, text, children }: HudMessagePro
 const styles = StyleSheet.create({
   message: {
     ...HUD_PLATE,
-    maxWidth: 440,
-    flexShrink: 1,
+    width: '100%',
+    maxWidth: 400,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: SPACING.sm,
     padding: SPACING.sm,
     paddingLeft: SPACING.md,
     backgroundColor: 'rgba(11,17,25,0.92)',
   },
-  texts: { flexShrink: 1, gap: SPACING.xs },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 160, gap: SPACING.xs },
 });

@@ -5,9 +5,9 @@ import { HUD_PLATE } from './hudStyles';
 import { growRect } from '../../../domain/geometry/rect';
 import { AircraftSymbol } from '../../../instruments/airport/AircraftSymbol';
 import { AirportMap } from '../../../instruments/airport/AirportMap';
-import { StaticDrawing } from '../../../instruments/viewer/DrawingFrame';
-import type { TaxiSession } from '../createTaxiSession';
 import { getPointsMapRect } from '../../../instruments/airport/mapGeometry';
+import { BACKDROP_COLOR, StaticDrawing } from '../../../instruments/viewer/DrawingFrame';
+import type { TaxiSession } from '../createTaxiSession';
 
 const VISIBLE_SIZE_M = 420;
 
@@ -29,7 +29,7 @@ export function MovingMap({
     <StaticDrawing
       label="Moving map"
       rect={growRect(getPointsMapRect([{ x, y }]), VISIBLE_SIZE_M)}
-      style={[HUD_PLATE, { width: size, height: size }]}
+      style={[HUD_PLATE, { width: size, height: size, backgroundColor: BACKDROP_COLOR }]}
       render={(visibleRect, scale) => (
         <>
           <AirportMap

@@ -13,6 +13,7 @@ import type { Size } from '../../../domain/geometry/rect';
 import { createView } from '../../../domain/scene/sceneView';
 import { toggleParkingBrake } from '../../../domain/taxi/actions';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { layout } from '../../../ui/layout';
 import { SPACING } from '../../../ui/tokens';
 import type { TaxiSession } from '../createTaxiSession';
 
@@ -65,6 +66,7 @@ export function TaxiHud({ session, size, children }: TaxiHudProps): ReactElement
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const [isMapShown, setIsMapShown] = useState(true);
+  const hasClearance = session.hudStore.getState().taxi.run !== undefined;
   const isLandscape = size.width > size.height;
   const padding = {
     paddingTop: insets.top + SPACING.sm,
@@ -73,12 +75,22 @@ export function TaxiHud({ session, size, children }: TaxiHudProps): ReactElement
     paddingRight: Math.max(insets.right, SPACING.sm),
   };
 
+  // In landscape they lie between the controls, over the panel and clear of the way ahead.
+  const messages = (
+    <View style={[PASS_THROUGH, styles.messages]}>
+      <Advisories session={session} />
+      <QualityOffer session={session} />
+      {children}
+    </View>
+  );
+
   return (
     <View style={[StyleSheet.absoluteFill, PASS_THROUGH, styles.hud, padding]}>
       <View style={[PASS_THROUGH, styles.row]}>
         <HudButton label="Back" icon="chevron-left" onPress={() => navigation.goBack()} />
         {isLandscape && <StatusPlate session={session} />}
         <View style={[PASS_THROUGH, styles.spacer]} />
+        {hasClearance && <HudButton label="End and see the debrief" icon="flag" onPress={session.abandon} />}
         <ViewButtons session={session} />
         <HudButton
           label={isMapShown ? 'Hide the map' : 'Show the map'}
@@ -92,17 +104,7 @@ export function TaxiHud({ session, size, children }: TaxiHudProps): ReactElement
           <MovingMap session={session} size={Math.min(200, 0.31 * Math.min(size.width, size.height))} />
         )}
       </View>
-      <View
-        style={[
-          PASS_THROUGH,
-          styles.messages,
-          isLandscape && [styles.floatingMessages, { top: padding.paddingTop + 56 }],
-        ]}
-      >
-        <Advisories session={session} />
-        <QualityOffer session={session} />
-        {children}
-      </View>
+      {!isLandscape && messages}
       <View style={[PASS_THROUGH, styles.row, styles.controls]}>
         <HudSlider
           label="Tiller"
@@ -110,7 +112,7 @@ export function TaxiHud({ session, size, children }: TaxiHudProps): ReactElement
           length={Math.min(240, size.width * (isLandscape ? 0.26 : 0.42))}
           onChange={(value) => session.setControl('tiller', value)}
         />
-        <View style={[PASS_THROUGH, styles.spacer]} />
+        <View style={[PASS_THROUGH, layout.fill]}>{isLandscape && messages}</View>
         <View style={styles.brakes}>
           <ParkingBrakeButton session={session} />
           <HudButton
@@ -137,7 +139,7 @@ const styles = StyleSheet.create({
   spacer: { flexGrow: 1 },
   middle: { flex: 1 },
   messages: { alignItems: 'center', gap: SPACING.sm },
-  floatingMessages: { position: 'absolute', left: '22%', right: '16%' },
+
   controls: { alignItems: 'flex-end' },
   brakes: { minWidth: 92, gap: SPACING.sm },
   brake: { height: 64 },
