@@ -107,6 +107,19 @@ describe('in Chromium', () => {
     await expect(page.getByText(/^STEP 2 OF/).waitFor()).resolves.toBeUndefined();
   });
 
+  it('draws the 3D cockpit and describes the control under a tap', async () => {
+    page.setDefaultTimeout(240_000);
+    await pressControls(page, '3D Cockpit', 'Threshold 09', 'Reduced');
+    await page.setViewportSize({ width: 844, height: 390 });
+    await pressControls(page, 'Start');
+    await getControl(page, 'Cancel').waitFor();
+    await getControl(page, 'Cancel').waitFor({ state: 'hidden' });
+
+    await page.mouse.click(422, 330);
+
+    expect(await page.getByRole('alert').innerText()).toMatch(/PFD|Primary flight display/i);
+  }, 300_000);
+
   it('opens a procedure with the network off', async () => {
     await page.context().setOffline(true);
     await pressControls(page, 'Abnormal', /^Stall recovery/, 'Check');

@@ -32,8 +32,8 @@ export const captureTaxi: Scenario = async (page, capture) => {
   await waitForScene(page);
   await capture('taxi-cockpit');
   const { width = 0, height = 0 } = page.viewportSize() ?? {};
-  // On a phone, the captain's EFIS panel.
-  await page.mouse.click(width * 0.69, height * 0.7);
+  // The captain's warning lights, whose position follows the height of the view.
+  await page.mouse.click(width / 2 + height * 0.3, height * 0.695);
   await capture('taxi-control');
   await pressControls(page, 'Outside view');
   await startRolling(page);

@@ -6,7 +6,6 @@ import { useStore } from 'zustand';
 import { Advisories, QualityOffer } from './Advisories';
 import { HudButton } from './HudButton';
 import { HudSlider } from './HudSlider';
-import { PASS_THROUGH } from './hudStyles';
 import { MovingMap } from './MovingMap';
 import { StatusPlate } from './StatusPlate';
 import type { Size } from '../../../domain/geometry/rect';
@@ -77,7 +76,7 @@ export function TaxiHud({ session, size, children }: TaxiHudProps): ReactElement
 
   // In landscape they lie between the controls, over the panel and clear of the way ahead.
   const messages = (
-    <View style={[PASS_THROUGH, styles.messages]}>
+    <View style={[styles.passThrough, styles.messages]}>
       <Advisories session={session} />
       <QualityOffer session={session} />
       {children}
@@ -85,11 +84,11 @@ export function TaxiHud({ session, size, children }: TaxiHudProps): ReactElement
   );
 
   return (
-    <View style={[StyleSheet.absoluteFill, PASS_THROUGH, styles.hud, padding]}>
-      <View style={[PASS_THROUGH, styles.row]}>
+    <View style={[StyleSheet.absoluteFill, styles.passThrough, styles.hud, padding]}>
+      <View style={[styles.passThrough, styles.row]}>
         <HudButton label="Back" icon="chevron-left" onPress={() => navigation.goBack()} />
         {isLandscape && <StatusPlate session={session} />}
-        <View style={[PASS_THROUGH, styles.spacer]} />
+        <View style={[styles.passThrough, styles.spacer]} />
         {hasClearance && <HudButton label="End and see the debrief" icon="flag" onPress={session.abandon} />}
         <ViewButtons session={session} />
         <HudButton
@@ -99,20 +98,20 @@ export function TaxiHud({ session, size, children }: TaxiHudProps): ReactElement
         />
       </View>
       {!isLandscape && <StatusPlate session={session} />}
-      <View style={[PASS_THROUGH, styles.middle]}>
+      <View style={[styles.passThrough, styles.middle]}>
         {isMapShown && (
           <MovingMap session={session} size={Math.min(200, 0.31 * Math.min(size.width, size.height))} />
         )}
       </View>
       {!isLandscape && messages}
-      <View style={[PASS_THROUGH, styles.row, styles.controls]}>
+      <View style={[styles.passThrough, styles.row, styles.controls]}>
         <HudSlider
           label="Tiller"
           kind="tiller"
           length={Math.min(240, size.width * (isLandscape ? 0.26 : 0.42))}
           onChange={(value) => session.setControl('tiller', value)}
         />
-        <View style={[PASS_THROUGH, layout.fill]}>{isLandscape && messages}</View>
+        <View style={[styles.passThrough, layout.fill]}>{isLandscape && messages}</View>
         <View style={styles.brakes}>
           <ParkingBrakeButton session={session} />
           <HudButton
@@ -134,6 +133,8 @@ export function TaxiHud({ session, size, children }: TaxiHudProps): ReactElement
 }
 
 const styles = StyleSheet.create({
+  // Touches between a container's children reach the scene.
+  passThrough: { pointerEvents: 'box-none' },
   hud: { gap: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   spacer: { flexGrow: 1 },

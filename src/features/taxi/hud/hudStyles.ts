@@ -9,6 +9,3 @@ export const HUD_PLATE: ViewStyle = {
   borderColor: 'rgba(242,246,251,0.16)',
   backgroundColor: 'rgba(11,17,25,0.78)',
 };
-
-/** Lets touches between a container's children reach the scene. */
-export const PASS_THROUGH: ViewStyle = { pointerEvents: 'box-none' };
