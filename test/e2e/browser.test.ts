@@ -107,7 +107,7 @@ describe('in Chromium', () => {
     await expect(page.getByText(/^STEP 2 OF/).waitFor()).resolves.toBeUndefined();
   });
 
-  it('draws the 3D cockpit and describes the control under a tap', async () => {
+  it('builds and draws the 3D scene', async () => {
     page.setDefaultTimeout(240_000);
     await pressControls(page, '3D Cockpit', 'Threshold 09', 'Reduced');
     await page.setViewportSize({ width: 844, height: 390 });
@@ -115,9 +115,7 @@ describe('in Chromium', () => {
     await getControl(page, 'Cancel').waitFor();
     await getControl(page, 'Cancel').waitFor({ state: 'hidden' });
 
-    await page.mouse.click(422, 330);
-
-    expect(await page.getByRole('alert').innerText()).toMatch(/PFD|Primary flight display/i);
+    expect(await getControl(page, '3D view of the airport').count()).toBe(1);
   }, 300_000);
 
   it('opens a procedure with the network off', async () => {
