@@ -21,7 +21,6 @@ interface TaxiViewProps {
   session: TaxiSession;
   size: Size;
   phrase: string | undefined;
-
   onError: () => void;
 }
 
@@ -71,9 +70,11 @@ export function TaxiView({ session, size, phrase, onError }: TaxiViewProps): Rea
         onError={onError}
       />
       <LookAround session={session} onTap={describeControl} />
-      <TaxiHud session={session} size={size}>
-        {control && <ControlMessage control={control} onClose={() => setControl(undefined)} />}
-      </TaxiHud>
+      <TaxiHud
+        session={session}
+        size={size}
+        controlMessage={control && <ControlMessage control={control} onClose={() => setControl(undefined)} />}
+      />
       {!loading.renderer && <SceneLoading fraction={loading.fraction} phrase={phrase} />}
     </>
   );

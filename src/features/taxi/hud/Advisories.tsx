@@ -1,9 +1,8 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { HudButton } from './HudButton';
 import { HudMessage } from './HudMessage';
-import { useSceneQuality } from '../../../components/scene/useSceneQuality';
 import { requestClearance, resetToPavement, startPushback } from '../../../domain/taxi/actions';
 import type { Hazard } from '../../../domain/taxi/hazards';
 import { useAppContext } from '../../../state/hooks';
@@ -18,6 +17,12 @@ function selectAdvisory({ status }: HudState): Advisory {
   if (status.canRequestClearance) return 'clearance';
   if (status.isTooFastToSteer) return 'tooFast';
   return status.canPushBack ? 'pushback' : undefined;
+}
+
+/** Returns whether the advisory is drawn as a message. The other advisories are one button. */
+export function selectHasAdvisoryMessage(state: HudState): boolean {
+  const advisory = selectAdvisory(state);
+  return advisory !== undefined && advisory !== 'clearance' && advisory !== 'pushback';
 }
 
 export function Advisories({
@@ -95,22 +100,4 @@ export function Advisories({
     case undefined:
       return undefined;
   }
-}
-
-export function QualityOffer({ session: { hudStore } }: { session: TaxiSession }): ReactElement | null {
-  const { actions } = useAppContext();
-  const hasSlowFrames = useStore(hudStore, (state) => state.hasSlowFrames);
-  const [isDismissed, setIsDismissed] = useState(false);
-  if (useSceneQuality() === 'reduced' || !hasSlowFrames || isDismissed) return null;
-  return (
-    <HudMessage icon="turtle" color="text" title="The picture is slow">
-      <HudButton
-        label="Reduce quality"
-        text="Reduce quality"
-        fill="accent"
-        onPress={() => actions.updateSettings({ sceneQuality: 'reduced' })}
-      />
-      <HudButton label="Keep full quality" icon="x" onPress={() => setIsDismissed(true)} />
-    </HudMessage>
-  );
 }

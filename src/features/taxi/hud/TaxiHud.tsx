@@ -1,10 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { Advisories, QualityOffer } from './Advisories';
 import { HudButton } from './HudButton';
+import { HudMessages } from './HudMessages';
 import { HudSlider } from './HudSlider';
 import { MovingMap } from './MovingMap';
 import { StatusPlate } from './StatusPlate';
@@ -56,12 +56,11 @@ function ViewButtons({ session: { getView, updateView } }: { session: TaxiSessio
 interface TaxiHudProps {
   session: TaxiSession;
   size: Size;
-  /** A message that the screen adds to the advisories. */
-  children: ReactNode;
+  controlMessage: ReactElement | undefined;
 }
 
 /** The left thumb has the tiller; the right thumb has the thrust and the brakes. */
-export function TaxiHud({ session, size, children }: TaxiHudProps): ReactElement {
+export function TaxiHud({ session, size, controlMessage }: TaxiHudProps): ReactElement {
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const [isMapShown, setIsMapShown] = useState(true);
@@ -75,13 +74,7 @@ export function TaxiHud({ session, size, children }: TaxiHudProps): ReactElement
   };
 
   // In landscape they lie between the controls, over the panel and clear of the way ahead.
-  const messages = (
-    <View style={[styles.passThrough, styles.messages]}>
-      <Advisories session={session} />
-      <QualityOffer session={session} />
-      {children}
-    </View>
-  );
+  const messages = <HudMessages session={session} controlMessage={controlMessage} />;
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.passThrough, styles.hud, padding]}>
@@ -139,9 +132,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   spacer: { flexGrow: 1 },
   middle: { flex: 1 },
-  messages: { alignItems: 'center', gap: SPACING.sm },
-
-  controls: { alignItems: 'flex-end' },
+  // A tall message overflows upward, and the controls stay on the screen.
+  controls: { alignItems: 'flex-end', flexShrink: 1 },
   brakes: { minWidth: 92, gap: SPACING.sm },
   brake: { height: 64 },
 });
