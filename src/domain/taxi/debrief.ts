@@ -82,7 +82,8 @@ function assessCenterLine(
       summary: `You needed ${formatCount(hazardCount, 'reset')}: only the centre line keeps the wheels and wing tips clear.`,
     };
   }
-  const percent = drivenDistanceM === 0 ? 100 : Math.floor((centeredDistanceM / drivenDistanceM) * 100);
+  if (drivenDistanceM === 0) return { isPassed: false, summary: 'You did not taxi.' };
+  const percent = Math.floor((centeredDistanceM / drivenDistanceM) * 100);
   const result = `The nose wheel was within ${formatQuantity(CENTER_LINE_TOLERANCE_M, 'm')} of the line for ${percent}% of the way`;
   return percent >= MIN_CENTERED_PERCENT
     ? { isPassed: true, summary: `${result}.` }

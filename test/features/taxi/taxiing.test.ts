@@ -18,6 +18,18 @@ async function startRolling(startLabel) {
   return scene;
 }
 
+async function tapControl({ builds }, controlId) {
+  const { rect, control } = createFlightDeck(contentManifest.loadPanels()).getControl(controlId);
+  builds[0].renderer.findDeckPoint.mockReturnValue(getCenter(rect));
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('scene-tap'), [
+      { x: 1, y: 1 },
+      { x: 1, y: 1 },
+    ]),
+  );
+  return control;
+}
+
 describe('the taxi controls', () => {
   it('raise the ground speed readout with thrust', async () => {
     const { runSeconds } = await startRolling('Threshold 09');
@@ -112,16 +124,15 @@ describe('the view', () => {
   });
 
   it('describes a tapped control', async () => {
-    const { rect, control } = createFlightDeck(contentManifest.loadPanels()).getControl('apu-start');
-    const { builds } = await startScene();
-    builds[0].renderer.findDeckPoint.mockReturnValue(getCenter(rect));
-    await act(async () =>
-      fireGestureHandler(getByGestureTestId('scene-tap'), [
-        { x: 1, y: 1 },
-        { x: 1, y: 1 },
-      ]),
-    );
+    const control = await tapControl(await startScene(), 'apu-start');
     expect(screen.getByText(control.description)).toBeOnTheScreen();
+  });
+
+  it('replaces the description of a control with a warning', async () => {
+    const scene = await startRolling('Holding point 09');
+    await tapControl(scene, 'apu-start');
+    await scene.runSeconds(13);
+    expect(screen.getByRole('alert')).toHaveTextContent(/You crossed a lit stop bar/);
   });
 });
 
@@ -136,6 +147,12 @@ describe('a clearance', () => {
     await runSeconds(13);
     await press('End and see the debrief');
     expect(screen.getByLabelText(/^Stop bars, failed/)).toBeOnTheScreen();
+  });
+
+  it('gives no centre line pass to an aircraft that has not moved', async () => {
+    await startScene(['Follow a clearance']);
+    await press('End and see the debrief');
+    expect(screen.getByLabelText(/^Centre line, failed/)).toBeOnTheScreen();
   });
 
   it('starts from its beginning with Again', async () => {
