@@ -66,6 +66,11 @@ async function captureScreenshots([scenarioPattern = '', profilePattern = '']: s
   const jobs = Object.entries(SCENARIOS)
     .filter(([scenarioName]) => new RegExp(scenarioPattern).test(scenarioName))
     .flatMap(([scenarioName, scenario]) => profiles.map((profile) => ({ scenarioName, scenario, profile })));
+  if (jobs.length === 0) {
+    throw new Error(
+      `No scenario matches "${scenarioPattern}" in a profile matching "${profilePattern}". Scenarios: ${Object.keys(SCENARIOS).join(', ')}`,
+    );
+  }
   const server = await startPreviewServer();
   const browser = await launchChromium();
 
