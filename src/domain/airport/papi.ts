@@ -32,8 +32,3 @@ export function getPapiColor({ position, heightM, angleDeg }: PapiUnit, eye: Eye
   const elevationDeg = convertToDegrees(Math.atan2(eye.heightM - heightM, getDistance(position, eye)));
   return elevationDeg > angleDeg ? 'white' : 'red';
 }
-
-/** Returns a colour for each of `Airport.papiUnits`, whether or not its beam faces `eye`. */
-export function getPapiColors(eye: EyePoint): PapiColor[] {
-  return PAPI_UNITS.map((unit) => getPapiColor(unit, eye));
-}

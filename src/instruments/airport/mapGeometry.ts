@@ -1,4 +1,3 @@
-import { getAirport } from '../../domain/airport/getAirport';
 import { getBoundingRect, type Point, type Rect } from '../../domain/geometry/rect';
 import { createLinePath } from '../paths';
 
@@ -17,10 +16,6 @@ export function convertToMapRect({ x, y, width, height }: Rect): Rect {
 
 export function createMapLinePath(points: readonly Point[]): string {
   return createLinePath(points.map(convertToMapPoint));
-}
-
-export function getAirportMapRect(): Rect {
-  return convertToMapRect(getAirport().bounds);
 }
 
 /** Returns the map rectangle around `points`, which are in airport coordinates. */

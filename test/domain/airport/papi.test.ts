@@ -1,8 +1,12 @@
 import { getAirport } from '../../../src/domain/airport/getAirport';
-import { getPapiColors } from '../../../src/domain/airport/papi';
+import { getPapiColor } from '../../../src/domain/airport/papi';
 
 const METERS_PER_FOOT = 0.3048;
 const METERS_PER_NM = 1852;
+
+function getPapiColors(eye) {
+  return getAirport().papiUnits.map((unit) => getPapiColor(unit, eye));
+}
 
 describe('PAPI', () => {
   it('stands left of runway 09 at 400 m, 15 m from the edge and 9 m apart', () => {

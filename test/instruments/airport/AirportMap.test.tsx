@@ -1,12 +1,13 @@
 import { render, screen } from '@testing-library/react-native';
 import Svg from 'react-native-svg';
 
+import { getAirport } from '../../../src/domain/airport/getAirport';
 import type { Rect } from '../../../src/domain/geometry/rect';
 import { AirportMap } from '../../../src/instruments/airport/AirportMap';
-import { getAirportMapRect } from '../../../src/instruments/airport/mapGeometry';
+import { convertToMapRect } from '../../../src/instruments/airport/mapGeometry';
 
 const APRON_VIEW: Rect = { x: 400, y: -550, width: 500, height: 500 };
-const WHOLE_VIEW: Rect = { ...getAirportMapRect(), x: -100, width: 3200, height: 600 };
+const WHOLE_VIEW: Rect = { ...convertToMapRect(getAirport().bounds), x: -100, width: 3200, height: 600 };
 
 async function renderMap(visibleRect: Rect, widthPx: number, clearedStopBarIds: string[] = []) {
   await render(
