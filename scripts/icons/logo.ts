@@ -1,5 +1,6 @@
 // The logo: the aircraft inside a progress ring that ends in a checklist tick. Its centre is the origin.
 import { AIRCRAFT_LENGTH_M, drawAircraft, type AircraftColors } from './aircraft';
+import { convertToRadians } from '../../src/domain/geometry/polar';
 
 const RING_RADIUS = 372;
 const RING_STROKE_WIDTH = 44;
@@ -18,7 +19,7 @@ export interface LogoColors {
 }
 
 function formatRingPoint(bearingDeg: number): string {
-  const bearingRad = (bearingDeg * Math.PI) / 180;
+  const bearingRad = convertToRadians(bearingDeg);
   return `${RING_RADIUS * Math.sin(bearingRad)} ${-RING_RADIUS * Math.cos(bearingRad)}`;
 }
 

@@ -10,7 +10,8 @@ import {
   offsetPolyline,
   type Segment,
 } from './polyline';
-import { getDistance, getOffsetPoint, interpolatePoint } from './pose';
+import { getDistance, getOffsetPoint } from './pose';
+import { interpolatePoint } from '../geometry/offsets';
 import { expandRect, type Point, type Rect } from '../geometry/rect';
 
 type PavementTest = Airport['isOnPavement'];

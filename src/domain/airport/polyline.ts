@@ -1,7 +1,8 @@
 import type { Pose } from './airport';
-import { getDistance, getHeadingDeg, getTurnAngleDeg, interpolatePoint, movePose } from './pose';
+import { getDistance, getHeadingDeg, movePose } from './pose';
 import { clampValue } from '../geometry/clampValue';
-import { convertToRadians } from '../geometry/polar';
+import { interpolatePoint } from '../geometry/offsets';
+import { convertToRadians, getTurnAngleDeg } from '../geometry/polar';
 import type { Point } from '../geometry/rect';
 
 const CURVE_SEGMENT_COUNT = 12;

@@ -1,27 +1,17 @@
 import type { Pose } from './airport';
-import { convertToDegrees, convertToRadians } from '../geometry/polar';
+import { convertToDegrees, convertToRadians, normalizeAngle } from '../geometry/polar';
 import type { Point } from '../geometry/rect';
 
 export function getDistance(start: Point, end: Point): number {
   return Math.hypot(end.x - start.x, end.y - start.y);
 }
 
-/** Returns a heading from 0 up to 360. */
-export function normalizeHeading(headingDeg: number): number {
-  return ((headingDeg % 360) + 360) % 360;
-}
-
 export function getHeadingDeg(start: Point, end: Point): number {
-  return normalizeHeading(convertToDegrees(Math.atan2(end.x - start.x, end.y - start.y)));
-}
-
-/** Returns the shorter turn from `fromDeg` to `toDeg`, positive to the right. */
-export function getTurnAngleDeg(fromDeg: number, toDeg: number): number {
-  return normalizeHeading(toDeg - fromDeg + 180) - 180;
+  return normalizeAngle(convertToDegrees(Math.atan2(end.x - start.x, end.y - start.y)));
 }
 
 export function reversePose({ position, headingDeg }: Pose): Pose {
-  return { position, headingDeg: normalizeHeading(headingDeg + 180) };
+  return { position, headingDeg: normalizeAngle(headingDeg + 180) };
 }
 
 export function getOffsetPoint({ position, headingDeg }: Pose, forwardM: number, rightM = 0): Point {
@@ -49,8 +39,4 @@ export function getOffset(
   const deltaX = point.x - position.x;
   const deltaY = point.y - position.y;
   return { forwardM: deltaX * east + deltaY * north, rightM: deltaX * north - deltaY * east };
-}
-
-export function interpolatePoint(start: Point, end: Point, fraction: number): Point {
-  return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
 }

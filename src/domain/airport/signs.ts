@@ -3,7 +3,8 @@ import { isRapidExit, type Junction } from './graph';
 import { getIlsHoldingPoses } from './holdingPositions';
 import { RUNWAY_WIDTH_M, TAXIWAY_WIDTH_M } from './layout';
 import { getCornerAngleDeg, getTangentLength } from './polyline';
-import { getOffsetPoint, normalizeHeading, reversePose } from './pose';
+import { getOffsetPoint, reversePose } from './pose';
+import { normalizeAngle } from '../geometry/polar';
 
 const EDGE_DISTANCE_M = 11;
 const TAXIWAY_OFFSET_M = TAXIWAY_WIDTH_M / 2 + EDGE_DISTANCE_M;
@@ -39,8 +40,8 @@ function reverseJunction(junction: Junction): Junction {
     plans: [plans[1], plans[0]],
     corner: {
       position: corner.position,
-      inboundDeg: normalizeHeading(corner.outboundDeg + 180),
-      outboundDeg: normalizeHeading(corner.inboundDeg + 180),
+      inboundDeg: normalizeAngle(corner.outboundDeg + 180),
+      outboundDeg: normalizeAngle(corner.inboundDeg + 180),
     },
   };
 }

@@ -1,3 +1,5 @@
+import { normalizeAngle } from '../geometry/polar';
+
 export interface Coordinates {
   latitudeDeg: number;
   longitudeDeg: number;
@@ -10,11 +12,6 @@ export interface Offset {
 
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 const EARTH_RADIUS_NM = 3440.065;
-
-/** Returns the equivalent angle in [0, 360). */
-export function normalizeAngle(angleDeg: number): number {
-  return ((angleDeg % 360) + 360) % 360;
-}
 
 /** Returns the great-circle distance. */
 export function getDistanceNm(from: Coordinates, to: Coordinates): number {

@@ -2,7 +2,7 @@ import { convertAirspeedToMach, convertMachToAirspeedKt, getTrueAirspeedKt } fro
 import type { FlightStage, PerformanceModel, SpeedSchedule } from './performanceModel';
 import type { PredictionInput, Progress, Speeds } from './prediction';
 import { getHeadwindKt, interpolateWind, type Wind } from './wind';
-import { normalizeAngle } from '../navigation/coordinates';
+import { normalizeAngle } from '../geometry/polar';
 
 /** The distance before the threshold at which the deceleration to VAPP begins. */
 export const DECELERATION_DISTANCE_NM = 15;

@@ -1,6 +1,7 @@
 import { findInterval, interpolateValue } from './interpolation';
 import { clampValue } from '../geometry/clampValue';
-import { normalizeAngle, RADIANS_PER_DEGREE } from '../navigation/coordinates';
+import { normalizeAngle } from '../geometry/polar';
+import { RADIANS_PER_DEGREE } from '../navigation/coordinates';
 
 export interface Wind {
   /** The direction that the wind blows from. */

@@ -4,8 +4,10 @@ import { getSpeedKt, STEP_S, stepMotion, type TaxiControls } from './motion';
 import { stepPushback, type Pushback } from './pushback';
 import { findCrossedStopBar, relightStopBars } from './stopBars';
 import type { TaxiState } from './taxiState';
-import { getDistance, getTurnAngleDeg, interpolatePoint, normalizeHeading } from '../airport/pose';
+import { getDistance } from '../airport/pose';
 import { clampValue } from '../geometry/clampValue';
+import { interpolatePoint } from '../geometry/offsets';
+import { getTurnAngleDeg, normalizeAngle } from '../geometry/polar';
 import type { AircraftPose } from '../scene/sceneFrame';
 
 const MAX_ELAPSED_S = 0.25;
@@ -87,7 +89,7 @@ export function getAircraftPose({ motion, previousMotion, remainderS, controls }
   return {
     position: interpolatePoint(previousMotion.position, motion.position, fraction),
     heightM: 0,
-    headingDeg: normalizeHeading(previousMotion.headingDeg + yawDeg * fraction),
+    headingDeg: normalizeAngle(previousMotion.headingDeg + yawDeg * fraction),
     pitchDeg: 0,
     noseWheelDeg: motion.noseWheelDeg,
     groundSpeedKt: getSpeedKt(motion),

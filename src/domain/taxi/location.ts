@@ -2,7 +2,8 @@ import { findHazard } from './hazards';
 import type { Pose, Taxiway } from '../airport/airport';
 import { getAirport } from '../airport/getAirport';
 import { getPoseAt, getSegments, projectPoint, type Segment } from '../airport/polyline';
-import { getDistance, getTurnAngleDeg, movePose, reversePose } from '../airport/pose';
+import { getDistance, movePose, reversePose } from '../airport/pose';
+import { getTurnAngleDeg } from '../geometry/polar';
 import { getDistanceToRect, type Point } from '../geometry/rect';
 
 /** A reset leaves at least this much room to move off. */

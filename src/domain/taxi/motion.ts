@@ -1,7 +1,7 @@
 import type { Pose } from '../airport/airport';
-import { getOffsetPoint, normalizeHeading } from '../airport/pose';
+import { getOffsetPoint } from '../airport/pose';
 import { clampValue } from '../geometry/clampValue';
-import { convertToDegrees, convertToRadians } from '../geometry/polar';
+import { convertToDegrees, convertToRadians, normalizeAngle } from '../geometry/polar';
 import { AIRCRAFT_GEOMETRY } from '../scene/sceneFrame';
 
 export const STEP_S = 1 / 60;
@@ -86,7 +86,7 @@ export function stepMotion(motion: Motion, { tiller, thrust, brake }: TaxiContro
   const distanceM = speedMps * STEP_S;
   return {
     position: getOffsetPoint(motion, distanceM * Math.sqrt(1 - sine * sine)),
-    headingDeg: normalizeHeading(motion.headingDeg + convertToDegrees((distanceM * sine) / wheelbaseM)),
+    headingDeg: normalizeAngle(motion.headingDeg + convertToDegrees((distanceM * sine) / wheelbaseM)),
     speedMps,
     noseWheelDeg,
     engineThrust: motion.engineThrust + ((thrust - motion.engineThrust) * STEP_S) / SPOOL_TIME_CONSTANT_S,

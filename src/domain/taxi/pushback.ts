@@ -9,8 +9,8 @@ import {
   getSegments,
   type Segment,
 } from '../airport/polyline';
-import { getHeadingDeg, getOffset, getOffsetPoint, getTurnAngleDeg, normalizeHeading } from '../airport/pose';
-import { convertToDegrees, convertToRadians } from '../geometry/polar';
+import { getHeadingDeg, getOffset, getOffsetPoint } from '../airport/pose';
+import { convertToDegrees, convertToRadians, getTurnAngleDeg, normalizeAngle } from '../geometry/polar';
 import { AIRCRAFT_GEOMETRY } from '../scene/sceneFrame';
 
 const TOW_SPEED_MPS = 2.3;
@@ -76,7 +76,7 @@ export function stepPushback(
   return {
     motion: {
       position: getPoseAt(segments, nextDistanceM).position,
-      headingDeg: normalizeHeading(motion.headingDeg + yawDeg),
+      headingDeg: normalizeAngle(motion.headingDeg + yawDeg),
       speedMps: -towSpeedMps,
       noseWheelDeg: moveToward(motion.noseWheelDeg, noseWheelDeg, NOSE_WHEEL_RATE_DEG_PER_S * STEP_S),
       engineThrust: 0,

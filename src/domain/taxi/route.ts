@@ -14,7 +14,8 @@ import {
   projectPoint,
   type Segment,
 } from '../airport/polyline';
-import { getTurnAngleDeg, movePose } from '../airport/pose';
+import { movePose } from '../airport/pose';
+import { getTurnAngleDeg } from '../geometry/polar';
 import type { Point } from '../geometry/rect';
 
 const MIN_SHARP_TURN_DEG = 80;

@@ -1,6 +1,7 @@
 import type { Pose, StopBar } from '../airport/airport';
 import { getAirport } from '../airport/getAirport';
-import { getDistance, getOffset, getOffsetPoint, getTurnAngleDeg } from '../airport/pose';
+import { getDistance, getOffset, getOffsetPoint } from '../airport/pose';
+import { getTurnAngleDeg } from '../geometry/polar';
 import { AIRCRAFT_GEOMETRY } from '../scene/sceneFrame';
 
 const REQUEST_RANGE_M = 75;

@@ -1,5 +1,10 @@
 import { interpolatePoint } from '../../domain/geometry/offsets';
-import { convertToRadians, getPolarAngleDeg, getPolarPoint } from '../../domain/geometry/polar';
+import {
+  convertToRadians,
+  getPolarAngleDeg,
+  getPolarPoint,
+  getTurnAngleDeg,
+} from '../../domain/geometry/polar';
 import type { Point } from '../../domain/geometry/rect';
 
 const CURVE_STEP_COUNT = 16;
@@ -25,7 +30,7 @@ export function roundCorners(corners: Point[], radius: number): Point[] {
     const nextCorner = corners[index + 1];
     if (!previousCorner || !nextCorner) return [corner];
     const inboundDeg = getPolarAngleDeg(previousCorner, corner);
-    const turnDeg = ((getPolarAngleDeg(corner, nextCorner) - inboundDeg + 540) % 360) - 180;
+    const turnDeg = getTurnAngleDeg(inboundDeg, getPolarAngleDeg(corner, nextCorner));
     const leadDistance = radius * Math.tan(convertToRadians(Math.abs(turnDeg) / 2));
     const centerBearingDeg = inboundDeg + 90 * Math.sign(turnDeg);
     const center = getPolarPoint(getPolarPoint(corner, -leadDistance, inboundDeg), radius, centerBearingDeg);

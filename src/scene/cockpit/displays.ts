@@ -12,7 +12,7 @@ import {
   type ScreenId,
 } from './displayAtlas';
 import { createSurfaceGeometry, type Surface } from './surface';
-import { convertToRadians } from '../../domain/geometry/polar';
+import { convertToRadians, normalizeAngle } from '../../domain/geometry/polar';
 import { expandRect, getCenter, type Point, type Rect } from '../../domain/geometry/rect';
 import type { AircraftPose } from '../../domain/scene/sceneFrame';
 
@@ -45,7 +45,7 @@ function createLayer(window: Rect, cell: Rect, move?: Layer['move']): Layer {
 function createHeadingTapeLayer(): Layer {
   const { window, cell, startDeg, unitsPerDeg } = HEADING_TAPE;
   return createLayer(window, cell, (sampling, { headingDeg }) => {
-    const tapeDeg = (((headingDeg % 360) + 360) % 360) - startDeg;
+    const tapeDeg = normalizeAngle(headingDeg) - startDeg;
     sampling.x = cell.x + tapeDeg * unitsPerDeg - window.width / 2;
   });
 }

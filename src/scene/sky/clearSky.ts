@@ -2,6 +2,7 @@ import { Color, Vector3 } from 'three';
 
 import { type Air, calculateSkyRadiance, calculateSunlight } from './scattering';
 import { TIME_SETTINGS, WEATHER_SETTINGS } from './skySettings';
+import { convertToRadians } from '../../domain/geometry/polar';
 import type { SceneConditions } from '../../domain/scene/sceneConfig';
 
 /** The exposed light of a sky without clouds. */
@@ -33,7 +34,7 @@ function calculateRadiance(air: Air, azimuthRad: number, height: number, ambient
 export function createClearSky({ timeOfDay, weather }: SceneConditions): ClearSky {
   const { scatteringElevationDeg, sunExposure, skyExposure } = TIME_SETTINGS[timeOfDay];
   const air = {
-    sunHeight: Math.sin((scatteringElevationDeg * Math.PI) / 180),
+    sunHeight: Math.sin(convertToRadians(scatteringElevationDeg)),
     mieCoefficient: WEATHER_SETTINGS[weather].mieCoefficient,
   };
   const ambientLight = calculateMean((azimuthRad, height) => calculateRadiance(air, azimuthRad, height, []))

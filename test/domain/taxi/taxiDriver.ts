@@ -1,5 +1,6 @@
 import { getPoseAt } from '../../../src/domain/airport/polyline';
-import { getHeadingDeg, getOffsetPoint, getTurnAngleDeg } from '../../../src/domain/airport/pose';
+import { getHeadingDeg, getOffsetPoint } from '../../../src/domain/airport/pose';
+import { getTurnAngleDeg } from '../../../src/domain/geometry/polar';
 import { AIRCRAFT_GEOMETRY } from '../../../src/domain/scene/sceneFrame';
 import { requestClearance, startPushback, toggleParkingBrake } from '../../../src/domain/taxi/actions';
 import { advanceTaxi } from '../../../src/domain/taxi/advanceTaxi';

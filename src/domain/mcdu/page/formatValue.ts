@@ -1,5 +1,6 @@
 import { clampValue } from '../../geometry/clampValue';
-import { normalizeAngle, type Coordinates } from '../../navigation/coordinates';
+import { normalizeAngle } from '../../geometry/polar';
+import { type Coordinates } from '../../navigation/coordinates';
 import type { Speeds } from '../../performance/prediction';
 import type { Wind } from '../../performance/wind';
 

@@ -4,10 +4,10 @@ import { G } from 'react-native-svg';
 import { ARC_HALF_ANGLE_DEG } from './ArcCompass';
 import type { MapProjection } from './mapProjection';
 import type { NdMode } from './ndProps';
-import { getPolarPoint } from '../../../../domain/geometry/polar';
+import { getPolarPoint, getTurnAngleDeg } from '../../../../domain/geometry/polar';
 import { createDiamondPath, createRadialPath } from '../../../paths';
 import { DisplayText } from '../../DisplayText';
-import { createTransform, formatBearing, getRelativeBearing } from '../drawing/angles';
+import { createTransform, formatBearing } from '../drawing/angles';
 import { Shape } from '../drawing/Shape';
 import type { HeadingProps } from '../pfd/pfdProps';
 
@@ -24,7 +24,7 @@ export function HeadingMarks({
 }: HeadingMarksProps): ReactElement {
   const { center, radius, upBearingDeg } = projection;
   const maxAngleDeg = mode === 'arc' ? ARC_HALF_ANGLE_DEG : 180;
-  const driftDeg = getRelativeBearing(trackDeg, upBearingDeg);
+  const driftDeg = getTurnAngleDeg(upBearingDeg, trackDeg);
   const hasTrackLine = selectedHeadingDeg !== undefined && (mode === 'arc' || mode === 'roseNav');
 
   return (
@@ -63,7 +63,7 @@ function SelectedHeadingMark({
   maxAngleDeg,
 }: SelectedHeadingMarkProps): ReactElement {
   const { center, radius, upBearingDeg } = projection;
-  const angleDeg = getRelativeBearing(bearingDeg, upBearingDeg);
+  const angleDeg = getTurnAngleDeg(upBearingDeg, bearingDeg);
   if (Math.abs(angleDeg) <= maxAngleDeg) {
     return (
       <Shape

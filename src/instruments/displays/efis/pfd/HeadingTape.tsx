@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { PFD_CENTER, SPHERE_HALF_WIDTH, UNITS_PER_HEADING_DEG } from './pfdLayout';
 import type { HeadingProps } from './pfdProps';
 import { clampValue } from '../../../../domain/geometry/clampValue';
+import { getTurnAngleDeg } from '../../../../domain/geometry/polar';
 import { createDiamondPath, createRectPath } from '../../../paths';
 import { DisplayText } from '../../DisplayText';
-import { formatBearing, formatCompassLabel, getRelativeBearing } from '../drawing/angles';
+import { formatBearing, formatCompassLabel } from '../drawing/angles';
 import { Cover } from '../drawing/Cover';
 import { listTickValues } from '../drawing/scales';
 import { Shape } from '../drawing/Shape';
@@ -21,7 +22,7 @@ const RIGHT = PFD_CENTER.x + SPHERE_HALF_WIDTH;
 const SIDE_COVERS = [LEFT - 30, RIGHT].map((x) => ({ x, y: TOP - 2, width: 30, height: HEIGHT + 4 }));
 
 function getBearingX(bearingDeg: number, headingDeg: number): number {
-  return PFD_CENTER.x + getRelativeBearing(bearingDeg, headingDeg) * UNITS_PER_HEADING_DEG;
+  return PFD_CENTER.x + getTurnAngleDeg(headingDeg, bearingDeg) * UNITS_PER_HEADING_DEG;
 }
 
 function isOnScale(x: number): boolean {

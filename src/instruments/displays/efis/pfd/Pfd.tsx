@@ -14,7 +14,7 @@ import type { PfdProps } from './pfdProps';
 import { SidestickOrder } from './SidestickOrder';
 import { SpeedTape } from './SpeedTape';
 import { VerticalSpeedIndicator } from './VerticalSpeedIndicator';
-import { getRelativeBearing } from '../drawing/angles';
+import { getTurnAngleDeg } from '../../../../domain/geometry/polar';
 import { ScreenBackground } from '../drawing/Cover';
 
 export function Pfd(props: PfdProps): ReactElement {
@@ -38,7 +38,7 @@ export function Pfd(props: PfdProps): ReactElement {
         <FlightPathVector
           {...attitude}
           flightPathAngleDeg={flightPathAngleDeg}
-          driftDeg={getRelativeBearing(trackDeg, headingDeg)}
+          driftDeg={getTurnAngleDeg(headingDeg, trackDeg)}
         />
       )}
       {sidestick && <SidestickOrder {...sidestick} />}
