@@ -2,7 +2,7 @@ const expoPreset = require('jest-expo/jest-preset');
 
 // Packages that ship ES modules only, in addition to those that the Expo preset transforms.
 const transformIgnorePatterns = [
-  expoPreset.transformIgnorePatterns[0].replace('(?!(', '(?!(kysely|fast-check|pure-rand|three|'),
+  expoPreset.transformIgnorePatterns[0].replace('(?!(', '(?!(kysely|marked|fast-check|pure-rand|three|'),
   ...expoPreset.transformIgnorePatterns.slice(1),
 ];
 
@@ -27,7 +27,7 @@ function createNodeProject(displayName, directories) {
     transform: {
       '\\.[jt]s$': ['babel-jest', { caller: { name: 'metro', platform: 'ios', isServer: true } }],
     },
-    transformIgnorePatterns: ['/node_modules/(?!(kysely|fast-check|pure-rand|three)/)'],
+    transformIgnorePatterns: ['/node_modules/(?!(kysely|marked|fast-check|pure-rand|three)/)'],
   };
 }
 

@@ -2,6 +2,7 @@ import { isRunningInExpoGo } from 'expo';
 import { Platform } from 'react-native';
 
 import { browserGraphics } from './browserGraphics';
+import { BrowserHtmlView } from './BrowserHtmlView';
 import { browserSpeech } from './browserSpeech';
 import { openBrowserConnection } from './openBrowserConnection';
 import { createNativeServices } from '../src/platform/createNativeServices';
@@ -17,6 +18,7 @@ export function createDevServices(): Services {
       openSqliteConnection: openBrowserConnection,
       speech: browserSpeech,
       graphics: browserGraphics,
+      HtmlView: BrowserHtmlView,
     };
   }
   if (isRunningInExpoGo()) {

@@ -1,20 +1,26 @@
+import path from 'node:path';
+
+import { createManifestFromFiles } from './createManifestFromFiles';
+import { findArticleErrors } from './findArticleErrors';
+import { findGlossaryErrors } from './findGlossaryErrors';
 import { findDisplayGuideErrors, findPanelReferenceErrors } from './findInstrumentErrors';
+import { findLimitErrors } from './findLimitErrors';
 import { findPanelErrors } from './findPanelErrors';
 import { findPhaseErrors, findProcedureErrors } from './findProcedureErrors';
+import { findQuestionTopicErrors } from './findQuestionErrors';
+import { findSightErrors } from './findSightErrors';
 import { findWalkthroughErrors } from './findWalkthroughErrors';
 import { findDuplicateErrors, findUnknownErrors } from './idErrors';
+import { findQuestionBankErrors, getAllQuestions } from './questionBank';
 import type { ContentFile, ContentFiles } from './readContent';
-import { createLimitLookup } from '../../src/domain/content/limit';
+import { createContentLibrary } from '../../src/content/createContentLibrary';
 import type { Procedure } from '../../src/domain/content/procedure';
-import { createMcdu } from '../../src/domain/mcdu/createMcdu';
-import { createPerformanceModel } from '../../src/domain/performance/performanceModel';
 
 /** Returns one message for each duplicate id, broken cross-reference, overlap and invalid text. */
 export function findContentErrors(content: ContentFiles): string[] {
-  const limits = content.limitFiles.flatMap(({ data }) => data);
-  const limitIds = limits.map((limit) => limit.id);
-  const limitSourceIds = limits.map((limit) => limit.sourceId);
-  const getLimit = createLimitLookup(limits);
+  const library = createContentLibrary(createManifestFromFiles(content));
+  const { getLimit } = library;
+  const sourceIds = content.sources.map(({ id }) => id);
   const procedureFiles: ContentFile<Procedure>[] = [...content.normalFiles, ...content.abnormalFiles];
   const procedures = procedureFiles.map(({ data }) => data);
   const procedureIds = procedures.map(({ id }) => id);
@@ -23,7 +29,6 @@ export function findContentErrors(content: ContentFiles): string[] {
   const displayIds = content.displayFiles.map(({ data }) => data.id);
 
   const walkthroughIds = content.walkthroughFiles.map(({ data }) => data.id);
-  const mcdu = createMcdu(content.navigationDatabase, createPerformanceModel(getLimit));
 
   function findFileErrors<Data extends { id: string; sourceIds: string[] }>(
     files: ContentFile<Data>[],
@@ -31,16 +36,15 @@ export function findContentErrors(content: ContentFiles): string[] {
   ): string[] {
     return files.flatMap(({ filePath, data }) =>
       [
-        ...(filePath.endsWith(`/${data.id}.json`) ? [] : [`File name differs from id "${data.id}"`]),
-        ...findUnknownErrors('sourceId', data.sourceIds, content.sourceIds),
+        ...(path.parse(filePath).name === data.id ? [] : [`File name differs from id "${data.id}"`]),
+        ...findUnknownErrors('sourceId', data.sourceIds, sourceIds),
         ...findErrors(data),
       ].map((message) => `${filePath}: ${message}`),
     );
   }
 
   return [
-    ...findDuplicateErrors('limitId', limitIds),
-    ...findUnknownErrors('limit sourceId', limitSourceIds, content.sourceIds),
+    ...findLimitErrors(library.getLimitTopics(), sourceIds),
     ...findDuplicateErrors('procedureId', procedureIds),
     ...content.phases.flatMap((phase) => findPhaseErrors(phase, procedures)),
     ...findFileErrors(procedureFiles, (procedure) =>
@@ -50,10 +54,15 @@ export function findContentErrors(content: ContentFiles): string[] {
     ...findFileErrors(content.panelFiles, (panel) => findPanelReferenceErrors(panel, displayIds, getLimit)),
     ...findFileErrors(content.displayFiles, (guide) => findDisplayGuideErrors(guide, getLimit)),
     ...findFileErrors(content.walkthroughFiles, (walkthrough) =>
-      findWalkthroughErrors(walkthrough, mcdu, getLimit),
+      findWalkthroughErrors(walkthrough, library.getMcdu(), getLimit),
     ),
     ...findFileErrors(content.approachFiles, ({ setupWalkthroughId }) =>
       findUnknownErrors('setupWalkthroughId', setupWalkthroughId ? [setupWalkthroughId] : [], walkthroughIds),
     ),
+    ...findFileErrors(content.sightFiles, (position) => findSightErrors(position, getLimit)),
+    ...findFileErrors(content.articleFiles, (article) => findArticleErrors(article, library)),
+    ...findGlossaryErrors(library),
+    ...findFileErrors(content.questionFiles, (topic) => findQuestionTopicErrors(topic, library)),
+    ...findQuestionBankErrors(getAllQuestions(library)),
   ];
 }

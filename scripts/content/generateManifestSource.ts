@@ -1,8 +1,9 @@
+import { getProcedureSummaries } from './getProcedureSummaries';
 import type { ContentFiles } from './readContent';
-import type { AbnormalSummary, NormalSummary } from '../../src/domain/content/manifest';
-import { isTaskStep, flattenSteps } from '../../src/domain/content/procedure';
 
 export const MANIFEST_PATH = 'src/content/manifest.generated.ts';
+
+export const ARTICLES_PATH = 'src/content/articles.generated.json';
 
 function formatRequire(filePath: string): string {
   return `require("../../content/${filePath}")`;
@@ -20,23 +21,19 @@ function formatRecords(records: object[]): string {
   return formatEntries(records.map((record) => JSON.stringify(record)));
 }
 
+/** Metro cannot import Markdown or SVG as text, so the articles are bundled as JSON. */
+export function generateArticlesSource({ articleFiles }: ContentFiles): string {
+  const articles = articleFiles.map(({ data: { markdown, diagrams, ...summary } }) => ({
+    summary,
+    body: { markdown, diagrams },
+  }));
+  const summaries = articles.map(({ summary }) => summary);
+  const bodies = Object.fromEntries(articles.map(({ summary, body }) => [summary.id, body]));
+  return `${JSON.stringify({ summaries, bodies }, null, 1)}\n`;
+}
+
 export function generateManifestSource(content: ContentFiles): string {
-  const normalSummaries = content.normalFiles.map(
-    ({ data: { id, type, title, isAppOriginal, steps } }): NormalSummary => ({
-      id,
-      type,
-      title,
-      isAppOriginal,
-      taskCount: steps.filter(isTaskStep).length,
-    }),
-  );
-  const abnormalSummaries = content.abnormalFiles
-    .map(({ data: { id, type, title, tag, system, ecamTitle, aliases, steps } }): AbnormalSummary => {
-      const hasMemoryItems = flattenSteps(steps).some((step) => step.type === 'item' && step.isMemoryItem);
-      const taskCount = steps.filter(isTaskStep).length;
-      return { id, type, title, tag, system, ecamTitle, aliases, taskCount, hasMemoryItems };
-    })
-    .sort((first, second) => first.title.localeCompare(second.title, 'en'));
+  const { normalSummaries, abnormalSummaries } = getProcedureSummaries(content);
   const procedureLoaders = [...content.normalFiles, ...content.abnormalFiles].map(
     ({ filePath, data }) => `"${data.id}": () => ${formatRequire(filePath)}`,
   );
@@ -63,9 +60,15 @@ ${formatEntries(procedureLoaders)}
   loadWalkthroughs: ${formatListLoader(content.walkthroughFiles)},
   loadApproaches: ${formatListLoader(content.approachFiles)},
   loadNavigationDatabase: () => ${formatRequire('navigation/database.json')},
-  loadLimits: () => [
-${formatEntries(content.limitFiles.map(({ filePath }) => `...${formatRequire(filePath)}`))}
+  loadLimitTopics: ${formatListLoader(content.limitFiles)},
+  loadSightPositions: ${formatListLoader(content.sightFiles)},
+  loadArticleSummaries: () => require("./articles.generated.json").summaries,
+  loadArticleBodies: () => require("./articles.generated.json").bodies,
+  loadGlossary: () => [
+${formatEntries(content.glossaryFiles.map(({ filePath }) => `...${formatRequire(filePath)}`))}
   ],
+  loadQuestionTopics: ${formatListLoader(content.questionFiles)},
+  loadSources: () => ${formatRequire('sources.json')},
   loadPronunciations: () => ${formatRequire('pronunciations.json')},
 };
 `;

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { idSchema, literalTextSchema, textSchema } from './fieldSchemas';
-import { LIMIT_UNITS, type Limit } from '../../src/domain/content/limit';
 import type { Phase } from '../../src/domain/content/manifest';
 import {
   AIRCRAFT_SYSTEMS,
@@ -94,17 +93,6 @@ export const phasesSchema: z.ZodType<Phase[]> = z
     }),
   )
   .length(12);
-
-export const limitsSchema: z.ZodType<Limit[]> = z.array(
-  z.strictObject({
-    id: idSchema,
-    label: literalTextSchema,
-    value: z.number(),
-    unit: z.enum(LIMIT_UNITS),
-    variant: z.literal('a320ceo'),
-    sourceId: idSchema,
-  }),
-);
 
 export const sourcesSchema = z.array(
   z.strictObject({ id: idSchema, title: textSchema, location: textSchema }),

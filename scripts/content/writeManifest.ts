@@ -1,6 +1,13 @@
 import { writeFileSync } from 'node:fs';
 
-import { generateManifestSource, MANIFEST_PATH } from './generateManifestSource';
+import {
+  ARTICLES_PATH,
+  generateArticlesSource,
+  generateManifestSource,
+  MANIFEST_PATH,
+} from './generateManifestSource';
 import { readContent } from './readContent';
 
-writeFileSync(MANIFEST_PATH, generateManifestSource(readContent()));
+const content = readContent();
+writeFileSync(MANIFEST_PATH, generateManifestSource(content));
+writeFileSync(ARTICLES_PATH, generateArticlesSource(content));

@@ -6,12 +6,15 @@ import { useEffect, useMemo, type ReactElement } from 'react';
 import { AbnormalListScreen } from '../features/abnormalList/AbnormalListScreen';
 import { ApproachListScreen } from '../features/approaches/ApproachListScreen';
 import { ApproachScreen } from '../features/approaches/ApproachScreen';
+import { ArticleScreen } from '../features/articles/ArticleScreen';
 import { BookmarksScreen } from '../features/bookmarks/BookmarksScreen';
+import { CalculatorScreen } from '../features/calculators/CalculatorScreen';
 import { DisclaimerGateScreen } from '../features/disclaimer/DisclaimerGateScreen';
 import { DisclaimerScreen } from '../features/disclaimer/DisclaimerScreen';
 import { FlightDataScreen } from '../features/flightData/FlightDataScreen';
 import { FlowPracticeScreen } from '../features/flowPractice/FlowPracticeScreen';
 import { PracticeListScreen } from '../features/flowPractice/PracticeListScreen';
+import { GlossaryScreen } from '../features/glossary/GlossaryScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { DeckMapScreen } from '../features/instruments/DeckMapScreen';
 import { DisplayGuideScreen } from '../features/instruments/DisplayGuideScreen';
@@ -23,14 +26,24 @@ import { WalkthroughListScreen } from '../features/mcdu/WalkthroughListScreen';
 import { WalkthroughScreen } from '../features/mcdu/WalkthroughScreen';
 import { NormalListScreen } from '../features/normalList/NormalListScreen';
 import { NoteEditorScreen } from '../features/noteEditor/NoteEditorScreen';
+import { ControllerScreen } from '../features/pro/ControllerScreen';
+import { UpgradeScreen } from '../features/pro/UpgradeScreen';
 import { ProcedureRunScreen } from '../features/procedureRun/ProcedureRunScreen';
+import { LimitTableScreen } from '../features/reference/LimitTableScreen';
+import { ReferenceScreen } from '../features/reference/ReferenceScreen';
+import { SchematicScreen } from '../features/schematics/SchematicScreen';
+import { SearchScreen } from '../features/search/SearchScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { VoiceScreen } from '../features/settings/VoiceScreen';
+import { SightPictureScreen } from '../features/sightPicture/SightPictureScreen';
 import { SceneSetupScreen } from '../features/taxi/SceneSetupScreen';
 import { TaxiScreen } from '../features/taxi/TaxiScreen';
 import type { RouteParams } from '../navigation/routes';
 import { useAppContext, useSetting } from '../state/hooks';
 import { useReducedMotion, useTheme } from '../ui/theme';
+import { SightLiveScreen } from '../features/sightPicture/SightLiveScreen';
+import { SightDrillScreen } from '../features/sightPicture/SightDrillScreen';
+import { StartHereScreen } from '../features/startHere/StartHereScreen';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -85,9 +98,22 @@ export function Navigator(): ReactElement {
               <Stack.Screen name="DisplayGuide" getComponent={() => DisplayGuideScreen} />
               <Stack.Screen name="DeckMap" getComponent={() => DeckMapScreen} />
               <Stack.Screen name="FlowPractice" getComponent={() => FlowPracticeScreen} />
+              <Stack.Screen name="SightPicture" getComponent={() => SightPictureScreen} />
+              <Stack.Screen name="SightLive" getComponent={() => SightLiveScreen} />
+              <Stack.Screen name="Schematic" getComponent={() => SchematicScreen} />
             </Stack.Group>
             <Stack.Screen name="SceneSetup" getComponent={() => SceneSetupScreen} />
             <Stack.Screen name="Taxi" getComponent={() => TaxiScreen} options={TAXI_SCREEN_OPTIONS} />
+            <Stack.Screen name="SightDrill" getComponent={() => SightDrillScreen} />
+            <Stack.Screen name="Reference" getComponent={() => ReferenceScreen} />
+            <Stack.Screen name="LimitTable" getComponent={() => LimitTableScreen} />
+            <Stack.Screen name="Article" getComponent={() => ArticleScreen} />
+            <Stack.Screen name="Glossary" getComponent={() => GlossaryScreen} />
+            <Stack.Screen name="Calculator" getComponent={() => CalculatorScreen} />
+            <Stack.Screen name="Search" getComponent={() => SearchScreen} />
+            <Stack.Screen name="StartHere" getComponent={() => StartHereScreen} />
+            <Stack.Screen name="Upgrade" getComponent={() => UpgradeScreen} />
+            <Stack.Screen name="Controller" getComponent={() => ControllerScreen} />
             <Stack.Screen name="NoteEditor" getComponent={() => NoteEditorScreen} />
             <Stack.Screen name="Bookmarks" getComponent={() => BookmarksScreen} />
             <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />

@@ -1,9 +1,19 @@
 import type { Approach } from '../domain/content/approach';
+import type { ArticleSummary } from '../domain/content/article';
 import type { ContentRef } from '../domain/content/contentRef';
 import type { DisplayGuide } from '../domain/content/displayGuide';
-import { createLimitLookup, resolveLimitReferences } from '../domain/content/limit';
+import type { GlossaryTerm } from '../domain/content/glossaryTerm';
+import {
+  createLimitLookup,
+  resolveLimitReferences,
+  type LimitLookup,
+  type LimitTopic,
+} from '../domain/content/limit';
 import type { ContentManifest, ProcedureSummary } from '../domain/content/manifest';
 import { flattenSteps, type Procedure } from '../domain/content/procedure';
+import type { QuestionTopic } from '../domain/content/question';
+import type { SightPosition } from '../domain/content/sightPosition';
+import { CALCULATORS, SCHEMATICS } from '../domain/content/tool';
 import type { Walkthrough } from '../domain/content/walkthrough';
 import { createFlightDeck, type FlightDeck } from '../domain/flightDeck/flightDeck';
 import { createMcdu, type Mcdu } from '../domain/mcdu/createMcdu';
@@ -12,7 +22,13 @@ import type { WeightUnit } from '../domain/units/weight';
 
 type ManifestLists = Pick<
   ContentManifest,
-  'contentVersion' | 'phases' | 'normalSummaries' | 'abnormalSummaries' | 'loadPronunciations'
+  | 'contentVersion'
+  | 'phases'
+  | 'normalSummaries'
+  | 'abnormalSummaries'
+  | 'loadPronunciations'
+  | 'loadArticleBodies'
+  | 'loadSources'
 >;
 
 /** Every getter loads its content on first use. Texts still contain their limit references. */
@@ -25,6 +41,12 @@ export interface ContentLibrary extends ManifestLists {
   getWalkthroughs: () => Walkthrough[];
   getApproaches: () => Approach[];
   getMcdu: () => Mcdu;
+  getLimit: LimitLookup;
+  getLimitTopics: () => LimitTopic[];
+  getSightPositions: () => SightPosition[];
+  getArticleSummaries: () => ArticleSummary[];
+  getGlossary: () => GlossaryTerm[];
+  getQuestionTopics: () => QuestionTopic[];
   /** False for content that an update removed. */
   hasContent: (contentRef: ContentRef) => boolean;
   /** Replaces the limit references in a text or JSON value. */
@@ -36,15 +58,30 @@ function createLazyGetter<Value>(createValue: () => Value): () => Value {
   return () => (value ??= createValue());
 }
 
+function sortByOrder<Entry extends { order: number }>(entries: Entry[]): Entry[] {
+  return [...entries].sort((first, second) => first.order - second.order);
+}
+
+function findById<Entry extends { id: string }>(entries: readonly Entry[], id: string): Entry | undefined {
+  return entries.find((entry) => entry.id === id);
+}
+
 export function createContentLibrary(manifest: ContentManifest): ContentLibrary {
   const summaries: ProcedureSummary[] = [...manifest.normalSummaries, ...manifest.abnormalSummaries];
-  const getLimitLookup = createLazyGetter(() => createLimitLookup(manifest.loadLimits()));
+  const getLimitTopics = createLazyGetter(() => sortByOrder(manifest.loadLimitTopics()));
+  const getLimitLookup = createLazyGetter(() =>
+    createLimitLookup(getLimitTopics().flatMap((topic) => topic.limits)),
+  );
+  const getLimit: LimitLookup = (limitId) => getLimitLookup()(limitId);
+  const getSightPositions = createLazyGetter(() => sortByOrder(manifest.loadSightPositions()));
+  const getArticleSummaries = createLazyGetter(() => sortByOrder(manifest.loadArticleSummaries()));
+  const getGlossary = createLazyGetter(manifest.loadGlossary);
   const getFlightDeck = createLazyGetter(() => createFlightDeck(manifest.loadPanels()));
   const getDisplayGuides = createLazyGetter(manifest.loadDisplayGuides);
   const getWalkthroughs = createLazyGetter(manifest.loadWalkthroughs);
   const getApproaches = createLazyGetter(manifest.loadApproaches);
   const getMcdu = createLazyGetter(() =>
-    createMcdu(manifest.loadNavigationDatabase(), createPerformanceModel(getLimitLookup())),
+    createMcdu(manifest.loadNavigationDatabase(), createPerformanceModel(getLimit)),
   );
 
   /** Returns the parts that an `itemId` can name, or undefined if the content does not exist. */
@@ -56,13 +93,25 @@ export function createContentLibrary(manifest: ContentManifest): ContentLibrary 
         return loadProcedure && flattenSteps(loadProcedure().steps);
       }
       case 'panel':
-        return getFlightDeck().panels.find((panel) => panel.id === id)?.controls;
+        return findById(getFlightDeck().panels, id)?.controls;
       case 'display':
-        return getDisplayGuides().find((guide) => guide.id === id)?.callouts;
+        return findById(getDisplayGuides(), id)?.callouts;
       case 'walkthrough':
-        return getWalkthroughs().find((walkthrough) => walkthrough.id === id)?.steps;
+        return findById(getWalkthroughs(), id)?.steps;
       case 'approach':
-        return getApproaches().some((approach) => approach.id === id) ? [] : undefined;
+        return findById(getApproaches(), id) && [];
+      case 'sight':
+        return findById(getSightPositions(), id)?.frames;
+      case 'limit':
+        return findById(getLimitTopics(), id)?.limits;
+      case 'article':
+        return findById(getArticleSummaries(), id)?.sections;
+      case 'glossary':
+        return findById(getGlossary(), id) && [];
+      case 'schematic':
+        return findById(SCHEMATICS, id) && [];
+      case 'calculator':
+        return findById(CALCULATORS, id) && [];
     }
   }
 
@@ -73,7 +122,13 @@ export function createContentLibrary(manifest: ContentManifest): ContentLibrary 
     getWalkthroughs,
     getApproaches,
     getMcdu,
-    findSummary: (procedureId) => summaries.find((summary) => summary.id === procedureId),
+    getLimit,
+    getLimitTopics,
+    getSightPositions,
+    getArticleSummaries,
+    getGlossary,
+    getQuestionTopics: createLazyGetter(manifest.loadQuestionTopics),
+    findSummary: (procedureId) => findById(summaries, procedureId),
     getProcedure(procedureId) {
       const loadProcedure = manifest.procedureLoaders[procedureId];
       if (!loadProcedure) throw new Error(`Unknown procedureId "${procedureId}"`);
@@ -86,7 +141,6 @@ export function createContentLibrary(manifest: ContentManifest): ContentLibrary 
         (contentRef.itemId === null || items.some(({ id }) => id === contentRef.itemId))
       );
     },
-    resolveLimits: (content, weightUnit) =>
-      resolveLimitReferences(content, (limitId) => getLimitLookup()(limitId), weightUnit),
+    resolveLimits: (content, weightUnit) => resolveLimitReferences(content, getLimit, weightUnit),
   };
 }

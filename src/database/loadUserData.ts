@@ -22,6 +22,7 @@ function indexByContentRef<Entry extends { contentRef: ContentRef }>(
 export async function loadUserData(database: Database): Promise<UserData> {
   const settingRows = await database.readTable('settings');
   const flightDataRows = await database.readTable('flightData');
+  const [entitlementRow] = await database.readTable('entitlement');
   const runRows = await database.readTable('checklistRuns');
   const bookmarkRows = await database.readTable('bookmarks');
   const noteRows = await database.readTable('notes');
@@ -32,6 +33,13 @@ export async function loadUserData(database: Database): Promise<UserData> {
       Object.fromEntries(settingRows.map((row) => [row.key, parseSettingValue(row.value)])),
     ),
     flightData: Object.fromEntries(flightDataRows.map((row) => [row.key, row.value])),
+    entitlement: entitlementRow
+      ? {
+          pro: entitlementRow.pro === 1,
+          source: entitlementRow.source,
+          verifiedAt: entitlementRow.verifiedAt,
+        }
+      : null,
     runs: Object.fromEntries(runRows.map((row) => [row.checklistId, convertRowToRun(row)])),
     bookmarks: indexByContentRef(bookmarkRows.map(nestContentRef)),
     notes: indexByContentRef(noteRows.map(nestContentRef)),

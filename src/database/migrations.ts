@@ -47,4 +47,12 @@ export const MIGRATIONS: Migration[] = [
       finishedAt TEXT NOT NULL
     ) STRICT`,
   ],
+  [
+    `CREATE TABLE entitlement (
+      id INTEGER PRIMARY KEY CHECK (id = 1),
+      pro INTEGER NOT NULL CHECK (pro IN (0, 1)),
+      source TEXT NOT NULL CHECK (source IN ('store', 'restore')),
+      verifiedAt TEXT NOT NULL
+    ) STRICT`,
+  ],
 ];

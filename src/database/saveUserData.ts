@@ -38,6 +38,13 @@ function getStatements(database: Kysely<Schema>, previous: UserData, next: UserD
       (value, key) => database.replaceInto('flightData').values({ key, value }),
       (_, key) => database.deleteFrom('flightData').where('key', '=', key),
     ),
+    ...(next.entitlement && next.entitlement !== previous.entitlement
+      ? [
+          database
+            .replaceInto('entitlement')
+            .values({ ...next.entitlement, id: 1, pro: Number(next.entitlement.pro) }),
+        ]
+      : []),
     ...getChangeStatements(
       previous.runs,
       next.runs,

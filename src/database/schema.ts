@@ -50,10 +50,19 @@ export interface PracticeResultRow extends ContentRefColumns {
   finishedAt: string;
 }
 
+export interface EntitlementRow {
+  id: 1;
+  /** 0 or 1. */
+  pro: number;
+  source: 'store' | 'restore';
+  verifiedAt: string;
+}
+
 export interface Schema {
   /** Each value is JSON. */
   settings: KeyValueRow;
   flightData: KeyValueRow;
+  entitlement: EntitlementRow;
   checklistRuns: ChecklistRunRow;
   bookmarks: BookmarkRow;
   notes: NoteRow;

@@ -27,6 +27,20 @@ export type RouteParams = {
   Approach: { approachId: string };
   PracticeList: undefined;
   FlowPractice: { procedureId: string };
+  SightPicture: { positionId: string; variant?: string } | undefined;
+  /** `approachId` selects the visibility and height of that approach's minimums. */
+  SightLive: { approachId: string } | undefined;
+  SightDrill: undefined;
+  Reference: undefined;
+  LimitTable: { topicId: string; limitId?: string };
+  Article: { articleId: string; sectionId?: string };
+  Glossary: { termId: string } | undefined;
+  Schematic: { schematicId: string };
+  Calculator: { calculatorId: string };
+  Search: undefined;
+  StartHere: undefined;
+  Upgrade: undefined;
+  Controller: undefined;
   NoteEditor: { contentRef: ContentRef; contentTitle: string; itemTitle: string | null };
   Bookmarks: undefined;
   Settings: undefined;

@@ -7,6 +7,7 @@ import { createExpoDisplay } from './expoDisplay';
 import { expoGraphics } from './expoGraphics';
 import { expoHaptics } from './expoHaptics';
 import { expoSpeech } from './expoSpeech';
+import { NativeHtmlView } from './NativeHtmlView';
 import type { Services } from '../services/services';
 
 export function createNativeServices(): Services {
@@ -16,6 +17,7 @@ export function createNativeServices(): Services {
     haptics: expoHaptics,
     display: createExpoDisplay(),
     graphics: expoGraphics,
+    HtmlView: NativeHtmlView,
     lifecycle: appStateLifecycle,
     getTimeMs: () => Date.now(),
     createId: () => randomUUID(),

@@ -1,6 +1,8 @@
 import type { Dialect } from 'kysely';
+import type { ComponentType } from 'react';
 
 import type { GraphicsService } from './graphics';
+import type { HtmlViewProps } from './htmlView';
 import type { Voice } from '../domain/speech/voice';
 
 export interface SqliteConnection {
@@ -52,6 +54,7 @@ export interface Services {
   haptics: HapticsService;
   display: DisplayService;
   graphics: GraphicsService;
+  HtmlView: ComponentType<HtmlViewProps>;
   lifecycle: LifecycleService;
   getTimeMs: () => number;
   createId: () => string;

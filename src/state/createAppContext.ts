@@ -5,9 +5,8 @@ import { createUserActions, type UserActions } from './createUserActions';
 import { createUserDataStore, type UserDataStore } from './createUserDataStore';
 import { createVoiceStore, type VoiceState } from './createVoiceStore';
 import { createContentLibrary, type ContentLibrary } from '../content/createContentLibrary';
-import { loadUserData } from '../database/loadUserData';
+import { createUserDataStorage } from '../database/createUserDataStorage';
 import { openDatabase } from '../database/openDatabase';
-import { saveUserData } from '../database/saveUserData';
 import type { ContentManifest } from '../domain/content/manifest';
 import type { HapticsService, Services } from '../services/services';
 
@@ -27,9 +26,10 @@ export async function createAppContext(services: Services, manifest: ContentMani
   const database = await openDatabase(await services.openSqliteConnection());
   const content = createContentLibrary(manifest);
   const noticeStore = createNoticeStore();
+  const storage = createUserDataStorage(database);
   const userDataStore = createUserDataStore({
-    initialData: await loadUserData(database),
-    save: (previous, next) => saveUserData(database, previous, next),
+    ...storage,
+    initialData: await storage.load(),
     onSaveError: () => noticeStore.getState().setNotice('saveFailed'),
   });
 

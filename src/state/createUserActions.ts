@@ -6,7 +6,7 @@ import type { Procedure } from '../domain/content/procedure';
 import type { FlightData } from '../domain/flightData/flightData';
 import type { Settings } from '../domain/userData/settings';
 import * as updates from '../domain/userData/updates';
-import type { UserData, WriteStamp } from '../domain/userData/userData';
+import type { Entitlement, UserData, WriteStamp } from '../domain/userData/userData';
 import type { Services } from '../services/services';
 
 /** Each action is one transaction, and resolves to whether it was saved. */
@@ -21,6 +21,7 @@ export interface UserActions {
   deleteBookmark: (contentRef: ContentRef) => Promise<boolean>;
   saveNote: (input: updates.NoteInput) => Promise<boolean>;
   deleteNote: (contentRef: ContentRef) => Promise<boolean>;
+  saveEntitlement: (entitlement: Omit<Entitlement, 'verifiedAt'>) => Promise<boolean>;
   addPracticeResult: (input: updates.PracticeResultInput) => Promise<boolean>;
 }
 
@@ -55,6 +56,11 @@ export function createUserActions(
     deleteBookmark: (contentRef) => commit((data) => updates.deleteBookmark(data, contentRef)),
     saveNote: (input) => commitWithStamp((data, stamp) => updates.saveNote(data, input, stamp)),
     deleteNote: (contentRef) => commit((data) => updates.deleteNote(data, contentRef)),
+    saveEntitlement: (entitlement) =>
+      commitWithStamp((data, { timestamp }) => ({
+        ...data,
+        entitlement: { ...entitlement, verifiedAt: timestamp },
+      })),
     addPracticeResult: (input) =>
       commitWithStamp((data, stamp) => updates.addPracticeResult(data, input, stamp)),
   };

@@ -10,7 +10,7 @@ describe('startup', () => {
     const procedureLoaders = Object.fromEntries(
       Object.keys(contentManifest.procedureLoaders).map((id) => [id, load]),
     );
-    await launchAtHome({ manifest: { ...contentManifest, procedureLoaders, loadLimits: load } });
+    await launchAtHome({ manifest: { ...contentManifest, procedureLoaders, loadLimitTopics: load } });
     expect(screen.getByLabelText(/^START/)).toBeOnTheScreen();
     expect(load).not.toHaveBeenCalled();
   });

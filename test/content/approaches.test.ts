@@ -6,7 +6,7 @@ import { getPathHeightFt } from '../../src/instruments/approach/profileScale';
 import { APPROACHES, getApproach } from '../fixtures/testApproaches';
 
 const content = readContent();
-const getLimit = createLimitLookup(content.limitFiles.flatMap(({ data }) => data));
+const getLimit = createLimitLookup(content.limitFiles.flatMap(({ data }) => data.limits));
 const profiles = APPROACHES.flatMap(({ drawing, ...approach }) =>
   drawing.view === 'profile' ? [{ ...approach, drawing }] : [],
 );
@@ -32,7 +32,7 @@ describe('the approach guides', () => {
   });
 
   it.each(APPROACHES)('cite only known sources in $id', ({ sourceIds }) => {
-    expect(content.sourceIds).toEqual(expect.arrayContaining(sourceIds));
+    expect(content.sources.map(({ id }) => id)).toEqual(expect.arrayContaining(sourceIds));
   });
 
   it.each(APPROACHES)('cite only known limits in $id', (approach) => {

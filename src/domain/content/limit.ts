@@ -24,6 +24,13 @@ export interface Limit {
   sourceId: string;
 }
 
+export interface LimitTopic {
+  id: string;
+  title: string;
+  order: number;
+  limits: Limit[];
+}
+
 export type LimitLookup = (limitId: string) => Limit;
 
 export function createLimitLookup(limits: Limit[]): LimitLookup {

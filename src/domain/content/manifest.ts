@@ -1,7 +1,11 @@
 import type { Approach } from './approach';
+import type { ArticleBody, ArticleSummary } from './article';
 import type { DisplayGuide } from './displayGuide';
-import type { Limit } from './limit';
+import type { GlossaryTerm } from './glossaryTerm';
+import type { LimitTopic } from './limit';
 import type { AbnormalProcedure, NormalProcedure, Procedure } from './procedure';
+import type { QuestionTopic } from './question';
+import type { SightPosition } from './sightPosition';
 import type { Walkthrough } from './walkthrough';
 import type { Panel } from '../flightDeck/panel';
 import type { NavigationDatabase } from '../navigation/navigationDatabase';
@@ -14,6 +18,12 @@ export interface Phase {
   checklistId: string;
   /** A procedure that is one tap away during this phase. */
   supplementaryId?: string;
+}
+
+export interface Source {
+  id: string;
+  title: string;
+  location: string;
 }
 
 export interface NormalSummary extends Pick<NormalProcedure, 'id' | 'type' | 'title' | 'isAppOriginal'> {
@@ -43,7 +53,14 @@ export interface ContentManifest {
   loadWalkthroughs: () => Walkthrough[];
   loadApproaches: () => Approach[];
   loadNavigationDatabase: () => NavigationDatabase;
-  loadLimits: () => Limit[];
+  loadLimitTopics: () => LimitTopic[];
+  loadSightPositions: () => SightPosition[];
+  loadArticleSummaries: () => ArticleSummary[];
+  /** Keyed by article id. */
+  loadArticleBodies: () => Record<string, ArticleBody>;
+  loadGlossary: () => GlossaryTerm[];
+  loadQuestionTopics: () => QuestionTopic[];
+  loadSources: () => Source[];
   loadPronunciations: () => Record<string, string>;
 }
 

@@ -1,3 +1,4 @@
+import { AIRCRAFT_VARIANTS, type AircraftVariant } from '../content/aircraftVariant';
 import {
   SCENE_QUALITIES,
   TIMES_OF_DAY,
@@ -23,6 +24,7 @@ export interface Settings {
   textScale: (typeof TEXT_SCALES)[number];
   theme: (typeof THEME_PREFERENCES)[number];
   weightUnit: WeightUnit;
+  limitVariant: AircraftVariant;
   glanceMode: boolean;
   recallMode: boolean;
   guidedPractice: boolean;
@@ -44,6 +46,7 @@ export const DEFAULT_SETTINGS: Settings = {
   textScale: 1,
   theme: 'system',
   weightUnit: 'kg',
+  limitVariant: 'a320ceo',
   glanceMode: false,
   recallMode: false,
   guidedPractice: true,
@@ -74,6 +77,7 @@ const VALIDATORS: Record<keyof Settings, Validator> = {
   textScale: createEnumValidator(TEXT_SCALES),
   theme: createEnumValidator(THEME_PREFERENCES),
   weightUnit: createEnumValidator(WEIGHT_UNITS),
+  limitVariant: createEnumValidator(AIRCRAFT_VARIANTS),
   glanceMode: isBoolean,
   recallMode: isBoolean,
   guidedPractice: isBoolean,

@@ -21,10 +21,19 @@ export interface Note {
   updatedAt: string;
 }
 
+/** The store's last verified answer about Pro. */
+export interface Entitlement {
+  pro: boolean;
+  source: 'store' | 'restore';
+  verifiedAt: string;
+}
+
 /** Everything that the user stores. Immutable: an update replaces only the records that it changes. */
 export interface UserData {
   settings: Settings;
   flightData: FlightData;
+  /** Null until the store has answered once. */
+  entitlement: Entitlement | null;
   /** Keyed by procedure id. */
   runs: Record<string, ChecklistRun>;
   /** Keyed by `getContentRefKey`. */

@@ -1,29 +1,19 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { CONTENT_KIND_LABELS } from '../../components/contentKindLabels';
 import { SeverityChip } from '../../components/SeverityChip';
 import { useOpenContent } from '../../components/useOpenContent';
-import type { ContentKind } from '../../domain/content/contentRef';
 import type { Bookmark, Note } from '../../domain/userData/userData';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAppContext } from '../../state/hooks';
 import { Chip } from '../../ui/Chip';
-import type { IconName } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { layout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { createStylesHook } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
-
-const KIND_CHIPS: Record<ContentKind, { icon: IconName; label: string }> = {
-  normal: { icon: 'list-checks', label: 'NORMAL' },
-  abnormal: { icon: 'triangle-alert', label: 'ABNORMAL' },
-  panel: { icon: 'toggle-right', label: 'PANEL' },
-  display: { icon: 'gauge', label: 'DISPLAY' },
-  walkthrough: { icon: 'keyboard', label: 'MCDU' },
-  approach: { icon: 'plane-landing', label: 'APPROACH' },
-};
 
 interface SavedEntryCardProps {
   entry: Bookmark | Note;
@@ -68,7 +58,7 @@ export function SavedEntryCard({ entry, onDelete }: SavedEntryCardProps): ReactE
               {summary?.type === 'abnormal' ? (
                 <SeverityChip tag={summary.tag} />
               ) : (
-                <Chip {...KIND_CHIPS[contentRef.kind]} />
+                <Chip {...CONTENT_KIND_LABELS[contentRef.kind]} />
               )}
             </View>
           )}

@@ -16,6 +16,8 @@ const TILES = [
   { route: 'ApproachList', title: 'Approaches', icon: 'plane-landing', color: 'accent' },
   { route: 'WalkthroughList', title: 'FMGC/MCDU', icon: 'keyboard', color: 'accent' },
   { route: 'InstrumentList', title: 'Instruments', icon: 'gauge', color: 'accent' },
+  { route: 'SightPicture', title: 'Sight Picture', icon: 'eye', color: 'accent' },
+  { route: 'Reference', title: 'Limits & Performance', icon: 'weight', color: 'accent' },
   { route: 'PracticeList', title: 'Flow practice', icon: 'pointer', color: 'accent' },
 ] as const satisfies (TileContent & { route: string })[];
 
@@ -33,6 +35,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
         <SceneTile onPress={() => navigation.navigate('SceneSetup')} />
         <FlightDataCard />
         <View style={styles.tiles}>
+          <CompactTile icon="search" title="Search" onPress={() => navigation.navigate('Search')} />
+          <CompactTile icon="compass" title="Start here" onPress={() => navigation.navigate('StartHere')} />
           <CompactTile icon="bookmark" title="Bookmarks" onPress={() => navigation.navigate('Bookmarks')} />
           <CompactTile icon="settings" title="Settings" onPress={() => navigation.navigate('Settings')} />
         </View>

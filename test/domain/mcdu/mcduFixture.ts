@@ -12,7 +12,7 @@ import { createPerformanceModel } from '../../../src/domain/performance/performa
 
 export const database = databaseJson as NavigationDatabase;
 export const model = createPerformanceModel(
-  createLimitLookup([...envelopeLimits, ...speedLimits, ...weightLimits] as Limit[]),
+  createLimitLookup([...envelopeLimits.limits, ...speedLimits.limits, ...weightLimits.limits] as Limit[]),
 );
 export const mcdu = createMcdu(database, model);
 

@@ -84,7 +84,7 @@ describe('taxi clearances', () => {
 
 describe('getDebrief', () => {
   it('uses the taxi speeds of the limits tables', () => {
-    expect(Object.fromEntries(taxiLimits.map(({ id, value }) => [id, value]))).toMatchObject({
+    expect(Object.fromEntries(taxiLimits.limits.map(({ id, value }) => [id, value]))).toMatchObject({
       'taxi-speed-straight': USUAL_SPEEDS_KT.straight,
       'taxi-speed-sharp-turn': USUAL_SPEEDS_KT.sharpTurn,
     });

@@ -3,7 +3,7 @@ import { createLimitLookup, type Limit } from '../../../../domain/content/limit'
 import { convertMachToAirspeedKt } from '../../../../domain/performance/atmosphere';
 import type { IlsSignal, PfdProps, SpeedMarks } from '../pfd/pfdProps';
 
-const getLimit = createLimitLookup(speedLimits as Limit[]);
+const getLimit = createLimitLookup(speedLimits.limits as Limit[]);
 
 // The characteristic speeds are illustrative values for one A320 of 65 t.
 const CONF_3_MARKS: SpeedMarks = {
