@@ -35,15 +35,15 @@ import { SchematicScreen } from '../features/schematics/SchematicScreen';
 import { SearchScreen } from '../features/search/SearchScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { VoiceScreen } from '../features/settings/VoiceScreen';
+import { SightDrillScreen } from '../features/sightPicture/SightDrillScreen';
+import { SightLiveScreen } from '../features/sightPicture/SightLiveScreen';
 import { SightPictureScreen } from '../features/sightPicture/SightPictureScreen';
+import { StartHereScreen } from '../features/startHere/StartHereScreen';
 import { SceneSetupScreen } from '../features/taxi/SceneSetupScreen';
 import { TaxiScreen } from '../features/taxi/TaxiScreen';
 import type { RouteParams } from '../navigation/routes';
 import { useAppContext, useSetting } from '../state/hooks';
 import { useReducedMotion, useTheme } from '../ui/theme';
-import { SightLiveScreen } from '../features/sightPicture/SightLiveScreen';
-import { SightDrillScreen } from '../features/sightPicture/SightDrillScreen';
-import { StartHereScreen } from '../features/startHere/StartHereScreen';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
