@@ -1,5 +1,39 @@
 import { findDuplicateErrors, findUnknownErrors } from './idErrors';
-import type { LimitTopic } from '../../src/domain/content/limit';
+import type { Limit, LimitGroup, LimitTopic } from '../../src/domain/content/limit';
+
+function getSourceIds(limit: Limit): string[] {
+  return [limit.sourceId, ...Object.values(limit.variants ?? {}).flatMap((figure) => figure.sourceId ?? [])];
+}
+
+function findGroupErrors(group: LimitGroup, topic: LimitTopic): string[] {
+  const barLimitIds = (group.bars ?? []).map((bar) => bar.limitId);
+  const barUnits = new Set(topic.limits.filter(({ id }) => barLimitIds.includes(id)).map(({ unit }) => unit));
+  const hasLimits = topic.limits.some((limit) => limit.groupId === group.id);
+  const groupName = `Group "${group.id}" of limit topic "${topic.id}"`;
+  return [
+    ...(hasLimits ? [] : [`${groupName} has no limits`]),
+    ...(barUnits.size > 1 ? [`${groupName} has bars in different units`] : []),
+  ];
+}
+
+function findTopicErrors(topic: LimitTopic): string[] {
+  const groupIds = topic.groups.map((group) => group.id);
+  const labelledLimits = [topic.headline, ...topic.groups.flatMap((group) => group.bars ?? [])];
+  return [
+    ...findDuplicateErrors(`${topic.id} groupId`, groupIds),
+    ...findUnknownErrors(
+      `${topic.id} groupId`,
+      topic.limits.map((limit) => limit.groupId),
+      groupIds,
+    ),
+    ...findUnknownErrors(
+      `${topic.id} limitId`,
+      labelledLimits.map(({ limitId }) => limitId),
+      topic.limits.map((limit) => limit.id),
+    ),
+    ...topic.groups.flatMap((group) => findGroupErrors(group, topic)),
+  ];
+}
 
 export function findLimitErrors(topics: LimitTopic[], sourceIds: string[]): string[] {
   const limits = topics.flatMap((topic) => topic.limits);
@@ -8,10 +42,11 @@ export function findLimitErrors(topics: LimitTopic[], sourceIds: string[]): stri
       'limitId',
       limits.map((limit) => limit.id),
     ),
-    ...findUnknownErrors(
-      'limit sourceId',
-      limits.map((limit) => limit.sourceId),
-      sourceIds,
+    ...findDuplicateErrors(
+      'limit label',
+      limits.map((limit) => limit.label),
     ),
+    ...findUnknownErrors('limit sourceId', limits.flatMap(getSourceIds), sourceIds),
+    ...topics.flatMap(findTopicErrors),
   ];
 }

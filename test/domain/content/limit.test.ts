@@ -8,6 +8,10 @@ describe('formatLimit', () => {
     [0.8, 'mach', 'M0.80'],
     [-43, 'celsius', '-43\u00A0°C'],
     [104, 'percent', '104%'],
+    [67, 'deg', '67°'],
+    [750, 'fpm', '750\u00A0ft/min'],
+    [1.7, 'm/s2', '1.7\u00A0m/s²'],
+    [4, 'count', '4'],
     [25.5, 'V', '25.5\u00A0V'],
   ])('formats %d %s as %s', (value, unit, expectedText) => {
     expect(formatLimit({ value, unit }, 'kg')).toBe(expectedText);
