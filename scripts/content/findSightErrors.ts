@@ -1,10 +1,16 @@
 import { findTextErrors, type TextField } from './findTextErrors';
 import type { LimitLookup } from '../../src/domain/content/limit';
-import type { SightPosition } from '../../src/domain/content/sightPosition';
+import { SIGHT_VARIANTS, type SightPosition } from '../../src/domain/content/sightPosition';
 
-export function findSightErrors(position: SightPosition, getLimit: LimitLookup): string[] {
-  return findTextErrors(
-    position.frames.map((frame): TextField => [frame.correctionText, 300]),
-    getLimit,
-  );
+export function findSightErrors({ frames, papiNote }: SightPosition, getLimit: LimitLookup): string[] {
+  const missingVariants = SIGHT_VARIANTS.filter((variant) => !frames.some(({ id }) => id === variant));
+  const frameFields = frames.flatMap((frame): TextField[] => [
+    [frame.title, 32],
+    [frame.cueText, 200],
+    [frame.correctionText, 300],
+  ]);
+  return [
+    ...missingVariants.map((variant) => `No frame for variant "${variant}"`),
+    ...findTextErrors([[papiNote, 160], ...frameFields], getLimit),
+  ];
 }

@@ -1,38 +1,23 @@
 // Usage: npm run test:gl. Renders the scene through expo-gl's C++ into dist/gl/ and checks the pictures.
-import { execFile } from 'node:child_process';
 import { mkdirSync, rmSync } from 'node:fs';
-import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import { ACCEPTANCE_CHECKS } from './acceptanceChecks';
-import { bundleSceneScript, HOST_DIRECTORY } from './bundleSceneScript';
+import { bundleSceneScript } from './bundleSceneScript';
 import { findBlankFrameErrors } from './findBlankFrameErrors';
+import { buildHost, findCommandErrors, runHost } from './hostCommands';
 import { readPicture, type Picture } from './picture';
 import { HOST_MODES, type HostMode, type Shot, SHOT_SIZE, VISITS } from './shots';
 import { PROJECT_ROOT } from '../native/expoCommand';
 import { runCheck } from '../native/runCheck';
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'dist/gl');
-const ERROR_LINE_COUNT = 20;
-const COMMAND_TIMEOUT_MS = 600_000;
-
-/** Returns the end of the command's output if it fails. */
-function findCommandErrors(command: string, args: string[]): Promise<string[]> {
-  return new Promise((resolve) => {
-    execFile(command, args, { cwd: PROJECT_ROOT, timeout: COMMAND_TIMEOUT_MS }, (error, _stdout, stderr) => {
-      if (!error) return resolve([]);
-      const lastLines = stderr.trim().split('\n').slice(-ERROR_LINE_COUNT);
-      resolve([`${command} ended with ${error.signal ?? error.code}`, ...lastLines]);
-    });
-  });
-}
 
 async function checkMode(mode: HostMode, bundlePath: string): Promise<boolean> {
   const directory = path.join(OUTPUT_DIRECTORY, mode);
   mkdirSync(directory, { recursive: true });
-  const hostArgs = [bundlePath, mode, String(SHOT_SIZE.width), String(SHOT_SIZE.height), directory];
   const isRendered = await runCheck(`${mode}: no GL error, and dispose deletes every GL object`, () =>
-    findCommandErrors(path.join(HOST_DIRECTORY, 'gl-host'), hostArgs),
+    runHost(bundlePath, mode, SHOT_SIZE, directory),
   );
   if (!isRendered) return false;
 
@@ -49,9 +34,7 @@ async function checkMode(mode: HostMode, bundlePath: string): Promise<boolean> {
 }
 
 async function checkPictures(): Promise<boolean> {
-  const isHostBuilt = await runCheck('The GL host builds', () =>
-    findCommandErrors('make', ['-s', '-f', 'scripts/gl-host/Makefile', `-j${availableParallelism()}`]),
-  );
+  const isHostBuilt = await runCheck('The GL host builds', buildHost);
   if (!isHostBuilt) return false;
 
   rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });

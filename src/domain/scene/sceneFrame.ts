@@ -33,6 +33,9 @@ export interface SceneView {
   zoom: number;
 }
 
+/** The default cockpit picture spans from 12 degrees above the aircraft's axis to 41 below it. */
+export const COCKPIT_VIEW = { verticalFovDeg: 53, pitchDeg: -14.5 };
+
 type Range = [min: number, max: number];
 
 export const VIEW_LIMITS: Record<ViewMode, Record<'yawDeg' | 'pitchDeg' | 'zoom', Range>> = {

@@ -1,7 +1,12 @@
 import { Euler, MathUtils, Matrix4, PerspectiveCamera, Quaternion, Vector3 } from 'three';
 
 import { HORIZON_DISTANCE_M } from './scenePart';
-import { AIRCRAFT_GEOMETRY, type SceneFrame, type SceneView } from '../../domain/scene/sceneFrame';
+import {
+  AIRCRAFT_GEOMETRY,
+  COCKPIT_VIEW,
+  type SceneFrame,
+  type SceneView,
+} from '../../domain/scene/sceneFrame';
 
 const { degToRad, radToDeg } = MathUtils;
 
@@ -12,8 +17,7 @@ export const EYE_POSITION = new Vector3(
   -AIRCRAFT_GEOMETRY.eyeForwardM,
 );
 
-/** The default picture spans from 12 degrees above the horizon to 41 below it. */
-const COCKPIT_VIEW = { verticalFovDeg: 53, pitchDeg: -14.5, nearM: 0.05, farM: 10 };
+const COCKPIT_DEPTH_RANGE = { nearM: 0.05, farM: 10 };
 /** The default picture is from behind the left wing. */
 const ORBIT_VIEW = { verticalFovDeg: 40, yawDeg: 42, pitchDeg: -8, distanceM: 44, minHeightM: 1.2 };
 const ORBIT_TARGET = new Vector3(0, 4, -1);
@@ -38,7 +42,7 @@ export function createCameraRig(aspect: number): CameraRig {
   const aircraftMatrix = new Matrix4();
   const aircraftRotation = new Quaternion();
   const outsideCamera = new PerspectiveCamera(undefined, aspect, undefined, FAR_M);
-  const cockpitCamera = new PerspectiveCamera(undefined, aspect, undefined, COCKPIT_VIEW.farM);
+  const cockpitCamera = new PerspectiveCamera(undefined, aspect, undefined, COCKPIT_DEPTH_RANGE.farM);
   const euler = new Euler(0, 0, 0, 'YXZ');
   const offset = new Vector3();
 
@@ -55,7 +59,7 @@ export function createCameraRig(aspect: number): CameraRig {
     setLens(outsideCamera, fovDeg, MathUtils.clamp(position.y * 0.4, 1.5, 100));
     cockpitCamera.position.copy(position);
     cockpitCamera.quaternion.copy(quaternion);
-    setLens(cockpitCamera, fovDeg, COCKPIT_VIEW.nearM);
+    setLens(cockpitCamera, fovDeg, COCKPIT_DEPTH_RANGE.nearM);
   }
 
   function aimFromOrbit(view: SceneView, headingDeg: number): void {

@@ -42,6 +42,7 @@ export function createPapiLamp({ position, heightM, facingDeg }: PapiUnit, color
     intensity: 5,
     daylightFraction: 1,
     radiusM: 0.3,
+    glareRadiusM: 2,
     beam: createBeam(facingDeg, 50),
   };
 }

@@ -33,7 +33,12 @@ function createLampGeometry(lamps: Lamp[]): InstancedBufferGeometry {
 
   addAttribute('lampPosition', 3, (lamp) => lamp.position);
   addAttribute('lampColor', 3, (lamp) => LAMP_COLORS[lamp.color]);
-  addAttribute('lampOutput', 3, (lamp) => [lamp.intensity, lamp.daylightFraction, lamp.radiusM]);
+  addAttribute('lampOutput', 4, ({ intensity, daylightFraction, radiusM, glareRadiusM = radiusM }) => [
+    intensity,
+    daylightFraction,
+    radiusM,
+    glareRadiusM,
+  ]);
   addAttribute('lampBeam', 4, ({ beam }) =>
     beam ? [...beam.direction, Math.cos(convertToRadians(beam.halfAngleDeg))] : OMNIDIRECTIONAL_BEAM,
   );

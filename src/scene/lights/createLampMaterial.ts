@@ -19,7 +19,7 @@ varying float vHaloBrightness;
 const VERTEX_SHADER = /* glsl */ `
 attribute vec3 lampPosition;
 attribute vec3 lampColor;
-attribute vec3 lampOutput; // intensity, daylightFraction, radiusM
+attribute vec4 lampOutput; // intensity, daylightFraction, radiusM, glareRadiusM
 attribute vec4 lampBeam; // direction, cosine of halfAngleDeg
 attribute vec3 lampFlash; // periodS, offsetS, durationS
 attribute float lampLevel;
@@ -34,6 +34,7 @@ const float DEPTH_OFFSET_M = 0.6;
 const float FOG_HALO_RADIUS_M = 1.5;
 // The distance at which a lamp of intensity 1 has faded to half.
 const float RANGE_M = 900.0;
+const float GLARE_RADIUS_RAD = 0.0007;
 
 float getBrightness(vec3 toEye) {
   float alignment = dot(toEye, mat3(modelMatrix) * lampBeam.xyz);
@@ -49,7 +50,7 @@ void main() {
   float pixelsPerM = 0.5 * uViewportHeightPx * projectionMatrix[1][1] / distanceM;
 
   // A core below a pixel or so would flicker, so a distant lamp keeps its size and dims instead.
-  float lensRadiusPx = lampOutput.z * pixelsPerM;
+  float lensRadiusPx = clamp(GLARE_RADIUS_RAD * distanceM, lampOutput.z, lampOutput.w) * pixelsPerM;
   float coreRadiusPx = length(vec2(lensRadiusPx, max(0.95, 0.0015 * uViewportHeightPx)));
   float brightness = getBrightness(toEye / distanceM) * getLightTransmittance(distanceM);
   brightness *= pow(lensRadiusPx / coreRadiusPx, 0.6);

@@ -22,6 +22,8 @@ export interface Lamp {
   /** The fraction of `intensity` that shows by day in good visibility. */
   daylightFraction: number;
   radiusM: number;
+  /** A lamp with glare keeps its apparent size as it recedes, until it is drawn with this radius. */
+  glareRadiusM?: number;
   /** Without a beam, the lamp shows in every direction. */
   beam?: Beam;
   flash?: Flash;
