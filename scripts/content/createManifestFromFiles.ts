@@ -1,6 +1,7 @@
 import { getProcedureSummaries } from './getProcedureSummaries';
 import type { ContentFile, ContentFiles } from './readContent';
 import type { ContentManifest } from '../../src/domain/content/manifest';
+import { listAbbreviations } from '../../src/domain/glossary/abbreviations';
 
 function createListLoader<Data>(files: ContentFile<Data>[]): () => Data[] {
   return () => files.map(({ data }) => data);
@@ -9,6 +10,7 @@ function createListLoader<Data>(files: ContentFile<Data>[]): () => Data[] {
 /** Returns a manifest over the files as read, for scripts that cannot assume a current generated manifest. */
 export function createManifestFromFiles(content: ContentFiles): ContentManifest {
   const procedures = [...content.normalFiles, ...content.abnormalFiles].map(({ data }) => data);
+  const glossary = content.glossaryFiles.flatMap(({ data }) => data);
   return {
     ...getProcedureSummaries(content),
     contentVersion: content.contentVersion,
@@ -23,7 +25,8 @@ export function createManifestFromFiles(content: ContentFiles): ContentManifest 
     loadSightPositions: createListLoader(content.sightFiles),
     loadArticleSummaries: createListLoader(content.articleFiles),
     loadArticleBodies: () => Object.fromEntries(content.articleFiles.map(({ data }) => [data.id, data])),
-    loadGlossary: () => content.glossaryFiles.flatMap(({ data }) => data),
+    loadGlossary: () => glossary,
+    loadAbbreviations: () => listAbbreviations(glossary),
     loadQuestionTopics: createListLoader(content.questionFiles),
     loadSources: () => content.sources,
     loadPronunciations: () => content.pronunciations,

@@ -1,5 +1,6 @@
 import { getProcedureSummaries } from './getProcedureSummaries';
 import type { ContentFiles } from './readContent';
+import { listAbbreviations } from '../../src/domain/glossary/abbreviations';
 
 export const MANIFEST_PATH = 'src/content/manifest.generated.ts';
 
@@ -67,6 +68,7 @@ ${formatEntries(procedureLoaders)}
   loadGlossary: () => [
 ${formatEntries(content.glossaryFiles.map(({ filePath }) => `...${formatRequire(filePath)}`))}
   ],
+  loadAbbreviations: () => (${JSON.stringify(listAbbreviations(content.glossaryFiles.flatMap(({ data }) => data)))}),
   loadQuestionTopics: ${formatListLoader(content.questionFiles)},
   loadSources: () => ${formatRequire('sources.json')},
   loadPronunciations: () => ${formatRequire('pronunciations.json')},

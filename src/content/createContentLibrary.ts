@@ -16,6 +16,7 @@ import type { SightPosition } from '../domain/content/sightPosition';
 import { CALCULATORS, SCHEMATICS } from '../domain/content/tool';
 import type { Walkthrough } from '../domain/content/walkthrough';
 import { createFlightDeck, type FlightDeck } from '../domain/flightDeck/flightDeck';
+import { createAbbreviationSplitter, type AbbreviationSplitter } from '../domain/glossary/abbreviations';
 import { createMcdu, type Mcdu } from '../domain/mcdu/createMcdu';
 import { createPerformanceModel } from '../domain/performance/performanceModel';
 import type { WeightUnit } from '../domain/units/weight';
@@ -46,6 +47,7 @@ export interface ContentLibrary extends ManifestLists {
   getSightPositions: () => SightPosition[];
   getArticleSummaries: () => ArticleSummary[];
   getGlossary: () => GlossaryTerm[];
+  splitAbbreviations: AbbreviationSplitter;
   getQuestionTopics: () => QuestionTopic[];
   /** False for content that an update removed. */
   hasContent: (contentRef: ContentRef) => boolean;
@@ -76,6 +78,7 @@ export function createContentLibrary(manifest: ContentManifest): ContentLibrary 
   const getSightPositions = createLazyGetter(() => sortByOrder(manifest.loadSightPositions()));
   const getArticleSummaries = createLazyGetter(() => sortByOrder(manifest.loadArticleSummaries()));
   const getGlossary = createLazyGetter(manifest.loadGlossary);
+  const getSplitter = createLazyGetter(() => createAbbreviationSplitter(manifest.loadAbbreviations()));
   const getFlightDeck = createLazyGetter(() => createFlightDeck(manifest.loadPanels()));
   const getDisplayGuides = createLazyGetter(manifest.loadDisplayGuides);
   const getWalkthroughs = createLazyGetter(manifest.loadWalkthroughs);
@@ -127,6 +130,7 @@ export function createContentLibrary(manifest: ContentManifest): ContentLibrary 
     getSightPositions,
     getArticleSummaries,
     getGlossary,
+    splitAbbreviations: (text, seenTermIds) => getSplitter()(text, seenTermIds),
     getQuestionTopics: createLazyGetter(manifest.loadQuestionTopics),
     findSummary: (procedureId) => findById(summaries, procedureId),
     getProcedure(procedureId) {

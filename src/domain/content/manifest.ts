@@ -8,6 +8,7 @@ import type { QuestionTopic } from './question';
 import type { SightPosition } from './sightPosition';
 import type { Walkthrough } from './walkthrough';
 import type { Panel } from '../flightDeck/panel';
+import type { Abbreviations } from '../glossary/abbreviations';
 import type { NavigationDatabase } from '../navigation/navigationDatabase';
 
 export interface Phase {
@@ -59,6 +60,8 @@ export interface ContentManifest {
   /** Keyed by article id. */
   loadArticleBodies: () => Record<string, ArticleBody>;
   loadGlossary: () => GlossaryTerm[];
+  /** The glossary's spellings without its definitions. */
+  loadAbbreviations: () => Abbreviations;
   loadQuestionTopics: () => QuestionTopic[];
   loadSources: () => Source[];
   loadPronunciations: () => Record<string, string>;
