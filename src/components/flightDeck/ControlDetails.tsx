@@ -13,6 +13,7 @@ import { ListRow } from '../../ui/ListRow';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Text } from '../../ui/Text';
 import { RADIUS, SPACING } from '../../ui/tokens';
+import { GlossaryText } from '../glossary/GlossaryText';
 import { useOpenContent } from '../useOpenContent';
 
 interface ControlDetailsProps {
@@ -76,8 +77,8 @@ export function ControlDetails({
   const openContent = useOpenContent();
   return (
     <>
-      <Text>{description}</Text>
-      <Text color="textSecondary">{usage}</Text>
+      <GlossaryText>{description}</GlossaryText>
+      <GlossaryText color="textSecondary">{usage}</GlossaryText>
       {displayId && (
         <ListCard>
           <ListRow

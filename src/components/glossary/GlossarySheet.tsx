@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 
 import { TermDefinition } from './TermDefinition';
+import type { ContentRef } from '../../domain/content/contentRef';
 import { useAppContext } from '../../state/hooks';
 import { Sheet } from '../../ui/Sheet';
-import { useOpenContent } from '../useOpenContent';
 
 interface GlossarySheetProps {
   termId: string;
+  onLinkPress: (contentRef: ContentRef) => void;
   onClose: () => void;
 }
 
-export function GlossarySheet({ termId, onClose }: GlossarySheetProps): ReactElement {
-  const openContent = useOpenContent();
+export function GlossarySheet({ termId, onLinkPress, onClose }: GlossarySheetProps): ReactElement {
   const term = useAppContext()
     .content.getGlossary()
     .find(({ id }) => id === termId);
@@ -22,7 +22,7 @@ export function GlossarySheet({ termId, onClose }: GlossarySheetProps): ReactEle
         term={term}
         onLinkPress={(contentRef) => {
           onClose();
-          openContent(contentRef);
+          onLinkPress(contentRef);
         }}
       />
     </Sheet>

@@ -4,6 +4,7 @@ import { StyleSheet, Text as NativeText } from 'react-native';
 import { GlossarySheet } from './GlossarySheet';
 import { useAppContext } from '../../state/hooks';
 import { Text, type TextProps } from '../../ui/Text';
+import { useOpenContent } from '../useOpenContent';
 
 interface GlossaryTextProps extends TextProps {
   children: string;
@@ -15,6 +16,7 @@ interface GlossaryTextProps extends TextProps {
  */
 export function GlossaryText({ children, ...props }: GlossaryTextProps): ReactElement {
   const { content } = useAppContext();
+  const openContent = useOpenContent();
   const [openTermId, setOpenTermId] = useState<string>();
   return (
     <>
@@ -29,7 +31,13 @@ export function GlossaryText({ children, ...props }: GlossaryTextProps): ReactEl
           ),
         )}
       </Text>
-      {openTermId && <GlossarySheet termId={openTermId} onClose={() => setOpenTermId(undefined)} />}
+      {openTermId && (
+        <GlossarySheet
+          termId={openTermId}
+          onLinkPress={openContent}
+          onClose={() => setOpenTermId(undefined)}
+        />
+      )}
     </>
   );
 }

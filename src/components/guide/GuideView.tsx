@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CalloutList, type GuideCallout } from './CalloutList';
 import type { ContentRef } from '../../domain/content/contentRef';
 import { layOutCallouts } from '../../domain/geometry/calloutLayout';
 import { findNearestRectIndex, type Point, type Rect } from '../../domain/geometry/rect';
@@ -14,8 +15,8 @@ import { StepperButtons } from '../../ui/StepperButtons';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
 import { BookmarkButton } from '../BookmarkButton';
+import { GlossaryText } from '../glossary/GlossaryText';
 import { ScreenHeader } from '../ScreenHeader';
-import { CalloutList, type GuideCallout } from './CalloutList';
 
 const TAP_TOLERANCE_PX = 22;
 
@@ -128,7 +129,11 @@ export function GuideView(props: GuideViewProps): ReactElement {
                   {selectedCallout.title}
                 </Text>
               </View>
-              {renderDetails ? renderDetails(selectedCallout.id) : <Text>{selectedCallout.text}</Text>}
+              {renderDetails ? (
+                renderDetails(selectedCallout.id)
+              ) : (
+                <GlossaryText>{selectedCallout.text}</GlossaryText>
+              )}
             </>
           ) : (
             <>

@@ -1,6 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { GlossaryText } from '../../components/glossary/GlossaryText';
 import type { WalkthroughStep } from '../../domain/content/walkthrough';
 import { getKeyLegend } from '../../domain/mcdu/keyNames';
 import { Icon } from '../../ui/Icon';
@@ -34,7 +35,7 @@ export function StepCard({ step: { title, explanation, keys } }: { step: Walkthr
           </Fragment>
         ))}
       </View>
-      <Text color="textSecondary">{explanation}</Text>
+      <GlossaryText color="textSecondary">{explanation}</GlossaryText>
     </ScrollView>
   );
 }

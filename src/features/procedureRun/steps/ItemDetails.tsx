@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { GlossaryText } from '../../../components/glossary/GlossaryText';
 import { getContentRefKey } from '../../../domain/content/contentRef';
 import { getProcedureRef, type CrewRole, type ItemStep } from '../../../domain/content/procedure';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
@@ -43,9 +44,9 @@ export function ItemDetails({ item, isResponseHidden, style }: ItemDetailsProps)
   return (
     <View style={[{ gap: SPACING.sm }, style]}>
       {item.timerSeconds !== undefined && <Countdown task={item} />}
-      <Text color="textSecondary">
+      <GlossaryText color="textSecondary">
         {isResponseHidden ? 'Say the response, then reveal it.' : item.explanation}
-      </Text>
+      </GlossaryText>
       {noteText && !isResponseHidden && (
         <Text variant="caption" numberOfLines={3}>
           Your note: {noteText}
