@@ -5,14 +5,16 @@ import { browserGraphics } from './browserGraphics';
 import { BrowserHtmlView } from './BrowserHtmlView';
 import { browserSpeech } from './browserSpeech';
 import { openBrowserConnection } from './openBrowserConnection';
-import { createNativeServices } from '../src/platform/createNativeServices';
+import { createBaseServices } from '../src/platform/createBaseServices';
 import { openExpoConnection } from '../src/platform/expoDatabase';
 import type { Services } from '../src/services/services';
 
 /** The production adapters, except those that cannot run in the browser or in Expo Go. */
-export function createDevServices(): Services {
-  const services = createNativeServices();
+export function createDevServices(fakes: Pick<Services, 'billing' | 'controller'>): Services {
+  const services = { ...createBaseServices(), ...fakes };
   if (Platform.OS === 'web') {
+    // Safari has no idle callbacks.
+    window.requestIdleCallback ??= (callback) => window.setTimeout(callback);
     return {
       ...services,
       openSqliteConnection: openBrowserConnection,

@@ -1,25 +1,8 @@
-import { randomUUID } from 'expo-crypto';
-
-import { appStateLifecycle } from './appStateLifecycle';
-import { excludeDirectoryFromBackup } from './backupExclusion';
-import { openExpoConnection } from './expoDatabase';
-import { createExpoDisplay } from './expoDisplay';
-import { expoGraphics } from './expoGraphics';
-import { expoHaptics } from './expoHaptics';
-import { expoSpeech } from './expoSpeech';
-import { NativeHtmlView } from './NativeHtmlView';
+import { expoBilling } from './billing/expoBilling';
+import { createBaseServices } from './createBaseServices';
+import { nativeController } from './nativeController';
 import type { Services } from '../services/services';
 
 export function createNativeServices(): Services {
-  return {
-    openSqliteConnection: () => openExpoConnection(excludeDirectoryFromBackup),
-    speech: expoSpeech,
-    haptics: expoHaptics,
-    display: createExpoDisplay(),
-    graphics: expoGraphics,
-    HtmlView: NativeHtmlView,
-    lifecycle: appStateLifecycle,
-    getTimeMs: () => Date.now(),
-    createId: () => randomUUID(),
-  };
+  return { ...createBaseServices(), billing: expoBilling, controller: nativeController };
 }

@@ -1,6 +1,8 @@
 import type { Dialect } from 'kysely';
 import type { ComponentType } from 'react';
 
+import type { BillingService } from './billing';
+import type { ControllerService } from './controller';
 import type { GraphicsService } from './graphics';
 import type { HtmlViewProps } from './htmlView';
 import type { Voice } from '../domain/speech/voice';
@@ -45,6 +47,8 @@ export interface DisplayService {
 export interface LifecycleService {
   /** Calls `listener` each time the app enters or leaves the foreground. Returns the function that unsubscribes. */
   subscribeToActivity: (listener: (isActive: boolean) => void) => () => void;
+  /** Calls `task` once the launch is over and the JavaScript thread is idle. Returns the function that cancels it. */
+  runWhenIdle: (task: () => void) => () => void;
 }
 
 /** Everything that the app needs from the device. An entry point constructs it and passes it to `App`. */
@@ -56,6 +60,8 @@ export interface Services {
   graphics: GraphicsService;
   HtmlView: ComponentType<HtmlViewProps>;
   lifecycle: LifecycleService;
+  billing: BillingService;
+  controller: ControllerService;
   getTimeMs: () => number;
   createId: () => string;
 }

@@ -1,4 +1,4 @@
-import type { StoreApi } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createNoticeStore, type NoticeState } from './createNoticeStore';
 import { createUserActions, type UserActions } from './createUserActions';
@@ -20,6 +20,8 @@ export interface AppContext {
   playHaptic: HapticsService['play'];
   voiceStore: StoreApi<VoiceState>;
   noticeStore: StoreApi<NoticeState>;
+  /** A dismissed "Pro feature" banner stays hidden until the next launch. */
+  proBannerStore: StoreApi<{ isDismissed: boolean }>;
 }
 
 export async function createAppContext(services: Services, manifest: ContentManifest): Promise<AppContext> {
@@ -43,5 +45,6 @@ export async function createAppContext(services: Services, manifest: ContentMani
     },
     voiceStore: createVoiceStore(services.speech),
     noticeStore,
+    proBannerStore: createStore(() => ({ isDismissed: false })),
   };
 }

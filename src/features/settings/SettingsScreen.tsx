@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { DISCLAIMER_SUMMARY } from '../../components/disclaimerText';
+import { ProSettings } from '../../components/pro/ProSettings';
 import { ReadAloudSettings } from '../../components/ReadAloudSettings';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SettingSelector, SettingSwitch } from '../../components/SettingControl';
@@ -88,6 +89,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           />
           <ResetProgressRow />
         </ListCard>
+        <SectionTitle title="Pro" />
+        <ProSettings />
         <SectionTitle title="About" />
         <ListCard>
           <ListRow

@@ -1,0 +1,54 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { PURCHASE_MESSAGES, type PurchaseMessage } from './purchaseMessages';
+import type { PurchaseOutcome } from '../../state/createPurchaseStore';
+import { Icon } from '../../ui/Icon';
+import { layout } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+import { RADIUS, SPACING, type ColorToken } from '../../ui/tokens';
+
+const TONE_COLORS: Record<PurchaseMessage['tone'], { color: ColorToken; fill: ColorToken }> = {
+  neutral: { color: 'text', fill: 'surfaceRaised' },
+  progress: { color: 'accent', fill: 'accentTint' },
+  success: { color: 'success', fill: 'successTint' },
+  error: { color: 'warning', fill: 'warningTint' },
+};
+
+interface PurchaseNoticeProps {
+  outcome: PurchaseOutcome;
+  storeMessage: string | undefined;
+}
+
+export function PurchaseNotice({ outcome, storeMessage }: PurchaseNoticeProps): ReactElement {
+  const { colors } = useTheme();
+  const { icon, tone, title, text: defaultText } = PURCHASE_MESSAGES[outcome];
+  const { color, fill } = TONE_COLORS[tone];
+  const text = outcome === 'unknown' && storeMessage ? storeMessage : defaultText;
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(`${title}. ${text}`), [title, text]);
+
+  return (
+    <View accessible role="alert" style={[styles.notice, { backgroundColor: colors[fill] }]}>
+      <Icon name={icon} color={color} />
+      <View style={layout.fill}>
+        <Text variant="control" color={color}>
+          {title}
+        </Text>
+        <Text variant="caption">{text}</Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.lg,
+  },
+});
