@@ -1,3 +1,4 @@
+import { createStudyCatalog } from './createStudyCatalog';
 import type { Approach } from '../domain/content/approach';
 import type { ArticleSummary } from '../domain/content/article';
 import type { ContentRef } from '../domain/content/contentRef';
@@ -11,14 +12,16 @@ import {
 } from '../domain/content/limit';
 import type { ContentManifest, ProcedureSummary } from '../domain/content/manifest';
 import { flattenSteps, type Procedure } from '../domain/content/procedure';
-import type { QuestionTopic } from '../domain/content/question';
+import type { Question, QuestionTopic } from '../domain/content/question';
 import type { SightPosition } from '../domain/content/sightPosition';
 import { CALCULATORS, SCHEMATICS } from '../domain/content/tool';
 import type { Walkthrough } from '../domain/content/walkthrough';
 import { createFlightDeck, type FlightDeck } from '../domain/flightDeck/flightDeck';
+import type { Panel } from '../domain/flightDeck/panel';
 import { createAbbreviationSplitter, type AbbreviationSplitter } from '../domain/glossary/abbreviations';
 import { createMcdu, type Mcdu } from '../domain/mcdu/createMcdu';
 import { createPerformanceModel } from '../domain/performance/performanceModel';
+import type { StudyCatalog } from '../domain/review/studyItem';
 import type { WeightUnit } from '../domain/units/weight';
 
 type ManifestLists = Pick<
@@ -37,6 +40,7 @@ export interface ContentLibrary extends ManifestLists {
   /** Returns undefined for an id that a content update removed. Loads no body. */
   findSummary: (procedureId: string) => ProcedureSummary | undefined;
   getProcedure: (procedureId: string) => Procedure;
+  getPanels: () => Panel[];
   getFlightDeck: () => FlightDeck;
   getDisplayGuides: () => DisplayGuide[];
   getWalkthroughs: () => Walkthrough[];
@@ -49,6 +53,9 @@ export interface ContentLibrary extends ManifestLists {
   getGlossary: () => GlossaryTerm[];
   splitAbbreviations: AbbreviationSplitter;
   getQuestionTopics: () => QuestionTopic[];
+  /** Returns undefined for a question that a content update removed. */
+  findQuestion: (questionId: string) => Question | undefined;
+  getStudyCatalog: () => StudyCatalog;
   /** False for content that an update removed. */
   hasContent: (contentRef: ContentRef) => boolean;
   /** Replaces the limit references in a text or JSON value. */
@@ -78,8 +85,18 @@ export function createContentLibrary(manifest: ContentManifest): ContentLibrary 
   const getSightPositions = createLazyGetter(() => sortByOrder(manifest.loadSightPositions()));
   const getArticleSummaries = createLazyGetter(() => sortByOrder(manifest.loadArticleSummaries()));
   const getGlossary = createLazyGetter(manifest.loadGlossary);
+  const getPanels = createLazyGetter(manifest.loadPanels);
+  const getFlightDeck = createLazyGetter(() => createFlightDeck(getPanels()));
   const getSplitter = createLazyGetter(() => createAbbreviationSplitter(manifest.loadAbbreviations()));
-  const getFlightDeck = createLazyGetter(() => createFlightDeck(manifest.loadPanels()));
+  const getQuestionTopics = createLazyGetter(manifest.loadQuestionTopics);
+  const getQuestionsById = createLazyGetter(
+    () =>
+      new Map(
+        getQuestionTopics()
+          .flatMap((topic) => topic.questions)
+          .map((question) => [question.id, question]),
+      ),
+  );
   const getDisplayGuides = createLazyGetter(manifest.loadDisplayGuides);
   const getWalkthroughs = createLazyGetter(manifest.loadWalkthroughs);
   const getApproaches = createLazyGetter(manifest.loadApproaches);
@@ -96,7 +113,7 @@ export function createContentLibrary(manifest: ContentManifest): ContentLibrary 
         return loadProcedure && flattenSteps(loadProcedure().steps);
       }
       case 'panel':
-        return findById(getFlightDeck().panels, id)?.controls;
+        return findById(getPanels(), id)?.controls;
       case 'display':
         return findById(getDisplayGuides(), id)?.callouts;
       case 'walkthrough':
@@ -118,8 +135,10 @@ export function createContentLibrary(manifest: ContentManifest): ContentLibrary 
     }
   }
 
-  return {
+  const library: ContentLibrary = {
     ...manifest,
+    getPanels,
+    getStudyCatalog: createLazyGetter(() => createStudyCatalog(library)),
     getFlightDeck,
     getDisplayGuides,
     getWalkthroughs,
@@ -131,7 +150,8 @@ export function createContentLibrary(manifest: ContentManifest): ContentLibrary 
     getArticleSummaries,
     getGlossary,
     splitAbbreviations: (text, seenTermIds) => getSplitter()(text, seenTermIds),
-    getQuestionTopics: createLazyGetter(manifest.loadQuestionTopics),
+    getQuestionTopics,
+    findQuestion: (questionId) => getQuestionsById().get(questionId),
     findSummary: (procedureId) => findById(summaries, procedureId),
     getProcedure(procedureId) {
       const loadProcedure = manifest.procedureLoaders[procedureId];
@@ -147,4 +167,5 @@ export function createContentLibrary(manifest: ContentManifest): ContentLibrary 
     },
     resolveLimits: (content, weightUnit) => resolveLimitReferences(content, getLimit, weightUnit),
   };
+  return library;
 }

@@ -1,48 +1,56 @@
-import { convertRowToResult, convertRowToRun, nestContentRef } from './rowConverters';
+import { formatJsonBoolean, formatJsonObject, formatRecordQuery, readJson } from './jsonQuery';
 import type { Database } from './schema';
-import { getContentRefKey, type ContentRef } from '../domain/content/contentRef';
 import { parseSettings } from '../domain/userData/settings';
-import type { UserData } from '../domain/userData/userData';
+import type { DeferredKey, UserData } from '../domain/userData/userData';
 
-/** Returns undefined for invalid JSON, so that only that setting takes its default. */
-function parseSettingValue(json: string): unknown {
-  try {
-    return JSON.parse(json);
-  } catch {
-    return undefined;
-  }
-}
+type StoredData = Omit<UserData, DeferredKey | 'settings'> & { settings: Record<string, unknown> };
 
-function indexByContentRef<Entry extends { contentRef: ContentRef }>(
-  entries: Entry[],
-): Record<string, Entry> {
-  return Object.fromEntries(entries.map((entry) => [getContentRefKey(entry.contentRef), entry]));
-}
+const contentRef = formatJsonObject(['itemId'], { kind: 'contentKind', id: 'contentId' });
+/** As `getContentRefKey` formats it. */
+const contentRefKey = `contentKind || '/' || contentId || '/' || ifnull(itemId, '')`;
 
+const LAUNCH_QUERIES = {
+  // A value that is not JSON is left out, so that only that setting takes its default.
+  settings: formatRecordQuery('settings WHERE json_valid(value)', 'key', 'json(value)'),
+  flightData: formatRecordQuery('flightData', 'key', 'value'),
+  entitlement: `SELECT ${formatJsonObject(['source', 'verifiedAt'], { pro: formatJsonBoolean('pro') })} FROM entitlement`,
+  runs: formatRecordQuery(
+    'checklistRuns',
+    'checklistId',
+    formatJsonObject(['id', 'checklistId', 'status', 'updatedAt'], {
+      tickedItemIds: 'json(tickedItemIds)',
+      skippedStepIds: 'json(skippedStepIds)',
+      branchSelections: 'json(branchSelections)',
+    }),
+  ),
+  bookmarks: formatRecordQuery(
+    'bookmarks',
+    contentRefKey,
+    formatJsonObject(['id', 'contentTitle', 'createdAt'], { contentRef }),
+  ),
+  notes: formatRecordQuery(
+    'notes',
+    contentRefKey,
+    formatJsonObject(['id', 'contentTitle', 'itemTitle', 'text', 'updatedAt'], { contentRef }),
+  ),
+  practiceResults: formatRecordQuery(
+    'practiceResults',
+    'id',
+    formatJsonObject(['id', 'durationMs', 'stepCount', 'finishedAt'], {
+      contentRef,
+      isGuided: formatJsonBoolean('isGuided'),
+      errorRefs: 'json(errorRefs)',
+    }),
+  ),
+  launchDueCounts: formatRecordQuery(
+    '(SELECT dueDay, count(*) AS cardCount FROM reviewCards WHERE isRetired = 0 GROUP BY dueDay)',
+    'dueDay',
+    'cardCount',
+  ),
+};
+
+/** Reads everything but the deferred parts. */
 export async function loadUserData(database: Database): Promise<UserData> {
-  const settingRows = await database.readTable('settings');
-  const flightDataRows = await database.readTable('flightData');
-  const [entitlementRow] = await database.readTable('entitlement');
-  const runRows = await database.readTable('checklistRuns');
-  const bookmarkRows = await database.readTable('bookmarks');
-  const noteRows = await database.readTable('notes');
-  const resultRows = await database.readTable('practiceResults');
-
-  return {
-    settings: parseSettings(
-      Object.fromEntries(settingRows.map((row) => [row.key, parseSettingValue(row.value)])),
-    ),
-    flightData: Object.fromEntries(flightDataRows.map((row) => [row.key, row.value])),
-    entitlement: entitlementRow
-      ? {
-          pro: entitlementRow.pro === 1,
-          source: entitlementRow.source,
-          verifiedAt: entitlementRow.verifiedAt,
-        }
-      : null,
-    runs: Object.fromEntries(runRows.map((row) => [row.checklistId, convertRowToRun(row)])),
-    bookmarks: indexByContentRef(bookmarkRows.map(nestContentRef)),
-    notes: indexByContentRef(noteRows.map(nestContentRef)),
-    practiceResults: Object.fromEntries(resultRows.map((row) => [row.id, convertRowToResult(row)])),
-  };
+  const storedData = await readJson<StoredData>(database, LAUNCH_QUERIES);
+  return { ...storedData, settings: parseSettings(storedData.settings), review: null, quiz: null };
 }

@@ -54,5 +54,39 @@ export const MIGRATIONS: Migration[] = [
       source TEXT NOT NULL CHECK (source IN ('store', 'restore')),
       verifiedAt TEXT NOT NULL
     ) STRICT`,
+    `CREATE TABLE quizSession (
+      id INTEGER PRIMARY KEY CHECK (id = 1),
+      session TEXT NOT NULL CHECK (json_type(session) = 'object')
+    ) STRICT`,
+    `CREATE TABLE quizAttempts (
+      id TEXT PRIMARY KEY,
+      category TEXT NOT NULL,
+      title TEXT NOT NULL,
+      isExam INTEGER NOT NULL CHECK (isExam IN (0, 1)),
+      total INTEGER NOT NULL CHECK (total > 0),
+      correct INTEGER NOT NULL CHECK (correct BETWEEN 0 AND total),
+      misses TEXT NOT NULL CHECK (json_type(misses) = 'array'),
+      finishedAt TEXT NOT NULL
+    ) STRICT`,
+    `CREATE TABLE reviewCards (
+      key TEXT PRIMARY KEY,
+      stability REAL NOT NULL CHECK (stability >= 0.001),
+      difficulty REAL NOT NULL CHECK (difficulty BETWEEN 1 AND 10),
+      firstReviewDay INTEGER NOT NULL,
+      lastReviewDay INTEGER NOT NULL,
+      lastGrade TEXT NOT NULL CHECK (lastGrade IN ('again', 'hard', 'good')),
+      reviewCount INTEGER NOT NULL,
+      dueDay INTEGER NOT NULL,
+      isRetired INTEGER NOT NULL CHECK (isRetired IN (0, 1))
+    ) STRICT`,
+    `CREATE INDEX reviewCardsByDueDay ON reviewCards (isRetired, dueDay)`,
+    `CREATE TABLE reviewLogs (
+      cardKey TEXT NOT NULL,
+      reviewNumber INTEGER NOT NULL,
+      day INTEGER NOT NULL,
+      grade TEXT NOT NULL CHECK (grade IN ('again', 'hard', 'good')),
+      PRIMARY KEY (cardKey, reviewNumber)
+    ) STRICT, WITHOUT ROWID`,
+    `CREATE INDEX reviewLogsByDay ON reviewLogs (day)`,
   ],
 ];

@@ -9,7 +9,7 @@ export class NewerSchemaError extends Error {}
 function createDatabase(connection: SqliteConnection): Database {
   let kysely: Kysely<Schema> | undefined;
   return {
-    readTable: (tableName) => connection.getRows(`SELECT * FROM ${tableName}`),
+    getRows: connection.getRows,
     getKysely: () => (kysely ??= new Kysely({ dialect: connection.createDialect() })),
   };
 }

@@ -12,15 +12,6 @@ export function convertRunToRow(run: ChecklistRun): ChecklistRunRow {
   };
 }
 
-export function convertRowToRun(row: ChecklistRunRow): ChecklistRun {
-  return {
-    ...row,
-    tickedItemIds: JSON.parse(row.tickedItemIds),
-    skippedStepIds: JSON.parse(row.skippedStepIds),
-    branchSelections: JSON.parse(row.branchSelections),
-  };
-}
-
 /** Replaces the `contentRef` of a record by its three columns. */
 export function flattenContentRef<Fields extends { contentRef: ContentRef }>({
   contentRef,
@@ -29,23 +20,10 @@ export function flattenContentRef<Fields extends { contentRef: ContentRef }>({
   return { ...fields, contentKind: contentRef.kind, contentId: contentRef.id, itemId: contentRef.itemId };
 }
 
-export function nestContentRef<Row extends ContentRefColumns>({
-  contentKind,
-  contentId,
-  itemId,
-  ...fields
-}: Row): Omit<Row, keyof ContentRefColumns> & { contentRef: ContentRef } {
-  return { ...fields, contentRef: { kind: contentKind, id: contentId, itemId } };
-}
-
 export function convertResultToRow(result: PracticeResult): PracticeResultRow {
   return {
     ...flattenContentRef(result),
     isGuided: Number(result.isGuided),
     errorRefs: JSON.stringify(result.errorRefs),
   };
-}
-
-export function convertRowToResult(row: PracticeResultRow): PracticeResult {
-  return { ...nestContentRef(row), isGuided: row.isGuided === 1, errorRefs: JSON.parse(row.errorRefs) };
 }

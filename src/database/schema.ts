@@ -2,6 +2,9 @@ import type { Kysely } from 'kysely';
 
 import type { RunStatus } from '../domain/checklist/run';
 import type { ContentKind } from '../domain/content/contentRef';
+import type { QuizAttempt } from '../domain/quiz/quiz';
+import type { ReviewCard, ReviewGrade } from '../domain/review/reviewCard';
+import type { SqliteConnection } from '../services/services';
 
 export interface KeyValueRow {
   key: string;
@@ -58,6 +61,24 @@ export interface EntitlementRow {
   verifiedAt: string;
 }
 
+export interface QuizAttemptRow extends Omit<QuizAttempt, 'isExam' | 'misses'> {
+  isExam: number;
+  /** JSON. */
+  misses: string;
+}
+
+export interface ReviewCardRow extends Omit<ReviewCard, 'isRetired'> {
+  isRetired: number;
+}
+
+export interface ReviewLogRow {
+  cardKey: string;
+  /** The card's `reviewCount` after this review. */
+  reviewNumber: number;
+  day: number;
+  grade: ReviewGrade;
+}
+
 export interface Schema {
   /** Each value is JSON. */
   settings: KeyValueRow;
@@ -67,11 +88,16 @@ export interface Schema {
   bookmarks: BookmarkRow;
   notes: NoteRow;
   practiceResults: PracticeResultRow;
+  /** `session` is JSON. */
+  quizSession: { id: 1; session: string };
+  quizAttempts: QuizAttemptRow;
+  reviewCards: ReviewCardRow;
+  reviewLogs: ReviewLogRow;
 }
 
 export interface Database {
-  /** Bypasses Kysely, whose 200 modules would add a tenth to the startup time. */
-  readTable: <TableName extends keyof Schema>(tableName: TableName) => Promise<Schema[TableName][]>;
+  /** Runs a query without Kysely, whose 200 modules would add a tenth to the startup time. */
+  getRows: SqliteConnection['getRows'];
   /** Loads Kysely at the first migration or write. */
   getKysely: () => Kysely<Schema>;
 }

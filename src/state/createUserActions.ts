@@ -1,3 +1,4 @@
+import { createStudyActions, type StudyActions } from './createStudyActions';
 import type { UserDataStore } from './createUserDataStore';
 import type { ContentLibrary } from '../content/createContentLibrary';
 import type { RunProgress } from '../domain/checklist/run';
@@ -10,29 +11,34 @@ import type { Entitlement, UserData, WriteStamp } from '../domain/userData/userD
 import type { Services } from '../services/services';
 
 /** Each action is one transaction, and resolves to whether it was saved. */
-export interface UserActions {
+export interface UserActions extends StudyActions {
   updateSettings: (changes: Partial<Settings>) => Promise<boolean>;
   updateRun: (procedure: Procedure, update: (progress: RunProgress) => RunProgress) => Promise<boolean>;
   resetRun: (procedureId: string) => Promise<boolean>;
   saveFlightData: (flightData: FlightData) => Promise<boolean>;
   startNewFlight: () => Promise<boolean>;
-  resetAllProgress: () => Promise<boolean>;
+
   addBookmark: (input: updates.BookmarkInput) => Promise<boolean>;
   deleteBookmark: (contentRef: ContentRef) => Promise<boolean>;
   saveNote: (input: updates.NoteInput) => Promise<boolean>;
   deleteNote: (contentRef: ContentRef) => Promise<boolean>;
   saveEntitlement: (entitlement: Omit<Entitlement, 'verifiedAt'>) => Promise<boolean>;
-  addPracticeResult: (input: updates.PracticeResultInput) => Promise<boolean>;
 }
 
 export function createUserActions(
-  { commit }: UserDataStore,
+  store: UserDataStore,
   content: ContentLibrary,
   { createId, getTimeMs }: Services,
 ): UserActions {
+  const { commit } = store;
+  const createStamp = (): WriteStamp => ({
+    newId: createId(),
+    timestamp: new Date(getTimeMs()).toISOString(),
+  });
+
   // The stamp is created once, outside the update, so that the update stays pure.
   function commitWithStamp(update: (data: UserData, stamp: WriteStamp) => UserData): Promise<boolean> {
-    const stamp = { newId: createId(), timestamp: new Date(getTimeMs()).toISOString() };
+    const stamp = createStamp();
     return commit((data) => update(data, stamp));
   }
 
@@ -42,16 +48,14 @@ export function createUserActions(
   }
 
   return {
+    ...createStudyActions(store, content, createStamp),
     updateSettings: (changes) => commit((data) => updates.updateSettings(data, changes)),
     updateRun: (procedure, update) =>
       commitWithStamp((data, stamp) => updates.updateRun(data, procedure, update, stamp)),
     resetRun: (procedureId) => commit((data) => updates.deleteRuns(data, [procedureId])),
     saveFlightData: (flightData) => commit((data) => ({ ...data, flightData })),
     startNewFlight,
-    resetAllProgress: () =>
-      commit((data) =>
-        updates.updateSettings({ ...data, runs: {}, practiceResults: {} }, { lastRunId: null }),
-      ),
+
     addBookmark: (input) => commitWithStamp((data, stamp) => updates.addBookmark(data, input, stamp)),
     deleteBookmark: (contentRef) => commit((data) => updates.deleteBookmark(data, contentRef)),
     saveNote: (input) => commitWithStamp((data, stamp) => updates.saveNote(data, input, stamp)),
@@ -61,7 +65,5 @@ export function createUserActions(
         ...data,
         entitlement: { ...entitlement, verifiedAt: timestamp },
       })),
-    addPracticeResult: (input) =>
-      commitWithStamp((data, stamp) => updates.addPracticeResult(data, input, stamp)),
   };
 }

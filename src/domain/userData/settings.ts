@@ -34,6 +34,8 @@ export interface Settings {
   sceneStartId: string | null;
   /** Null until the user chooses. */
   sceneQuality: SceneQuality | null;
+  /** A `CalendarDay`. */
+  examDay: number | null;
   disclaimerAcceptedVersion: number;
   lastRunId: string | null;
 }
@@ -55,6 +57,7 @@ export const DEFAULT_SETTINGS: Settings = {
   sceneWeather: 'clear',
   sceneStartId: null,
   sceneQuality: null,
+  examDay: null,
   disclaimerAcceptedVersion: 0,
   lastRunId: null,
 };
@@ -86,6 +89,7 @@ const VALIDATORS: Record<keyof Settings, Validator> = {
   sceneWeather: createEnumValidator(WEATHERS),
   sceneStartId: isNullableString,
   sceneQuality: createEnumValidator(SCENE_QUALITIES),
+  examDay: (value) => value === null || Number.isInteger(value),
   disclaimerAcceptedVersion: Number.isInteger,
   lastRunId: isNullableString,
 };

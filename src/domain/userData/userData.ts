@@ -3,6 +3,9 @@ import type { ChecklistRun } from '../checklist/run';
 import type { ContentRef } from '../content/contentRef';
 import type { FlightData } from '../flightData/flightData';
 import type { PracticeResult } from '../practice/practiceResult';
+import type { QuizData } from '../quiz/quiz';
+import type { ReviewData } from '../review/reviewCard';
+import type { CalendarDay } from '../units/calendarDay';
 
 /** `contentTitle` is stored so that the record stays readable after its content is removed. */
 export interface Bookmark {
@@ -42,7 +45,19 @@ export interface UserData {
   notes: Record<string, Note>;
   /** Keyed by id. */
   practiceResults: Record<string, PracticeResult>;
+  /** The number of review cards that fall due on each day, as stored at launch. It is outdated once `review` is loaded. */
+  launchDueCounts: Record<CalendarDay, number>;
+  /** Null until it is loaded. */
+  review: ReviewData | null;
+  /** Null until it is loaded. */
+  quiz: QuizData | null;
 }
+
+/** The parts that grow with study, and are therefore not read at launch. */
+export type DeferredKey = 'review' | 'quiz';
+export type LoadedUserData<Key extends DeferredKey> = UserData & {
+  [Name in Key]: NonNullable<UserData[Name]>;
+};
 
 /** The id and ISO 8601 time that an update gives to the record it writes. */
 export interface WriteStamp {

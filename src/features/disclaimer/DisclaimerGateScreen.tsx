@@ -9,15 +9,11 @@ import { Screen, ScreenScrollView } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 
 export function DisclaimerGateScreen(): ReactElement {
-  const { actions, content } = useAppContext();
+  const { actions } = useAppContext();
   const isFirstLaunch = useSetting('disclaimerAcceptedVersion') === 0;
   const footer = (
     <BottomBar>
-      <Button
-        label="Accept"
-        icon="check"
-        onPress={() => actions.updateSettings({ disclaimerAcceptedVersion: content.contentVersion })}
-      />
+      <Button label="Accept" icon="check" onPress={actions.acceptDisclaimer} />
     </BottomBar>
   );
   return (

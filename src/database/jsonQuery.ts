@@ -1,0 +1,30 @@
+// SQLite builds each collection as JSON on its own thread, so JavaScript parses one string instead of
+// converting every row. The arguments of these functions are SQL that the app wrote, never user data.
+import type { Database } from './schema';
+
+/** Returns the SQL of a JSON object with the named `columns`, and `expressions` by property name. */
+export function formatJsonObject(columns: string[], expressions: Record<string, string> = {}): string {
+  const entries = [...columns.map((column) => [column, column]), ...Object.entries(expressions)];
+  return `json_object(${entries.map(([name, expression]) => `'${name}', ${expression}`).join(', ')})`;
+}
+
+export function formatJsonBoolean(column: string): string {
+  return `json(iif(${column}, 'true', 'false'))`;
+}
+
+/** Returns a query for one JSON object with a property for each row of `source`. */
+export function formatRecordQuery(source: string, key: string, value: string): string {
+  return `SELECT json_group_object(${key}, ${value}) FROM ${source}`;
+}
+
+/** Runs `queries` as one statement and parses the JSON value of each. A query without a row gives null. */
+export async function readJson<Result>(
+  database: Database,
+  queries: Record<keyof Result, string>,
+): Promise<Result> {
+  const columns = Object.entries<string>(queries).map(([name, query]) => `(${query}) AS ${name}`);
+  const [row = {}] = await database.getRows<Record<string, string | null>>(`SELECT ${columns.join(', ')}`);
+  return Object.fromEntries(
+    Object.entries(row).map(([name, json]) => [name, JSON.parse(json ?? 'null')]),
+  ) as Result;
+}
