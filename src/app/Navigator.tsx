@@ -29,8 +29,15 @@ import { NoteEditorScreen } from '../features/noteEditor/NoteEditorScreen';
 import { ControllerScreen } from '../features/pro/ControllerScreen';
 import { UpgradeScreen } from '../features/pro/UpgradeScreen';
 import { ProcedureRunScreen } from '../features/procedureRun/ProcedureRunScreen';
+import { QuizHistoryScreen } from '../features/quiz/QuizHistoryScreen';
+import { QuizResultScreen } from '../features/quiz/QuizResultScreen';
+import { QuizRunScreen } from '../features/quiz/QuizRunScreen';
+import { QuizSetupScreen } from '../features/quiz/QuizSetupScreen';
 import { LimitTableScreen } from '../features/reference/LimitTableScreen';
 import { ReferenceScreen } from '../features/reference/ReferenceScreen';
+import { ReadinessScreen } from '../features/review/ReadinessScreen';
+import { ReviewRoundScreen } from '../features/review/ReviewRoundScreen';
+import { ReviewScreen } from '../features/review/ReviewScreen';
 import { SchematicScreen } from '../features/schematics/SchematicScreen';
 import { SearchScreen } from '../features/search/SearchScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
@@ -101,6 +108,7 @@ export function Navigator(): ReactElement {
               <Stack.Screen name="SightPicture" getComponent={() => SightPictureScreen} />
               <Stack.Screen name="SightLive" getComponent={() => SightLiveScreen} />
               <Stack.Screen name="Schematic" getComponent={() => SchematicScreen} />
+              <Stack.Screen name="ReviewRound" getComponent={() => ReviewRoundScreen} />
             </Stack.Group>
             <Stack.Screen name="SceneSetup" getComponent={() => SceneSetupScreen} />
             <Stack.Screen name="Taxi" getComponent={() => TaxiScreen} options={TAXI_SCREEN_OPTIONS} />
@@ -112,6 +120,12 @@ export function Navigator(): ReactElement {
             <Stack.Screen name="Calculator" getComponent={() => CalculatorScreen} />
             <Stack.Screen name="Search" getComponent={() => SearchScreen} />
             <Stack.Screen name="StartHere" getComponent={() => StartHereScreen} />
+            <Stack.Screen name="QuizSetup" getComponent={() => QuizSetupScreen} />
+            <Stack.Screen name="QuizRun" getComponent={() => QuizRunScreen} />
+            <Stack.Screen name="QuizResult" getComponent={() => QuizResultScreen} />
+            <Stack.Screen name="QuizHistory" getComponent={() => QuizHistoryScreen} />
+            <Stack.Screen name="Review" getComponent={() => ReviewScreen} />
+            <Stack.Screen name="Readiness" getComponent={() => ReadinessScreen} />
             <Stack.Screen name="Upgrade" getComponent={() => UpgradeScreen} />
             <Stack.Screen name="Controller" getComponent={() => ControllerScreen} />
             <Stack.Screen name="NoteEditor" getComponent={() => NoteEditorScreen} />

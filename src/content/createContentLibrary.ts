@@ -22,6 +22,7 @@ import { createAbbreviationSplitter, type AbbreviationSplitter } from '../domain
 import { createMcdu, type Mcdu } from '../domain/mcdu/createMcdu';
 import { createPerformanceModel } from '../domain/performance/performanceModel';
 import type { StudyCatalog } from '../domain/review/studyItem';
+import { createSpokenTextConverter } from '../domain/speech/spokenText';
 import type { WeightUnit } from '../domain/units/weight';
 
 type ManifestLists = Pick<
@@ -56,6 +57,7 @@ export interface ContentLibrary extends ManifestLists {
   /** Returns undefined for a question that a content update removed. */
   findQuestion: (questionId: string) => Question | undefined;
   getStudyCatalog: () => StudyCatalog;
+  convertToSpokenText: (text: string) => string;
   /** False for content that an update removed. */
   hasContent: (contentRef: ContentRef) => boolean;
   /** Replaces the limit references in a text or JSON value. */
@@ -96,6 +98,9 @@ export function createContentLibrary(manifest: ContentManifest): ContentLibrary 
           .flatMap((topic) => topic.questions)
           .map((question) => [question.id, question]),
       ),
+  );
+  const getSpokenTextConverter = createLazyGetter(() =>
+    createSpokenTextConverter(manifest.loadPronunciations()),
   );
   const getDisplayGuides = createLazyGetter(manifest.loadDisplayGuides);
   const getWalkthroughs = createLazyGetter(manifest.loadWalkthroughs);
@@ -158,6 +163,7 @@ export function createContentLibrary(manifest: ContentManifest): ContentLibrary 
       if (!loadProcedure) throw new Error(`Unknown procedureId "${procedureId}"`);
       return loadProcedure();
     },
+    convertToSpokenText: (text) => getSpokenTextConverter()(text),
     hasContent(contentRef) {
       const items = findItems(contentRef);
       return (

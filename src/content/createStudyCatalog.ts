@@ -30,11 +30,13 @@ function getLimitTopics(content: ContentLibrary): StudyTopic[] {
     title: `Figures: ${title}`,
     category: 'limitations',
     link: `limit/${id}`,
-    items: limits.map((limit) => ({
-      type: 'limit',
-      limit,
-      ...getItemIds({ kind: 'limit', id, itemId: limit.id }),
-    })),
+    items: limits
+      .filter((limit) => !limit.isReferenceOnly)
+      .map((limit) => ({
+        type: 'limit',
+        limit,
+        ...getItemIds({ kind: 'limit', id, itemId: limit.id }),
+      })),
   }));
 }
 
@@ -69,16 +71,14 @@ function getControlTopics(content: ContentLibrary): StudyTopic[] {
 }
 
 function getSightTopic(content: ContentLibrary): StudyTopic {
-  const items = content
-    .getSightPositions()
-    .flatMap((position) =>
-      position.frames.map((frame): StudyItem => ({
-        type: 'sight',
-        position,
-        frame,
-        ...getItemIds({ kind: 'sight', id: position.id, itemId: frame.id }),
-      })),
-    );
+  const items = content.getSightPositions().flatMap((position) =>
+    position.frames.map((frame): StudyItem => ({
+      type: 'sight',
+      position,
+      frame,
+      ...getItemIds({ kind: 'sight', id: position.id, itemId: frame.id }),
+    })),
+  );
   return { id: 'sight-drill', title: 'Sight picture drill', category: 'navigation', items };
 }
 

@@ -39,6 +39,13 @@ export type RouteParams = {
   Calculator: { calculatorId: string };
   Search: undefined;
   StartHere: undefined;
+  QuizSetup: undefined;
+  QuizRun: undefined;
+  QuizResult: { attemptId: string };
+  QuizHistory: undefined;
+  Review: undefined;
+  ReviewRound: { isOral: boolean };
+  Readiness: undefined;
   Upgrade: undefined;
   Controller: undefined;
   NoteEditor: { contentRef: ContentRef; contentTitle: string; itemTitle: string | null };

@@ -8,7 +8,10 @@ import { useTheme } from './theme';
 import { SPACING, type ColorToken } from './tokens';
 import { Touchable } from './Touchable';
 
-interface ListRowProps extends Pick<PressableProps, 'onPress' | 'role' | 'aria-checked' | 'disabled'> {
+interface ListRowProps extends Pick<
+  PressableProps,
+  'onPress' | 'role' | 'aria-label' | 'aria-checked' | 'disabled'
+> {
   title: string;
   description?: string;
   icon?: IconName;

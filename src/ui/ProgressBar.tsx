@@ -1,24 +1,30 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createStylesHook } from './theme';
-import { SPACING } from './tokens';
+import { Meter } from './Meter';
+import { useTheme } from './theme';
+import { SPACING, type ColorToken } from './tokens';
 
 const MAX_SEGMENT_COUNT = 20;
+const SEGMENT_SHAPE = { height: 4, borderRadius: 2 };
 
 interface ProgressBarProps {
   doneCount: number;
   totalCount: number;
+  /** Colours a done segment. By default all are 'success'. */
+  getDoneColor?: (index: number) => ColorToken;
 }
 
-const Segment = memo(function Segment({ isDone }: { isDone: boolean }): ReactElement {
-  const styles = useStyles();
-  return <View style={isDone ? styles.doneSegment : styles.segment} />;
+const Segment = memo(function Segment({ color }: { color: ColorToken }): ReactElement {
+  return <View style={{ ...SEGMENT_SHAPE, flex: 1, backgroundColor: useTheme().colors[color] }} />;
 });
 
 /** One segment for each unit of `totalCount`, or a continuous bar above MAX_SEGMENT_COUNT. */
-export function ProgressBar({ doneCount, totalCount }: ProgressBarProps): ReactElement {
-  const styles = useStyles();
+export function ProgressBar({
+  doneCount,
+  totalCount,
+  getDoneColor = () => 'success',
+}: ProgressBarProps): ReactElement {
   return (
     <View
       accessible
@@ -30,21 +36,14 @@ export function ProgressBar({ doneCount, totalCount }: ProgressBarProps): ReactE
       style={styles.bar}
     >
       {totalCount > MAX_SEGMENT_COUNT ? (
-        <View style={styles.segment}>
-          <View style={[styles.fill, { width: `${(100 * doneCount) / totalCount}%` }]} />
-        </View>
+        <Meter fraction={doneCount / totalCount} color="success" />
       ) : (
-        Array.from({ length: totalCount }, (_, index) => <Segment key={index} isDone={index < doneCount} />)
+        Array.from({ length: totalCount }, (_, index) => (
+          <Segment key={index} color={index < doneCount ? getDoneColor(index) : 'border'} />
+        ))
       )}
     </View>
   );
 }
 
-const SEGMENT_SHAPE = { height: 4, borderRadius: 2 };
-
-const useStyles = createStylesHook(({ colors }) => ({
-  bar: { flexDirection: 'row', gap: SPACING.xs },
-  segment: { ...SEGMENT_SHAPE, flex: 1, backgroundColor: colors.border },
-  doneSegment: { ...SEGMENT_SHAPE, flex: 1, backgroundColor: colors.success },
-  fill: { ...SEGMENT_SHAPE, backgroundColor: colors.success },
-}));
+const styles = StyleSheet.create({ bar: { flexDirection: 'row', gap: SPACING.xs } });

@@ -1,7 +1,7 @@
 import type { Question, QuestionTopic, QuizCategory } from '../content/question';
 import { shuffle } from '../random/shuffle';
 
-export const EXAM_SECONDS_PER_QUESTION = 45;
+export const EXAM_SECONDS_PER_QUESTION = 60;
 export const PASS_PERCENT = 75;
 
 export const CATEGORY_TITLES: Record<QuizCategory, string> = {

@@ -4,7 +4,7 @@ import { convertFromKg, type WeightUnit } from '../units/weight';
 
 const KG_PER_TONNE = 1000;
 /** Published weights in pounds are rounded, unlike the converted figure. */
-const POUND_TOLERANCE_FRACTION = 0.005;
+const POUND_TOLERANCE_FRACTION = 0.002;
 
 /** An optional Mach prefix and sign, the number, then an optional unit. */
 const FIGURE_PATTERN = /^(?:m(?:ach)?)?\s*([-−–+]?)([\d\s.,'’]+)[^\d]*$/i;

@@ -12,7 +12,8 @@ export interface ReviewQueue {
   /** Today's share of the unseen items. */
   newItems: StudyItem[];
   unseenItems: StudyItem[];
-  newItemsPerDay: number;
+  /** The number of items that were unseen when today began. */
+  remainingItemCount: number;
 }
 
 /** `examDay` spreads the material over the days before it, and is ignored once it has passed. */
@@ -31,6 +32,26 @@ function getItemsByDueDay(cards: ReviewCard[], catalog: StudyCatalog): StudyItem
     .flatMap((card) => catalog.findItem(card.key) ?? []);
 }
 
+/** Starts with one item of each type that today has not had, so that the few memory drills are met early. */
+function selectNewItems(
+  unseenItems: StudyItem[],
+  introducedItems: StudyItem[],
+  itemCount: number,
+  seed: string,
+): StudyItem[] {
+  if (itemCount <= 0) return [];
+  const leadingTypes = new Set(unseenItems.map((item) => item.type));
+  for (const item of introducedItems) leadingTypes.delete(item.type);
+  const leadingItems = [...leadingTypes].flatMap((type) =>
+    shuffle(
+      unseenItems.filter((item) => item.type === type),
+      seed,
+      1,
+    ),
+  );
+  return [...new Set([...leadingItems, ...shuffle(unseenItems, seed, itemCount)])].slice(0, itemCount);
+}
+
 export function getReviewQueue(
   catalog: StudyCatalog,
   cards: ReviewData['cards'],
@@ -39,16 +60,24 @@ export function getReviewQueue(
 ): ReviewQueue {
   const allCards = Object.values(cards);
   const unseenItems = catalog.items.filter((item) => !(item.key in cards));
-  const introducedTodayCount = allCards.filter((card) => card.firstReviewDay === today).length;
-  const newItemsPerDay = getNewItemsPerDay(unseenItems.length + introducedTodayCount, today, examDay);
+  const introducedItems = allCards.flatMap(
+    (card) => (card.firstReviewDay === today && catalog.findItem(card.key)) || [],
+  );
+  const remainingItemCount = unseenItems.length + introducedItems.length;
+  const newItemsPerDay = getNewItemsPerDay(remainingItemCount, today, examDay);
   return {
     dueItems: getItemsByDueDay(
       allCards.filter((card) => isCardDue(card, today)),
       catalog,
     ),
-    newItems: shuffle(unseenItems, String(today), newItemsPerDay - introducedTodayCount),
+    newItems: selectNewItems(
+      unseenItems,
+      introducedItems,
+      newItemsPerDay - introducedItems.length,
+      String(today),
+    ),
     unseenItems,
-    newItemsPerDay,
+    remainingItemCount,
   };
 }
 

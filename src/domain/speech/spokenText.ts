@@ -1,5 +1,23 @@
 const RUNWAY_SIDES: Record<string, string> = { L: ' left', C: ' centre', R: ' right', '': '' };
 const TIME_UNITS: Record<string, string> = { s: 'seconds', min: 'minutes' };
+/** Each comes before any unit that is a prefix of it. */
+const UNIT_WORDS: Record<string, string> = {
+  'ft/min': 'feet per minute',
+  ft: 'feet',
+  kt: 'knots',
+  kg: 'kilos',
+  lb: 'pounds',
+  psi: 'P S I',
+  qt: 'quarts',
+  kVA: 'K V A',
+  Hz: 'hertz',
+  V: 'volts',
+  A: 'amps',
+  m: 'metres',
+  h: 'hours',
+  g: 'G',
+};
+const UNIT_PATTERN = new RegExp(`(\\d) (${Object.keys(UNIT_WORDS).join('|')})(?![\\w/])`, 'g');
 
 function separateDigits(digits: string): string {
   return digits.replace(/\D/g, '').split('').join(' ');
@@ -19,6 +37,8 @@ function expandFigures(text: string): string {
       /(\d) (s|min)\b(?! speed)/gi,
       (_, digit: string, unit: string) => `${digit} ${TIME_UNITS[unit.toLowerCase()]}`,
     )
+    .replace(UNIT_PATTERN, (_, digit: string, unit: string) => `${digit} ${UNIT_WORDS[unit]}`)
+    .replace(/(^| )-(\d)/g, '$1minus $2')
     .replace(/ ?°C?/g, ' degrees')
     .replaceAll('%', ' percent');
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Icon, type IconName } from '../../ui/Icon';
+import { layout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { createStylesHook } from '../../ui/theme';
 import { RADIUS, SPACING, type ColorToken } from '../../ui/tokens';
@@ -26,11 +27,30 @@ export function Tile({ icon, color, title, onPress }: TileProps): ReactElement {
   );
 }
 
-export function CompactTile({ icon, title, onPress }: Omit<TileProps, 'color'>): ReactElement {
+interface CompactTileProps extends Omit<TileProps, 'color'> {
+  detail?: string;
+  color?: ColorToken;
+}
+
+export function CompactTile({
+  icon,
+  title,
+  detail,
+  color = 'textSecondary',
+  onPress,
+}: CompactTileProps): ReactElement {
   return (
-    <Touchable aria-label={title} onPress={onPress} style={useStyles().compactTile}>
-      <Icon name={icon} size={20} color="textSecondary" />
-      <Text variant="bodyStrong">{title}</Text>
+    <Touchable
+      aria-label={title}
+      accessibilityHint={detail}
+      onPress={onPress}
+      style={useStyles().compactTile}
+    >
+      <Icon name={icon} size={20} color={color} />
+      <Text variant="bodyStrong" style={layout.shrink}>
+        {title}
+        {detail && <Text variant="caption" color={color}>{`\n${detail}`}</Text>}
+      </Text>
     </Touchable>
   );
 }

@@ -9,7 +9,7 @@ import { selectVoice } from '../../domain/speech/voice';
 import { WEIGHT_UNITS } from '../../domain/units/weight';
 import { TEXT_SCALES } from '../../domain/userData/settings';
 import type { ScreenProps } from '../../navigation/routes';
-import { useAppContext, useSetting, useUserData, useVoices } from '../../state/hooks';
+import { useAppContext, useSetting, useVoices } from '../../state/hooks';
 import { Card, ListCard } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { Screen, ScreenScrollView } from '../../ui/Screen';
@@ -26,16 +26,14 @@ const WEIGHT_UNIT_OPTIONS = WEIGHT_UNITS.map((value) => ({ value, label: value }
 
 function ResetProgressRow(): ReactElement {
   const { actions } = useAppContext();
-  const hasProgress = useUserData(
-    (data) => Object.keys({ ...data.runs, ...data.practiceResults }).length > 0,
-  );
+
   const { requestConfirmation, confirmationDialog } = useConfirmation();
 
   function requestReset(): void {
     requestConfirmation({
       title: 'Reset all progress?',
       message:
-        'Every flow, checklist and abnormal procedure starts again, and practice results are deleted. Bookmarks, notes and flight data stay.',
+        'Every flow, checklist and abnormal procedure starts again. Quiz attempts, reviews and practice results are deleted. Bookmarks, notes and flight data stay.',
       confirmLabel: 'Reset all',
       onConfirm: actions.resetAllProgress,
     });
@@ -47,7 +45,7 @@ function ResetProgressRow(): ReactElement {
         icon="rotate-ccw"
         color="warning"
         title="Reset all progress"
-        description={hasProgress ? 'Keeps bookmarks and notes' : 'There is no progress to reset'}
+        description="Keeps bookmarks and notes"
         accessory={null}
         onPress={requestReset}
       />

@@ -19,6 +19,9 @@ describe('the spoken text converter', () => {
     ['MIN 140 KT', 'minimum 140 knots'],
     ['Still lit after 30 s?', 'Still lit after 30 seconds?'],
     ['12.5°', '12.5 degrees'],
+    ['750\u00A0ft/min at 200\u00A0kt', '750 feet per minute at 200 knots'],
+    ['-43\u00A0°C', 'minus 43 degrees'],
+    ['ENG 1 A/THR', 'engine 1 autothrust'],
   ])('says "%s" as "%s"', (text, expectedText) => {
     expect(convertToSpokenText(text)).toBe(expectedText);
   });

@@ -1,0 +1,51 @@
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+
+import { Feedback } from './Feedback';
+import { OptionList } from './OptionList';
+import { QuestionPictureView } from './pictures/QuestionPictureView';
+import { PromptLayout } from './PromptLayout';
+import { PromptText } from './PromptText';
+import type { Question } from '../../domain/content/question';
+import { getShuffledOptions } from '../../domain/quiz/quiz';
+import { useResolvedContent } from '../../state/hooks';
+
+interface QuestionViewProps {
+  question: Question;
+  /** Seeds the order of the options. */
+  seed: string;
+  selectedOption: string | undefined;
+  /** True once right and wrong are shown. */
+  isRevealed: boolean;
+  onSelect: (option: string) => void;
+  header: ReactNode;
+  actions: ReactNode;
+}
+
+export function QuestionView({
+  question,
+  seed,
+  selectedOption,
+  isRevealed,
+  onSelect,
+  ...layoutProps
+}: QuestionViewProps): ReactElement {
+  const { prompt, answer, explanation, link, picture } = question;
+  const options = useMemo(() => getShuffledOptions(question, seed), [question, seed]);
+  return (
+    <PromptLayout
+      {...layoutProps}
+      picture={picture && <QuestionPictureView picture={picture} />}
+      feedback={
+        isRevealed && <Feedback isCorrect={selectedOption === answer} explanation={explanation} link={link} />
+      }
+    >
+      <PromptText text={useResolvedContent(prompt)} />
+      <OptionList
+        options={options}
+        selectedOption={selectedOption}
+        revealedAnswer={isRevealed ? answer : undefined}
+        onSelect={onSelect}
+      />
+    </PromptLayout>
+  );
+}
