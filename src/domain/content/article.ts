@@ -1,6 +1,14 @@
 export const ARTICLE_GROUPS = ['systems', 'flight', 'performance'] as const;
 export type ArticleGroup = (typeof ARTICLE_GROUPS)[number];
 
+export const ARTICLE_GROUP_TITLES: Record<ArticleGroup, string> = {
+  systems: 'Systems',
+  flight: 'Flight',
+  performance: 'Performance',
+};
+
+const READING_WORDS_PER_MINUTE = 200;
+
 export interface ArticleSection {
   /** The slug of the title. */
   id: string;
@@ -30,4 +38,8 @@ export function getSectionId(sectionTitle: string): string {
     .toLowerCase()
     .replace(/[^a-z0-9]+/g, '-')
     .replace(/^-|-$/g, '');
+}
+
+export function getReadingTimeMin({ wordCount }: ArticleSummary): number {
+  return Math.ceil(wordCount / READING_WORDS_PER_MINUTE);
 }

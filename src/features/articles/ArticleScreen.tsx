@@ -7,19 +7,13 @@ import { BookmarkButton } from '../../components/BookmarkButton';
 import { GlossarySheet } from '../../components/glossary/GlossarySheet';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useOpenContent } from '../../components/useOpenContent';
-import type { ArticleGroup } from '../../domain/content/article';
+import { ARTICLE_GROUP_TITLES } from '../../domain/content/article';
 import type { ContentRef } from '../../domain/content/contentRef';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppContext } from '../../state/hooks';
 import { IconButton } from '../../ui/IconButton';
 import { layout } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
-
-const GROUP_TITLES: Record<ArticleGroup, string> = {
-  systems: 'Systems',
-  flight: 'Flight',
-  performance: 'Performance',
-};
 
 export function ArticleScreen({ route: { params } }: ScreenProps<'Article'>): ReactElement {
   const { content, services } = useAppContext();
@@ -61,7 +55,11 @@ export function ArticleScreen({ route: { params } }: ScreenProps<'Article'>): Re
   return (
     <Screen
       header={
-        <ScreenHeader title={article.title} breadcrumb={GROUP_TITLES[article.group]} actions={actions} />
+        <ScreenHeader
+          title={article.title}
+          breadcrumb={ARTICLE_GROUP_TITLES[article.group]}
+          actions={actions}
+        />
       }
     >
       <services.HtmlView

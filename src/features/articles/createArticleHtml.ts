@@ -1,10 +1,9 @@
 import { escapeHtml } from './escapeHtml';
-import type { ArticleSummary } from '../../domain/content/article';
+import { getReadingTimeMin, type ArticleSummary } from '../../domain/content/article';
 import type { Source } from '../../domain/content/manifest';
 
 const CONTENT_SECURITY_POLICY =
   "default-src 'none'; style-src 'unsafe-inline'; font-src data:; base-uri 'none'; form-action 'none'";
-const READING_WORDS_PER_MINUTE = 200;
 
 interface ArticlePage {
   article: ArticleSummary;
@@ -28,7 +27,6 @@ function renderSources(sources: Source[]): string {
 
 /** The table of contents goes between the introduction and the first section. */
 export function createArticleHtml({ article, bodyHtml, sources, css }: ArticlePage): string {
-  const readingTimeMin = Math.ceil(article.wordCount / READING_WORDS_PER_MINUTE);
   return `<!doctype html>
 <html lang="en-GB">
 <head>
@@ -40,7 +38,7 @@ export function createArticleHtml({ article, bodyHtml, sources, css }: ArticlePa
 </head>
 <body>
 <main>
-<p class="summary">${escapeHtml(article.summary)} <span>· ${readingTimeMin} min read</span></p>
+<p class="summary">${escapeHtml(article.summary)} <span>· ${getReadingTimeMin(article)} min read</span></p>
 ${bodyHtml.replace('<h2 ', () => `${renderContents(article)}<h2 `)}
 </main>
 ${renderSources(sources)}

@@ -1,9 +1,9 @@
 import { useEffect, useRef } from 'react';
 import { useStore } from 'zustand';
 
-import type { ListScroller } from './createListScroller';
 import { useRun, useRunView } from './runContext';
 import { EMPTY_PROGRESS } from '../../domain/checklist/run';
+import type { ListScroller } from '../../ui/createListScroller';
 import { useReducedMotion } from '../../ui/theme';
 
 /** Not a valid step id, which is a slug. */

@@ -3,11 +3,11 @@ import { ScrollView, View } from 'react-native';
 
 import { AutoScroll, COMPLETION_ROW_ID } from './AutoScroll';
 import { CompletionPanel } from './CompletionPanel';
-import { createListScroller, type ListScroller } from './createListScroller';
 import { useRun, useRunView } from './runContext';
 import { RunIntro } from './RunIntro';
 import { StepView } from './steps/StepView';
 import { getActivePath, type PathEntry } from '../../domain/checklist/activePath';
+import { createListScroller, type ListScroller } from '../../ui/createListScroller';
 import { layout } from '../../ui/layout';
 import { createStylesHook } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';

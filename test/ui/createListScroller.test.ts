@@ -1,4 +1,4 @@
-import { getRevealOffset } from '../../../src/features/procedureRun/createListScroller';
+import { getRevealOffset } from '../../src/ui/createListScroller';
 
 const VIEWPORT = { top: 300, height: 600 };
 
