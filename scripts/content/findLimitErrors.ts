@@ -1,9 +1,6 @@
 import { findDuplicateErrors, findUnknownErrors } from './idErrors';
-import type { Limit, LimitGroup, LimitTopic } from '../../src/domain/content/limit';
-
-function getSourceIds(limit: Limit): string[] {
-  return [limit.sourceId, ...Object.values(limit.variants ?? {}).flatMap((figure) => figure.sourceId ?? [])];
-}
+import type { LimitGroup, LimitTopic } from '../../src/domain/content/limit';
+import { getLimitSourceIds } from '../../src/domain/limits/limitFigure';
 
 function findGroupErrors(group: LimitGroup, topic: LimitTopic): string[] {
   const barLimitIds = (group.bars ?? []).map((bar) => bar.limitId);
@@ -46,7 +43,7 @@ export function findLimitErrors(topics: LimitTopic[], sourceIds: string[]): stri
       'limit label',
       limits.map((limit) => limit.label),
     ),
-    ...findUnknownErrors('limit sourceId', limits.flatMap(getSourceIds), sourceIds),
+    ...findUnknownErrors('limit sourceId', limits.flatMap(getLimitSourceIds), sourceIds),
     ...topics.flatMap(findTopicErrors),
   ];
 }

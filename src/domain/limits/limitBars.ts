@@ -17,21 +17,19 @@ export function createLimitBars(
   variant: AircraftVariant,
   weightUnit: WeightUnit,
 ): LimitBar[] {
-  const entries = labelledLimits.map((labelledLimit) => {
-    const limit = getLimit(labelledLimit.limitId);
-    const figure = getLimitFigure(limit, variant, weightUnit);
-    return { labelledLimit, figure, baselineValue: figure.status === 'different' ? limit.value : null };
-  });
+  const entries = labelledLimits.map((labelledLimit) => ({
+    labelledLimit,
+    figure: getLimitFigure(getLimit(labelledLimit.limitId), variant, weightUnit),
+  }));
   const maxValue = Math.max(
-    ...entries.flatMap((entry) => [entry.figure.value ?? 0, entry.baselineValue ?? 0]),
+    ...entries.flatMap(({ figure }) => [figure.value ?? 0, figure.baselineValue ?? 0]),
   );
-  const getFraction = (value: number | null): number | null => (value === null ? null : value / maxValue);
 
-  return entries.map(({ labelledLimit, figure, baselineValue }) => ({
+  return entries.map(({ labelledLimit, figure: { text, value, baselineValue } }) => ({
     ...labelledLimit,
-    valueText: figure.text,
-    fraction: getFraction(figure.value),
-    baselineFraction: getFraction(baselineValue),
+    valueText: text,
+    fraction: value === null ? null : value / maxValue,
+    baselineFraction: baselineValue === undefined ? null : baselineValue / maxValue,
   }));
 }
 

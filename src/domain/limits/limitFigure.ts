@@ -10,10 +10,18 @@ export interface LimitFigure {
   value: number | null;
   /** The value with its unit, or why there is none. */
   text: string;
+  /** The baseline's value, only where `status` is `different`. */
+  baselineValue?: number;
   /** Absent when `status` is `unknown`. */
   sourceId?: string;
   /** What is particular to the variant. */
   note?: string;
+}
+
+export type KnownFigure = LimitFigure & { value: number };
+
+export function isKnownFigure(figure: LimitFigure): figure is KnownFigure {
+  return figure.value !== null;
 }
 
 export function getLimitFigure(limit: Limit, variant: AircraftVariant, weightUnit: WeightUnit): LimitFigure {
@@ -22,11 +30,13 @@ export function getLimitFigure(limit: Limit, variant: AircraftVariant, weightUni
 
   const { value, sourceId = limit.sourceId, note } = figure;
   if (value === null) return { status: 'notApplicable', value, text: 'Not applicable', sourceId, note };
-  return {
-    status: value === limit.value ? 'same' : 'different',
-    value,
-    text: formatLimit({ value, unit: limit.unit }, weightUnit),
-    sourceId,
-    note,
-  };
+  const text = formatLimit({ value, unit: limit.unit }, weightUnit);
+  return value === limit.value
+    ? { status: 'same', value, text, sourceId, note }
+    : { status: 'different', value, text, baselineValue: limit.value, sourceId, note };
+}
+
+/** Lists the sources of all variants of `limit`, with repeats. */
+export function getLimitSourceIds(limit: Limit): string[] {
+  return [limit.sourceId, ...Object.values(limit.variants ?? {}).flatMap((figure) => figure.sourceId ?? [])];
 }
