@@ -55,11 +55,6 @@ const captureLimitDrawings: Scenario = async (page, capture) => {
   await capture('limits-autoland-a321');
 };
 
-const captureLinkedLimit: Scenario = async (page, capture) => {
-  await pressControls(page, 'Limits & Performance', 'Glossary');
-  await capture('limits-linked-row');
-};
-
 export const LIMIT_SCENARIOS: Record<string, Scenario> = {
   referenceHub: captureReferenceHub,
   limitTables: captureLimitTables,
