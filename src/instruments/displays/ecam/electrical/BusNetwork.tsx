@@ -1,21 +1,9 @@
 import type { ReactElement } from 'react';
 
+import type { AcSource, BusSources } from '../../../../domain/systems/electrical/solveElectrics';
 import { Plate } from '../indicators/Plate';
 import { Stroke } from '../indicators/Stroke';
 import { Triangle } from '../indicators/Triangle';
-
-export type AcSource = 'generator1' | 'generator2' | 'apu' | 'external';
-
-/** What supplies each busbar. Null is an unpowered busbar. */
-export interface BusSources {
-  ac1: AcSource | null;
-  ac2: AcSource | null;
-  acEssential: 'ac1' | 'ac2' | 'emergencyGenerator' | 'staticInverter' | null;
-  dc1: 'tr1' | 'dcBattery' | null;
-  dc2: 'tr2' | 'dcBattery' | null;
-  dcBattery: 'dc1' | 'dc2' | 'batteries' | null;
-  dcEssential: 'dcBattery' | 'essentialTr' | 'batteries' | null;
-}
 
 export const AC_SOURCE_XS: Record<AcSource, number> = {
   generator1: 55,

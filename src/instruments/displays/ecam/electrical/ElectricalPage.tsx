@@ -6,7 +6,7 @@ import { ParameterBox } from '../indicators/ParameterBox';
 import { Stroke } from '../indicators/Stroke';
 import { CENTER_X, getSideX, SIDES, type Pair, type Side } from '../sides';
 import { Battery } from './Battery';
-import { AC_SOURCE_XS, BusNetwork, type BusSources } from './BusNetwork';
+import { AC_SOURCE_XS, BusNetwork } from './BusNetwork';
 import { DriveStatus, type DriveState } from './DriveStatus';
 import { EssentialSupply } from './EssentialSupply';
 import { GeneratorBox } from './GeneratorBox';
@@ -18,6 +18,7 @@ import {
   type DcOutput,
   type GeneratorState,
 } from './parameters';
+import type { BusSources } from '../../../../domain/systems/electrical/solveElectrics';
 
 const AUXILIARY_SOURCE_Y = 372;
 

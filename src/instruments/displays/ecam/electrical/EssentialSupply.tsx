@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import type { BusSources } from './BusNetwork';
 import { getAcParameters, getRectifierParameters, type AcOutput, type DcOutput } from './parameters';
+import type { BusSources } from '../../../../domain/systems/electrical/solveElectrics';
 import { Label } from '../indicators/Label';
 import { ParameterBox } from '../indicators/ParameterBox';
 import { Stroke } from '../indicators/Stroke';

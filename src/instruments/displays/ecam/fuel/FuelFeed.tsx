@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
+import type { PumpState } from '../../../../domain/systems/pumpState';
 import { EngineNumber } from '../indicators/EngineNumber';
 import { Label } from '../indicators/Label';
-import { Pump, type PumpState } from '../indicators/Pump';
+import { Pump } from '../indicators/Pump';
 import { Stroke } from '../indicators/Stroke';
 import { Valve, type ValveState } from '../indicators/Valve';
 import { getSideX, SIDES, type Pair, type Side } from '../sides';

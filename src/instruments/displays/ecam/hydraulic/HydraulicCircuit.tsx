@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
+import type { PumpState } from '../../../../domain/systems/pumpState';
 import { getLabelColor, getStatusColor } from '../colorRules';
 import { EngineNumber } from '../indicators/EngineNumber';
 import { Label } from '../indicators/Label';
-import { Pump, type PumpState } from '../indicators/Pump';
+import { Pump } from '../indicators/Pump';
 import { Stroke } from '../indicators/Stroke';
 import { Triangle } from '../indicators/Triangle';
 import { Valve } from '../indicators/Valve';

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Point } from '../../../../domain/geometry/rect';
 import { getLabelColor, getStatusColor } from '../colorRules';
+import { PowerTransferUnit } from './PowerTransferUnit';
 import { Heading, Label, UnitLabel } from '../indicators/Label';
 import { Stroke } from '../indicators/Stroke';
 import { Triangle } from '../indicators/Triangle';
@@ -13,7 +14,7 @@ import {
   type CircuitState,
   type EngineCircuitState,
 } from './HydraulicCircuit';
-import { PowerTransferUnit, type PtuState } from './PowerTransferUnit';
+import type { PtuState } from '../../../../domain/systems/hydraulic/solveHydraulics';
 
 const BACKUP_PUMP_Y = 246;
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import type { PtuState } from '../../../../domain/systems/hydraulic/solveHydraulics';
 import { getStatusColor } from '../colorRules';
 import { Label } from '../indicators/Label';
 import { Stroke } from '../indicators/Stroke';
@@ -9,8 +10,6 @@ const Y = 186;
 const BRIDGE_PATH = `M212 ${Y}H284a16 16 0 0 0 32 0H348`;
 const CONNECTIONS_PATH = `M110 ${Y}H212M436 ${Y}H490`;
 const TRIANGLE_XS = [206, 352, 432] as const;
-
-export type PtuState = 'standby' | 'off' | 'greenToYellow' | 'yellowToGreen';
 
 const DIRECTIONS: Record<PtuState, [Direction, Direction, Direction]> = {
   standby: ['left', 'left', 'right'],

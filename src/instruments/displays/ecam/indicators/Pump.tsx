@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 
 import type { Point } from '../../../../domain/geometry/rect';
+import type { PumpState } from '../../../../domain/systems/pumpState';
 import { getStatusColor } from '../colorRules';
 import { Label } from './Label';
 import { Stroke } from './Stroke';
 import { createRectPath } from '../../../paths';
 
 const SIZE = 36;
-
-/** `standby` is a pump that its automatic control has stopped; `off` is one that is switched off. */
-export type PumpState = 'running' | 'standby' | 'off' | 'lowPressure';
 
 interface PumpProps extends Point {
   state: PumpState;

@@ -1,10 +1,10 @@
 import type { ElectricalPageProps } from '../electrical/ElectricalPage';
 import type { AcOutput, BatteryState, DcOutput, GeneratorState } from '../electrical/parameters';
 
-const NOMINAL_AC: AcOutput = { volts: 115, frequencyHz: 400 };
-const FAILED_GENERATOR: GeneratorState = { isOn: true, loadPercent: 0, volts: 0, frequencyHz: 0 };
-const CHARGED_BATTERY: BatteryState = { isOn: true, isConnected: false, volts: 28, amps: 0 };
-const UNPOWERED_RECTIFIER: DcOutput = { volts: 0, amps: 0 };
+export const NOMINAL_AC: AcOutput = { volts: 115, frequencyHz: 400 };
+export const FAILED_GENERATOR: GeneratorState = { isOn: true, loadPercent: 0, volts: 0, frequencyHz: 0 };
+export const CHARGED_BATTERY: BatteryState = { isOn: true, isConnected: false, volts: 28, amps: 0 };
+export const UNPOWERED_RECTIFIER: DcOutput = { volts: 0, amps: 0 };
 
 export function createRunningGenerator(loadPercent: number): GeneratorState {
   return { ...NOMINAL_AC, isOn: true, loadPercent };

@@ -12,7 +12,7 @@ const NORMAL_FEED: Omit<FuelFeedState, 'fuelUsedKg'> = {
 const LEFT_FEED: FuelFeedState = { ...NORMAL_FEED, fuelUsedKg: ENGINE_CRUISE.fuelUsedKg[0] };
 const RIGHT_FEED: FuelFeedState = { ...NORMAL_FEED, fuelUsedKg: ENGINE_CRUISE.fuelUsedKg[1] };
 
-function createWing(innerQuantityKg: number): WingTanksState {
+export function createWing(innerQuantityKg: number): WingTanksState {
   return {
     outer: { quantityKg: 690, temperatureCelsius: -12 },
     inner: { quantityKg: innerQuantityKg, temperatureCelsius: -4 },

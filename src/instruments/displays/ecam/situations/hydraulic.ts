@@ -1,7 +1,8 @@
 import type { CircuitState, EngineCircuitState } from '../hydraulic/HydraulicCircuit';
 import type { HydraulicPageProps } from '../hydraulic/HydraulicPage';
 
-const FULL_RESERVOIR = { levelRatio: 0.88, isAirPressureLow: false, isOverheated: false };
+export const FULL_RESERVOIR = { levelRatio: 0.88, isAirPressureLow: false, isOverheated: false };
+export const EMPTY_RESERVOIR = { ...FULL_RESERVOIR, levelRatio: 0.08 };
 const NORMAL_CIRCUIT: CircuitState = { pressurePsi: 3000, pump: 'running', reservoir: FULL_RESERVOIR };
 const NORMAL_ENGINE_CIRCUIT: EngineCircuitState = {
   ...NORMAL_CIRCUIT,
@@ -31,7 +32,7 @@ export const HYDRAULIC_GREEN_LEAK: HydraulicPageProps = {
     ...NORMAL_ENGINE_CIRCUIT,
     pressurePsi: 0,
     pump: 'off',
-    reservoir: { ...FULL_RESERVOIR, levelRatio: 0.08 },
+    reservoir: EMPTY_RESERVOIR,
   },
   ptu: 'off',
 };
