@@ -1,6 +1,6 @@
-import { formatNumber, formatQuantity } from '../units/formatNumber';
-import { parseNumber } from '../units/parseNumber';
-import { convertFromKg, convertToKg, formatWeight, type WeightUnit } from '../units/weight';
+import { parseNumber, parseQuantity } from '../units/parseNumber';
+import { createWeightRange, formatRange, isInRange, parseWholeNumber, type Range } from '../units/range';
+import { convertToKg, type WeightUnit } from '../units/weight';
 
 /** The normalised text of a field, or a message for the user that names the accepted range. */
 export type ParseResult = { value: string } | { error: string };
@@ -9,12 +9,6 @@ export const TRIM_REFERENCES = ['UP', 'DN', 'CG'] as const;
 export const MINIMUMS_REFERENCES = ['BARO', 'RADIO'] as const;
 export type TrimReference = (typeof TRIM_REFERENCES)[number];
 export type MinimumsReference = (typeof MINIMUMS_REFERENCES)[number];
-
-interface Range {
-  min: number;
-  max: number;
-  unit: string;
-}
 
 // Trim, QNH and RADIO follow the MCDU's entry ranges. The others are bounds against typing errors.
 const SPEED_RANGE: Range = { min: 90, max: 200, unit: 'kt' };
@@ -32,24 +26,9 @@ const MINIMUMS_RANGES: Record<MinimumsReference, Range> = {
   RADIO: { min: 0, max: 700, unit: 'ft' },
 };
 
-function formatRange({ min, max, unit }: Range): string {
-  return `${formatNumber(min)} to ${formatQuantity(max, unit)}`;
-}
-
-function isInRange(value: number | undefined, { min, max }: Range): value is number {
-  return value !== undefined && value >= min && value <= max;
-}
-
-/** Parses a number that may be followed by `unit`. Any other suffix returns undefined. */
-function parseQuantity(text: string, unit: string): number | undefined {
-  return parseNumber(text.trim().replace(new RegExp(`${unit}s?$`, 'i'), ''));
-}
-
 function parseInteger(text: string, range: Range, prefix = ''): ParseResult {
-  const value = parseQuantity(text, range.unit);
-  if (!isInRange(value, range)) return { error: `Enter ${formatRange(range)}.` };
-  if (!Number.isInteger(value)) return { error: `Enter a whole number, ${formatRange(range)}.` };
-  return { value: `${prefix}${value}` };
+  const result = parseWholeNumber(text, range);
+  return 'error' in result ? result : { value: `${prefix}${result.value}` };
 }
 
 export function parseSpeed(text: string): ParseResult {
@@ -86,11 +65,8 @@ export function parseQnh(text: string): ParseResult {
 export function parseFuel(text: string, weightUnit: WeightUnit): ParseResult {
   const value = parseQuantity(text, weightUnit);
   const weight = value === undefined ? undefined : Math.round(value < 100 ? value * 1000 : value);
-  const min = convertFromKg(FUEL_RANGE.min, weightUnit);
-  const max = convertFromKg(FUEL_RANGE.max, weightUnit);
-  if (!isInRange(weight, { min, max, unit: weightUnit })) {
-    return { error: `Enter ${formatNumber(min)} to ${formatWeight(FUEL_RANGE.max, weightUnit)}.` };
-  }
+  const range = createWeightRange(FUEL_RANGE.min, FUEL_RANGE.max, weightUnit);
+  if (!isInRange(weight, range)) return { error: `Enter ${formatRange(range)}.` };
   // Two decimals of a kilogram convert back to the same whole number of pounds.
   return { value: String(Number(convertToKg(weight, weightUnit).toFixed(2))) };
 }

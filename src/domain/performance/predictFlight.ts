@@ -18,14 +18,12 @@ import {
   predictSpeeds,
   predictWind,
 } from './predictSpeeds';
-import { getHeadwindKt } from './wind';
-import { clampValue } from '../geometry/clampValue';
+import { getDescentWindFactor, getHeadwindKt } from './wind';
 import { getBearingDeg } from '../navigation/coordinates';
 import { getPathLegAt, getPathLengthNm, measurePath } from '../navigation/path';
 
 const DISTANCE_TOLERANCE_NM = 1e-6;
 const MIN_STEP_LENGTH_NM = 50;
-const MEAN_DESCENT_TRUE_AIRSPEED_KT = 360;
 
 /** Uses the zero fuel weight, so that the top of descent stays put as fuel burns. */
 function getDescentGradientFtPerNm(model: PerformanceModel, input: PredictionInput): number {
@@ -36,8 +34,7 @@ function getDescentGradientFtPerNm(model: PerformanceModel, input: PredictionInp
   );
   const weightKg = input.zeroFuelWeightKg;
   const { airspeedKt } = getSpeedSchedule(model, input, 'descent', { weightKg, headwindKt });
-  const windFactor = clampValue(1 - headwindKt / MEAN_DESCENT_TRUE_AIRSPEED_KT, 0.75, 1.5);
-  return model.getDescentGradientFtPerNm(weightKg, airspeedKt) / windFactor;
+  return model.getDescentGradientFtPerNm(weightKg, airspeedKt) / getDescentWindFactor(headwindKt);
 }
 
 /** Returns the pseudo waypoints that mark a speed change. */

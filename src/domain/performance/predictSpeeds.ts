@@ -59,6 +59,10 @@ export function getSpeedSchedule(
   };
 }
 
+export function getScheduledMach({ airspeedKt, mach }: SpeedSchedule, altitudeFt: number): number {
+  return Math.min(mach, convertAirspeedToMach(airspeedKt, altitudeFt));
+}
+
 function getSpeedLimitKt(input: PredictionInput, condition: SpeedCondition): number {
   const { stage, progress, distanceToGoNm } = condition;
   let limitKt = condition.maxSpeedKt;
@@ -88,7 +92,7 @@ export function predictSpeeds(
   });
 
   const targetAirspeedKt = Math.min(schedule.airspeedKt, getSpeedLimitKt(input, condition));
-  const mach = Math.min(schedule.mach, convertAirspeedToMach(targetAirspeedKt, altitudeFt));
+  const mach = getScheduledMach({ airspeedKt: targetAirspeedKt, mach: schedule.mach }, altitudeFt);
   const isMachLimited = mach === schedule.mach;
   const trueAirspeedKt = getTrueAirspeedKt(mach, altitudeFt, input.isaDeviationC);
   return {

@@ -13,11 +13,18 @@ export interface WindLevel extends Wind {
   altitudeFt: number;
 }
 
+const MEAN_DESCENT_TRUE_AIRSPEED_KT = 360;
+
 export const CALM_WIND: Wind = { directionDeg: 0, speedKt: 0 };
 
 /** Returns a negative value for a tailwind. */
 export function getHeadwindKt(wind: Wind, trackDeg: number): number {
   return wind.speedKt * Math.cos((wind.directionDeg - trackDeg) * RADIANS_PER_DEGREE);
+}
+
+/** Returns the ground distance of a descent as a multiple of its distance in still air. */
+export function getDescentWindFactor(headwindKt: number): number {
+  return clampValue(1 - headwindKt / MEAN_DESCENT_TRUE_AIRSPEED_KT, 0.75, 1.5);
 }
 
 /** Interpolates `levels`, which ascend. The wind fades to calm at sea level and is constant above the top. */

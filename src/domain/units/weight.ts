@@ -17,3 +17,8 @@ export function convertToKg(weight: number, unit: WeightUnit): number {
 export function formatWeight(weightKg: number, unit: WeightUnit): string {
   return formatQuantity(convertFromKg(weightKg, unit), unit);
 }
+
+/** Converts `weightKg` to thousands of `unit`, as charts and tables show it. */
+export function convertToThousands(weightKg: number, unit: WeightUnit): number {
+  return convertFromKg(weightKg, unit) / 1000;
+}
