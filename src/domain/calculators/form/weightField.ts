@@ -25,7 +25,9 @@ function listWeights(text: string, weightUnit: WeightUnit): number[] {
 }
 
 function parseWeight(text: string, range: Range, weightUnit: WeightUnit): FieldResult<number> {
-  const weights = [...new Set(listWeights(text, weightUnit))].filter((weight) => isInRange(weight, range));
+  const weights = [...new Set(listWeights(text, weightUnit))]
+    .filter((weight) => isInRange(weight, range))
+    .sort((first, second) => first - second);
   const [weight] = weights;
   if (weight === undefined) return { error: `Enter ${formatRange(range)}.` };
   if (weights.length > 1) return askForChoice(weights.map((choice) => formatQuantity(choice, weightUnit)));
