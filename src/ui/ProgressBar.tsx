@@ -20,11 +20,7 @@ const Segment = memo(function Segment({ color }: { color: ColorToken }): ReactEl
 });
 
 /** One segment for each unit of `totalCount`, or a continuous bar above MAX_SEGMENT_COUNT. */
-export function ProgressBar({
-  doneCount,
-  totalCount,
-  getDoneColor = () => 'success',
-}: ProgressBarProps): ReactElement {
+export function ProgressBar({ doneCount, totalCount, getDoneColor }: ProgressBarProps): ReactElement {
   return (
     <View
       accessible
@@ -36,10 +32,10 @@ export function ProgressBar({
       style={styles.bar}
     >
       {totalCount > MAX_SEGMENT_COUNT ? (
-        <Meter fraction={doneCount / totalCount} color="success" />
+        <Meter fraction={doneCount / totalCount} color={getDoneColor ? 'accent' : 'success'} />
       ) : (
         Array.from({ length: totalCount }, (_, index) => (
-          <Segment key={index} color={index < doneCount ? getDoneColor(index) : 'border'} />
+          <Segment key={index} color={index < doneCount ? (getDoneColor?.(index) ?? 'success') : 'border'} />
         ))
       )}
     </View>

@@ -7,6 +7,7 @@ import type { Scenario } from '../scenario';
 
 const QUESTION_COUNT = 10;
 const PICTURE_COUNT = 4;
+const SAVE_TIME_MS = 1000;
 
 async function chooseOption(page: Page, index: number): Promise<void> {
   await getControl(page, 'Answers').getByRole('radio').nth(index).click();
@@ -123,6 +124,7 @@ const captureReview: Scenario = async (page, capture) => {
 function createErrorScenario(practiceScenario: Scenario, stateName: string): Scenario {
   return async (page, capture) => {
     await practiceScenario(page, () => Promise.resolve());
+    await page.waitForTimeout(SAVE_TIME_MS);
     await page.reload();
     await pressControls(page, 'Review', 'Start review');
     await capture(stateName);

@@ -10,6 +10,7 @@ import { layout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { CONTENT_KIND_LABELS } from '../contentKindLabels';
 import { GlossaryText } from '../glossary/GlossaryText';
 import { RelatedLimitChart } from '../limits/RelatedLimitChart';
 import { useOpenContent } from '../useOpenContent';
@@ -55,6 +56,7 @@ export function Feedback({ isCorrect, explanation = '', link, children }: Feedba
         onPress={() => openContent(contentRef)}
         style={styles.link}
       >
+        <Icon name={CONTENT_KIND_LABELS[contentRef.kind].icon} size={18} color="accent" />
         <Text variant="control" color="accent" style={layout.shrink}>
           {linkLabel}
         </Text>
@@ -66,5 +68,5 @@ export function Feedback({ isCorrect, explanation = '', link, children }: Feedba
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingBottom: SPACING.xs },
-  link: { minHeight: TOUCH_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  link: { minHeight: TOUCH_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

@@ -4,10 +4,16 @@ import { View } from 'react-native';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
 
-/** Longer prompts take a smaller size, which leaves room for the options. */
+/** A longer prompt, or one under a picture, takes a smaller size, which leaves room for the options. */
 const MAX_LARGE_PROMPT_LENGTH = 70;
 
-export function PromptText({ eyebrow, text }: { eyebrow?: string; text: string }): ReactElement {
+interface PromptTextProps {
+  eyebrow?: string;
+  text: string;
+  hasPicture?: boolean;
+}
+
+export function PromptText({ eyebrow, text, hasPicture }: PromptTextProps): ReactElement {
   return (
     <View style={{ gap: SPACING.xs }}>
       {eyebrow && (
@@ -15,7 +21,10 @@ export function PromptText({ eyebrow, text }: { eyebrow?: string; text: string }
           {eyebrow.toUpperCase()}
         </Text>
       )}
-      <Text variant={text.length > MAX_LARGE_PROMPT_LENGTH ? 'heading' : 'title'} role="heading">
+      <Text
+        variant={hasPicture || text.length > MAX_LARGE_PROMPT_LENGTH ? 'heading' : 'title'}
+        role="heading"
+      >
         {text}
       </Text>
     </View>

@@ -39,7 +39,7 @@ export function QuestionView({
         isRevealed && <Feedback isCorrect={selectedOption === answer} explanation={explanation} link={link} />
       }
     >
-      <PromptText text={useResolvedContent(prompt)} />
+      <PromptText text={useResolvedContent(prompt)} hasPicture={picture !== undefined} />
       <OptionList
         options={options}
         selectedOption={selectedOption}

@@ -44,7 +44,7 @@ function ReviewOverview({ review }: { review: ReviewData }): ReactElement {
           <ListRow
             icon="speech"
             title="Oral mode"
-            description="Hear a question, answer aloud, grade yourself"
+            description="Listen, answer aloud, grade yourself"
             onPress={() => navigation.navigate('ReviewRound', { isOral: true })}
           />
           <ExamDateRow remainingItemCount={queue.remainingItemCount} />

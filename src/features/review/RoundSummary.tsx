@@ -30,13 +30,13 @@ export function RoundSummary({ round, onContinue }: RoundSummaryProps): ReactEle
   const footer = (
     <BottomBar>
       <View style={layout.row}>
+        <Button label="Done" variant="secondary" onPress={() => navigation.goBack()} style={layout.fill} />
         <Button
           label={remainingCount > 0 ? 'Continue' : 'Study more'}
-          variant="secondary"
+          icon="play"
           onPress={onContinue}
           style={layout.fill}
         />
-        <Button label="Done" icon="check" onPress={() => navigation.goBack()} style={layout.fill} />
       </View>
     </BottomBar>
   );
