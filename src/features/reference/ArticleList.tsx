@@ -21,7 +21,7 @@ export function ArticleList({ group }: { group: ArticleGroup }): ReactElement {
             <ListRow
               key={article.id}
               title={article.title}
-              description={`${article.summary} · ${formatQuantity(getReadingTimeMin(article), 'min')}`}
+              description={`${article.summary} · ${formatQuantity(getReadingTimeMin(article), 'min\u00A0read')}`}
               onPress={() => openContent({ kind: 'article', id: article.id, itemId: null })}
             />
           ))}

@@ -22,7 +22,9 @@ export function VariantSummary({
   const baselineName = VARIANT_LABELS[BASELINE_VARIANT].name;
   return (
     <View accessible aria-live="polite" style={{ gap: SPACING.sm }}>
-      <Text color="textSecondary">{VARIANT_LABELS[variant].description}</Text>
+      <Text variant="caption" color="textSecondary">
+        {VARIANT_LABELS[variant].description}
+      </Text>
       {variant !== BASELINE_VARIANT && (
         <View style={layout.wrappingRow}>
           {differentCount > 0 && (

@@ -8,6 +8,6 @@ export const STATUS_MARKS: Record<
   { icon: IconName; color: ColorToken }
 > = {
   different: { icon: 'diamond', color: 'accent' },
-  notApplicable: { icon: 'circle-slash', color: 'textSecondary' },
+  notApplicable: { icon: 'circle-minus', color: 'textSecondary' },
   unknown: { icon: 'circle-question-mark', color: 'textSecondary' },
 };

@@ -41,17 +41,17 @@ export const SCHEMATIC_PICTURES: Record<(typeof SCHEMATICS)[number]['id'], Pictu
     { path: createBoxPath(18, 44, 16, 12) + 'M23 47l6 6M29 47l-6 6', stroke: 'amber' },
   ],
   fuel: [
-    { path: 'M8 42l30-6h20l30 6v11l-30 3H38l-30-3zM38 36v20M58 36v20M18 40v14M78 40v14', stroke: 'white' },
+    { path: 'M6 40l34-6h16l34 6v13l-34 3H40l-34-3zM40 34v22M56 34v22M17 38v16M79 38v16', stroke: 'white' },
     {
       path:
         createDotPath(28, 12, 4) +
         createDotPath(68, 12, 4) +
         createDotPath(48, 22, 4) +
-        'M28 7v15h40M68 7v31' +
-        createBoxPath(63, 30, 10, 10),
+        'M28 7v15h40M68 7v42' +
+        createBoxPath(63, 41, 10, 10),
       stroke: 'green',
     },
-    { path: createBoxPath(23, 30, 10, 10) + 'M25 35h6', stroke: 'amber' },
+    { path: createBoxPath(23, 41, 10, 10) + 'M25 46h6', stroke: 'amber' },
   ],
 };
 

@@ -5,7 +5,7 @@ import { launchAtHome, press } from '../../fixtures/appDriver';
 describe('the Limits & Performance hub', () => {
   it.each([
     ['Speeds', 'Flap and slat speeds'],
-    ['Hydraulics', /^Hydraulics, Three separate systems.*\d\smin$/],
+    ['Hydraulics', /^Hydraulics, Three separate systems.*\d\smin\sread$/],
     ['Glossary', 'Glossary'],
   ])('opens %s', async (expectedTitle, label) => {
     await launchAtHome();
