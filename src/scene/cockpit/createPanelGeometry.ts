@@ -3,9 +3,10 @@ import { type BufferGeometry, Float32BufferAttribute } from 'three';
 import { knobs } from './deckFeatures.generated.json';
 import { type Facet, FACETS, getFacet } from './deckFolding';
 import { getAtlasPoint } from './panelAtlas';
-import { createRange, createSurfaceGeometry } from './surface';
+import { createSurfaceGeometry } from './surface';
 import { getPolarPoint } from '../../domain/geometry/polar';
 import type { Point } from '../../domain/geometry/rect';
+import { createSeries } from '../../domain/geometry/series';
 import type { SceneQuality } from '../../domain/scene/sceneConfig';
 
 interface ReliefPoint extends Point {
@@ -19,7 +20,7 @@ interface Relief {
 }
 
 const CELL_SIZE = { width: 100, height: 40 };
-const KNOB_ANGLES_DEG = createRange(0, 360, 10).slice(1);
+const KNOB_ANGLES_DEG = createSeries(0, 360, 11).slice(1);
 /** From the skirt to the centre, in fractions of the knob's radius. */
 const KNOB_PROFILE = [
   { radius: 0.92, height: 0 },
@@ -29,8 +30,8 @@ const KNOB_PROFILE = [
 
 function createPlate(facet: Facet): Relief {
   const { x, y, width, height } = facet.deckRect;
-  const columnXs = createRange(x, x + width, Math.ceil(width / CELL_SIZE.width));
-  const rows = createRange(0, 1, Math.ceil(height / CELL_SIZE.height)).map((fraction) =>
+  const columnXs = createSeries(x, x + width, Math.ceil(width / CELL_SIZE.width) + 1);
+  const rows = createSeries(0, 1, Math.ceil(height / CELL_SIZE.height) + 1).map((fraction) =>
     columnXs.map((deckX) => {
       const topY = facet.getTopY?.(deckX) ?? y;
       return { x: deckX, y: topY + (y + height - topY) * fraction, height: 0 };

@@ -1,9 +1,10 @@
 import { Vector3 } from 'three';
 
 import { type AtlasRegion, PANEL_REGIONS } from './panelAtlas';
-import { type Coordinates, createRange } from './surface';
+import type { Coordinates } from './surface';
 import { convertToRadians } from '../../domain/geometry/polar';
 import { containsRect, type Point, type Rect } from '../../domain/geometry/rect';
+import { createSeries } from '../../domain/geometry/series';
 
 /** Returns the cockpit coordinates of a deck point, raised by `height` off its panel. */
 export type Fold = (deckPoint: Point, height?: number) => Vector3;
@@ -100,7 +101,7 @@ export function getFacet(deckPoint: Point): Facet {
 
 /** Returns the folded points of a straight line on the deck. */
 export function foldLine(fold: Fold, start: Point, end: Point, stepCount: number): Vector3[] {
-  return createRange(0, 1, stepCount).map((fraction) =>
+  return createSeries(0, 1, stepCount + 1).map((fraction) =>
     fold({ x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction }),
   );
 }

@@ -1,8 +1,9 @@
 import { foldMainPanel } from './deckFolding';
-import { type Coordinates, createRange } from './surface';
+import type { Coordinates } from './surface';
 import { createRoundedBox, createSheet, createTube, type Trim, type TubeNode } from './trim';
 import { createWindowFrames, createWindowScrews, PILLARS } from './windows';
 import { getPolarPoint } from '../../domain/geometry/polar';
+import { createSeries } from '../../domain/geometry/series';
 
 export const FLOOR_Y = -1150;
 const REAR_Z = 1150;
@@ -115,7 +116,7 @@ function createAirOutlet(): Trim[] {
     color,
     isClosed: true,
     rows: profile.map(([radius, height]) =>
-      createRange(18, 360, 19).map((angleDeg) =>
+      createSeries(18, 360, 20).map((angleDeg) =>
         foldMainPanel(getPolarPoint(AIR_OUTLET_CENTER, radius, angleDeg), height),
       ),
     ),

@@ -1,5 +1,7 @@
 import { BufferGeometry, Float32BufferAttribute, Vector3 } from 'three';
 
+import { createSeries } from '../../domain/geometry/series';
+
 // Cockpit coordinates are millimetres from the centre line abeam the pilots' eyes, with x right, y up and z aft.
 
 export type Coordinates = [x: number, y: number, z: number];
@@ -16,13 +18,8 @@ export function createPoints(...coordinates: Coordinates[]): Vector3[] {
   return coordinates.map(([x, y, z]) => new Vector3(x, y, z));
 }
 
-/** Returns `stepCount + 1` evenly spaced values from `start` to `end`. */
-export function createRange(start: number, end: number, stepCount: number): number[] {
-  return Array.from({ length: stepCount + 1 }, (_, index) => start + ((end - start) * index) / stepCount);
-}
-
 function subdivideLine(points: Vector3[], stepCount: number): Vector3[] {
-  const fractions = createRange(0, 1, stepCount).slice(1);
+  const fractions = createSeries(0, 1, stepCount + 1).slice(1);
   return points.flatMap((point, index) => {
     const previous = points[index - 1];
     return previous ? fractions.map((fraction) => previous.clone().lerp(point, fraction)) : [point];

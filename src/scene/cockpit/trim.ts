@@ -3,13 +3,13 @@ import { type BufferGeometry, Color, Float32BufferAttribute, Vector3 } from 'thr
 import {
   type Coordinates,
   createPoints,
-  createRange,
   createSurfaceGeometry,
   subdivideRows,
   type Surface,
 } from './surface';
 import { convertToRadians } from '../../domain/geometry/polar';
 import type { Point } from '../../domain/geometry/rect';
+import { createSeries } from '../../domain/geometry/series';
 
 export const TRIM_COLORS = {
   lining: '#AAB6BD',
@@ -32,7 +32,7 @@ export interface Trim extends Surface {
 export type TubeNode = [x: number, y: number, z: number, radius: number];
 
 const SHEET_STEP_COUNT = 3;
-const TUBE_ANGLES_RAD = createRange(0, 2 * Math.PI, 8).slice(1);
+const TUBE_ANGLES_RAD = createSeries(0, 2 * Math.PI, 9).slice(1);
 /** Oblique, so that no tube runs parallel to it. */
 const TUBE_REFERENCE_AXIS = new Vector3(0.7, 0.1, 0.7).normalize();
 const BOX_CORNER_STEP_COUNT = 2;
@@ -51,7 +51,7 @@ export function listRoundedRectPoints(
   cornerStepCount: number,
 ): Point[] {
   return CORNER_SIGNS.flatMap(([signX, signY], quadrant) =>
-    createRange((quadrant * Math.PI) / 2, ((quadrant + 1) * Math.PI) / 2, cornerStepCount).map(
+    createSeries((quadrant * Math.PI) / 2, ((quadrant + 1) * Math.PI) / 2, cornerStepCount + 1).map(
       (angleRad) => ({
         x: signX * (width / 2 - radius) + radius * Math.cos(angleRad),
         y: signY * (height / 2 - radius) + radius * Math.sin(angleRad),

@@ -1,8 +1,9 @@
 import { Vector3 } from 'three';
 
-import { type Coordinates, createRange } from './surface';
+import type { Coordinates } from './surface';
 import { listRoundedRectPoints, type Trim } from './trim';
 import { getPolarPoint } from '../../domain/geometry/polar';
+import { createSeries } from '../../domain/geometry/series';
 
 interface Pillar {
   sill: Coordinates;
@@ -62,7 +63,7 @@ const FRAME_BANDS: { color: Trim['color']; profile: Coordinates[] }[] = [
 ];
 
 const SCREW = { inset: 35.5, depth: 19.5, radius: 3 };
-const SCREW_ANGLES_DEG = createRange(0, 360, 6).slice(1);
+const SCREW_ANGLES_DEG = createSeries(0, 360, 7).slice(1);
 
 function createBay(first: Pillar, second: Pillar): WindowBay {
   const firstSill = new Vector3(...first.sill);
@@ -102,7 +103,7 @@ export const WINDOW_BAYS = [
 export function createWindowScrews(): Trim[] {
   return WINDOW_BAYS.flatMap(({ width, height, outwardNormal, getPoint }) =>
     [SCREW.inset - width / 2, width / 2 - SCREW.inset].flatMap((x) =>
-      createRange(-0.36 * height, 0.36 * height, 5).map((y): Trim => {
+      createSeries(-0.36 * height, 0.36 * height, 6).map((y): Trim => {
         const createRing = (radius: number, depth: number): Vector3[] =>
           SCREW_ANGLES_DEG.map((angleDeg) => getPolarPoint({ x, y }, radius, angleDeg)).map((point) =>
             getPoint(point.x, point.y).addScaledVector(outwardNormal, depth),

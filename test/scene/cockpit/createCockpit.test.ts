@@ -5,11 +5,11 @@ import { contentManifest } from '../../../src/content/manifest.generated';
 import { getControlRect } from '../../../src/domain/flightDeck/deckGeometry';
 import { convertToRadians } from '../../../src/domain/geometry/polar';
 import { getCenter, type Point } from '../../../src/domain/geometry/rect';
+import { createSeries } from '../../../src/domain/geometry/series';
 import type { SceneQuality } from '../../../src/domain/scene/sceneConfig';
 import { createCockpit } from '../../../src/scene/cockpit/createCockpit';
 import { screens } from '../../../src/scene/cockpit/deckFeatures.generated.json';
 import { getFacet } from '../../../src/scene/cockpit/deckFolding';
-import { createRange } from '../../../src/scene/cockpit/surface';
 import { EYE_POSITION } from '../../../src/scene/core/cameraRig';
 import type { CockpitPart, PartContext } from '../../../src/scene/core/scenePart';
 
@@ -74,7 +74,7 @@ describe('geometry', () => {
   });
 
   it('has no hole above or below the windows', () => {
-    const directions = createRange(-179, 179, 40).flatMap((yawDeg) =>
+    const directions = createSeries(-179, 179, 41).flatMap((yawDeg) =>
       [-85, -70, -55, -40, 40, 55, 70, 85].map((pitchDeg) => ({ yawDeg, pitchDeg })),
     );
     expect(directions.filter(({ yawDeg, pitchDeg }) => !isBlocked(createRay(yawDeg, pitchDeg)))).toEqual([]);

@@ -2,12 +2,6 @@ import { getPolarPoint } from '../../../domain/geometry/polar';
 import type { Point } from '../../../domain/geometry/rect';
 import { createArcPath, createLinePath, createPolygonPath, createRadialPath } from '../../paths';
 
-/** Returns `count` evenly spaced values from `first` to `last`. */
-export function createSeries(first: number, last: number, count: number): number[] {
-  const step = (last - first) / Math.max(count - 1, 1);
-  return Array.from({ length: count }, (_, index) => first + index * step);
-}
-
 export function createTicksPath(
   center: Point,
   startRadius: number,

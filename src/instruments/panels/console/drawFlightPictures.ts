@@ -1,9 +1,10 @@
-import { createSeries, createTicksPath } from './dialPaths';
+import { createTicksPath } from './dialPaths';
 import { drawDetailPath, STROKE_WIDTHS } from './drawParts';
 import type { LocalSpace } from './localSpace';
 import { clampValue } from '../../../domain/geometry/clampValue';
 import { getPolarPoint } from '../../../domain/geometry/polar';
 import type { Point } from '../../../domain/geometry/rect';
+import { createSeries } from '../../../domain/geometry/series';
 import { DISPLAY_COLORS } from '../../displays/displayDrawing';
 import { createArcPath, createPolygonPath } from '../../paths';
 import { fillPath, LAYERS, strokePath, type PanelShape } from '../shapes';

@@ -1,10 +1,11 @@
-import { createChevronPath, createSeries, createTicksPath } from './dialPaths';
+import { createChevronPath, createTicksPath } from './dialPaths';
 import { drawDetailPath, STROKE_WIDTHS } from './drawParts';
 import { drawSegments } from './drawSegmentWindow';
 import { createLocalSpace } from './localSpace';
 import { offsetPoint } from '../../../domain/geometry/offsets';
 import { getPolarPoint } from '../../../domain/geometry/polar';
 import type { Point } from '../../../domain/geometry/rect';
+import { createSeries } from '../../../domain/geometry/series';
 import { createArcPath, createCapsulePath, createCirclePath } from '../../paths';
 import type { ControlState } from '../controlState';
 import { LIT_COLORS, PANEL_COLORS } from '../panelColors';

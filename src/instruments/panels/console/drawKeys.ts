@@ -1,4 +1,3 @@
-import { createSeries } from './dialPaths';
 import { drawActionCue } from './drawParts';
 import type {
   KeyAppearance,
@@ -7,6 +6,7 @@ import type {
 } from '../../../domain/flightDeck/consoleAppearance';
 import { createCenteredRect, offsetPoint } from '../../../domain/geometry/offsets';
 import { expandRect, getCenter, type Rect } from '../../../domain/geometry/rect';
+import { createSeries } from '../../../domain/geometry/series';
 import { createCirclePath, createRectPath } from '../../paths';
 import { drawPrintedLabels } from '../controls/drawPrintedLabels';
 import { getPositionIndex, isOperated, type ControlState } from '../controlState';

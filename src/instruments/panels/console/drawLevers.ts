@@ -1,4 +1,3 @@
-import { createSeries } from './dialPaths';
 import { drawGrip, drawPrintedPath, GRIP_TEXT_STYLE, STROKE_WIDTHS } from './drawParts';
 import { createLocalSpace } from './localSpace';
 import type {
@@ -7,6 +6,7 @@ import type {
 } from '../../../domain/flightDeck/consoleAppearance';
 import { createCenteredRect, offsetPoint } from '../../../domain/geometry/offsets';
 import { getCenter } from '../../../domain/geometry/rect';
+import { createSeries } from '../../../domain/geometry/series';
 import { createCirclePath, createLinePath, createRectPath } from '../../paths';
 import { drawPrintedLabels } from '../controls/drawPrintedLabels';
 import { getPositionIndex, type ControlState } from '../controlState';

@@ -1,4 +1,4 @@
-import { createArcArrowPath, createFlutedPath, createSeries, createTicksPath } from './dialPaths';
+import { createArcArrowPath, createFlutedPath, createTicksPath } from './dialPaths';
 import { drawActionCue, drawPrintedPath, GRIP_TEXT_STYLE, STROKE_WIDTHS } from './drawParts';
 import type {
   AudioKnobsAppearance,
@@ -8,6 +8,7 @@ import type {
 import { offsetPoint } from '../../../domain/geometry/offsets';
 import { getPolarPoint } from '../../../domain/geometry/polar';
 import { expandRect, getCenter, type Point } from '../../../domain/geometry/rect';
+import { createSeries } from '../../../domain/geometry/series';
 import { createArcPath, createCirclePath, createPolygonPath } from '../../paths';
 import { drawPrintedLabels } from '../controls/drawPrintedLabels';
 import { isOperated, type ControlState } from '../controlState';

@@ -1,9 +1,10 @@
-import { createSeries, createTicksPath } from './dialPaths';
+import { createTicksPath } from './dialPaths';
 import { drawActionCue, drawDetailPath, drawDirectionCue, GRIP_TEXT_STYLE } from './drawParts';
 import type { PedalsAppearance } from '../../../domain/flightDeck/consoleAppearance';
 import { offsetPoint } from '../../../domain/geometry/offsets';
 import { getPolarPoint } from '../../../domain/geometry/polar';
 import { expandRect, getCenter } from '../../../domain/geometry/rect';
+import { createSeries } from '../../../domain/geometry/series';
 import { createCapsulePath, createCirclePath, createRectPath } from '../../paths';
 import type { ControlState } from '../controlState';
 import { PANEL_COLORS } from '../panelColors';

@@ -1,7 +1,7 @@
-import { createSeries } from './dialPaths';
 import { drawActionCue, drawGrip, drawPrintedPath, GRIP_TEXT_STYLE } from './drawParts';
 import { createLocalSpace, type LocalSpace } from './localSpace';
 import type { ThrustLeverAppearance } from '../../../domain/flightDeck/consoleAppearance';
+import { createSeries } from '../../../domain/geometry/series';
 import type { ControlState } from '../controlState';
 import { LIT_COLORS, PANEL_COLORS } from '../panelColors';
 import { fillPath, LAYERS, type PanelShape } from '../shapes';

@@ -1,9 +1,9 @@
-import { createSeries } from './dialPaths';
 import { drawDetailPath, drawGrip } from './drawParts';
 import { createLocalSpace, type LocalSpace } from './localSpace';
 import type { TrimWheelAppearance } from '../../../domain/flightDeck/consoleAppearance';
 import { offsetPoint } from '../../../domain/geometry/offsets';
 import { convertToRadians } from '../../../domain/geometry/polar';
+import { createSeries } from '../../../domain/geometry/series';
 import { getPositionIndex, type ControlState } from '../controlState';
 import { PANEL_COLORS, PRINT_COLORS } from '../panelColors';
 import { fillPath, LAYERS, type PanelShape } from '../shapes';
