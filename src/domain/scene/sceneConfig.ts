@@ -14,6 +14,9 @@ export const VISIBILITIES_M: Record<Weather, number> = {
   lowVis: 550,
 };
 
+/** How many times as far as an unlit object a lamp shows in fog. RVR is the range of the lamps. */
+export const LAMP_RANGE_FACTORS: Record<TimeOfDay, number> = { day: 1.5, dusk: 2, night: 2.5 };
+
 export interface SceneConditions {
   timeOfDay: TimeOfDay;
   weather: Weather;

@@ -1,6 +1,6 @@
 import { type IUniform, type Matrix4, Vector3 } from 'three';
 
-import type { SceneConditions } from '../../domain/scene/sceneConfig';
+import { LAMP_RANGE_FACTORS, type SceneConditions } from '../../domain/scene/sceneConfig';
 import { AIRCRAFT_GEOMETRY } from '../../domain/scene/sceneFrame';
 import { calculateLighting, type Lighting } from '../sky/lighting';
 
@@ -28,6 +28,7 @@ export function createAtmosphere(conditions: SceneConditions): Atmosphere {
       uFogColor: { value: lighting.fogColor },
       uSunwardFogColor: { value: lighting.sunwardFogColor },
       uExtinctionPerM: { value: lighting.extinctionPerM },
+      uLampRangeFactor: { value: LAMP_RANGE_FACTORS[conditions.timeOfDay] },
       uDarkness: { value: lighting.darkness },
       uTaxiLightPosition: { value: taxiLightPosition },
       uTaxiLightDirection: { value: taxiLightDirection },

@@ -16,6 +16,7 @@ uniform vec3 uSkyColor; // What the sky adds to a white horizontal surface.
 uniform vec3 uFogColor;
 uniform vec3 uSunwardFogColor;
 uniform float uExtinctionPerM;
+uniform float uLampRangeFactor;
 uniform float uDarkness; // 0 by day, about 0.6 at dusk, 1 at night.
 uniform vec3 uTaxiLightPosition;
 uniform vec3 uTaxiLightDirection;
@@ -28,9 +29,9 @@ float getTransmittance(float distanceM) {
   return exp(-uExtinctionPerM * distanceM) * (1.0 - horizonFade);
 }
 
-// Multiplies a lamp's brightness. A lamp carries about 1.5 times as far as an object by day, 2.5 at night.
+// Multiplies a lamp's brightness.
 float getLightTransmittance(float distanceM) {
-  return exp(-uExtinctionPerM * distanceM * mix(0.66, 0.4, uDarkness));
+  return exp(-uExtinctionPerM * distanceM / uLampRangeFactor);
 }
 
 // The strength of a lamp's halo, from 0 in clear air to 1 in fog. Multiply it by getLightTransmittance.

@@ -1,11 +1,13 @@
 import { OneMinusSrcAlphaFactor, type ShaderMaterial } from 'three';
 
-import type { SceneQuality } from '../../domain/scene/sceneConfig';
+import type { SceneConditions, SceneQuality } from '../../domain/scene/sceneConfig';
 import { createSceneMaterial, GLOW_BLENDING } from '../core/createSceneMaterial';
 import type { PartContext } from '../core/scenePart';
 
 /** Airfield lighting is on by day below this visibility. */
 const DAYTIME_LIGHTING_VISIBILITY_M = 5000;
+/** Against daylight the lamps run brighter than at night, which is level 1. */
+const DAYTIME_LIGHTING_LEVEL = 2.5;
 const HALO_SCALES: Record<SceneQuality, number> = { full: 1, reduced: 0.65 };
 
 const VARYINGS_GLSL = /* glsl */ `
@@ -89,10 +91,13 @@ void main() {
 }
 `;
 
+function getLightingLevel({ timeOfDay, visibilityM }: SceneConditions): number {
+  if (timeOfDay !== 'day') return 1;
+  return visibilityM < DAYTIME_LIGHTING_VISIBILITY_M ? DAYTIME_LIGHTING_LEVEL : 0;
+}
+
 /** `time` is the uniform, in seconds, that times the flashes. */
 export function createLampMaterial(context: PartContext, time: { value: number }): ShaderMaterial {
-  const { timeOfDay, visibilityM } = context.conditions;
-  const isLightingOn = timeOfDay !== 'day' || visibilityM < DAYTIME_LIGHTING_VISIBILITY_M;
   return createSceneMaterial(context.atmosphere, {
     ...GLOW_BLENDING,
     // A core covers what is behind it, so a red lamp stays red against daylight.
@@ -101,7 +106,7 @@ export function createLampMaterial(context: PartContext, time: { value: number }
       uTimeS: time,
       uViewportHeightPx: { value: context.viewportHeightPx },
       uHaloScale: { value: HALO_SCALES[context.quality] },
-      uLightingLevel: { value: isLightingOn ? 1 : 0 },
+      uLightingLevel: { value: getLightingLevel(context.conditions) },
     },
     vertexShader: VARYINGS_GLSL + VERTEX_SHADER,
     fragmentShader: VARYINGS_GLSL + FRAGMENT_SHADER,

@@ -40,9 +40,12 @@ function calculateClearColors(conditions: SceneConditions, extinctionPerM: numbe
   };
 }
 
-function calculateOvercastColors({ timeOfDay }: SceneConditions): LightColors {
-  const fogColor = new Color(...TIME_SETTINGS[timeOfDay].overcastColor);
-  const sunwardFogColor = new Color(...TIME_SETTINGS[timeOfDay].sunwardOvercastColor);
+function calculateOvercastColors({ timeOfDay, weather }: SceneConditions): LightColors {
+  const { overcastBrightness = 1 } = WEATHER_SETTINGS[weather];
+  const fogColor = new Color(...TIME_SETTINGS[timeOfDay].overcastColor).multiplyScalar(overcastBrightness);
+  const sunwardFogColor = new Color(...TIME_SETTINGS[timeOfDay].sunwardOvercastColor).multiplyScalar(
+    overcastBrightness,
+  );
   return {
     sunColor: sunwardFogColor.clone().multiplyScalar(0.2),
     skyColor: fogColor.clone().lerp(sunwardFogColor, 0.2).multiplyScalar(1.25),
