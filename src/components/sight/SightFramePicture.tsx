@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { SIGHT_IMAGE_LOADERS } from './sightImages.generated';
+import { SightImage } from './SightImage';
 import type { SightVariant } from '../../domain/content/sightPosition';
 import { describeFrame } from '../../domain/sightPicture/describeFrame';
 import {
   FRAME_ASPECT_RATIO,
   getFrameGeometry,
-  getImageName,
   INSET_FRACTION,
 } from '../../domain/sightPicture/frameGeometry';
 import { AidOverlay } from '../../instruments/sight/AidOverlay';
@@ -24,14 +23,6 @@ interface SightFramePictureProps {
   aids?: readonly SightAid[];
 }
 
-function SightImage({ name }: { name: string }): ReactElement {
-  const loadImage = SIGHT_IMAGE_LOADERS[name];
-  if (!loadImage) throw new Error(`No sight image has name "${name}"`);
-  return (
-    <Image testID="sight-image" aria-hidden source={loadImage()} fadeDuration={0} style={styles.image} />
-  );
-}
-
 /** Fills its parent's width. Neither the picture without `aids` nor its label names the variant. */
 export function SightFramePicture({ positionId, variant, aids = [] }: SightFramePictureProps): ReactElement {
   const geometry = getFrameGeometry(positionId, variant);
@@ -39,20 +30,22 @@ export function SightFramePicture({ positionId, variant, aids = [] }: SightFrame
   const onProfile = getFrameGeometry(positionId, 'on-profile');
   // A distant runway's outline is legible only in the inset.
   const frameAids = inset ? aids.filter((aid) => aid !== 'outline') : aids;
+  // The pitch differs in the flare, and the outline must share the frame's horizon.
+  const outlineCamera = { ...onProfile.camera, elevationDeg: camera.elevationDeg };
   return (
     <View accessible role="img" aria-label={describeFrame(geometry)} style={styles.frame}>
-      <SightImage name={getImageName(positionId, variant, 'frame')} />
+      <SightImage positionId={positionId} variant={variant} part="frame" />
       {frameAids.length > 0 && (
-        <AidOverlay size={FRAME_SIZE} camera={camera} onProfileCamera={onProfile.camera} aids={frameAids} />
+        <AidOverlay size={FRAME_SIZE} camera={camera} outlineCamera={outlineCamera} aids={frameAids} />
       )}
       {inset && onProfile.inset && (
         <View style={styles.inset}>
-          <SightImage name={getImageName(positionId, variant, 'inset')} />
+          <SightImage positionId={positionId} variant={variant} part="inset" />
           {aids.includes('outline') && (
             <AidOverlay
               size={INSET_SIZE}
               camera={inset.camera}
-              onProfileCamera={onProfile.inset.camera}
+              outlineCamera={onProfile.inset.camera}
               aids={['outline']}
             />
           )}
@@ -71,7 +64,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.lg,
     backgroundColor: COLORS.dark.surface,
   },
-  image: { position: 'absolute', width: '100%', height: '100%' },
   inset: {
     position: 'absolute',
     right: SPACING.xs,

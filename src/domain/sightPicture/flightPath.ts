@@ -1,3 +1,4 @@
+import { RUNWAY_LENGTH_M } from '../airport/layout';
 import { clampValue } from '../geometry/clampValue';
 import { convertToDegrees, convertToRadians } from '../geometry/polar';
 import { GLIDE_PATH_DEG, THRESHOLD_CROSSING_HEIGHT_FT } from '../navigation/navigationDatabase';
@@ -32,6 +33,8 @@ export const ON_PROFILE_PATH: FlightPath = {
 };
 
 const APPROACH_PITCH_DEG = 2.5;
+const GLIDESLOPE_DOT_DEG = 0.4;
+const TOUCHDOWN_TOLERANCE_M = 0.1;
 /** Over `lengthM` the pitch rises by `pitchGainDeg`, and the path flattens evenly to `finalAngleDeg`. */
 const FLARE = { lengthM: 300, pitchGainDeg: 4, finalAngleDeg: 0.5 };
 /** An illustrative decelerated approach in still air. */
@@ -79,8 +82,28 @@ export function getFlightState(path: FlightPath, distanceM: number): FlightState
   };
 }
 
-/** One dot is 0.4 degrees. Positive where the beam is above the aircraft, as on the PFD. */
+/** Returns the distance at which the main wheels reach the ground, by bisection. */
+export function findTouchdownDistanceM(path: FlightPath): number {
+  let airborneM = getDescentDistanceM(path, path.flareHeightFt);
+  let groundedM = airborneM - RUNWAY_LENGTH_M;
+  while (airborneM - groundedM > TOUCHDOWN_TOLERANCE_M) {
+    const middleM = (airborneM + groundedM) / 2;
+    if (getFlightState(path, middleM).heightFt > 0) airborneM = middleM;
+    else groundedM = middleM;
+  }
+  return airborneM;
+}
+
+/** Returns the height above the on-profile path, which is level beyond its touchdown. */
+export function getHeightOffsetFt({ distanceM, heightFt }: FlightState): number {
+  return heightFt - Math.max(getFlightState(ON_PROFILE_PATH, distanceM).heightFt, 0);
+}
+
+/** Positive where the beam is above the aircraft, as on the PFD. */
 export function getGlideslopeDots({ distanceM, heightFt }: FlightState): number {
   const fromOriginM = distanceM - getDescentDistanceM(ON_PROFILE_PATH, 0);
-  return (GLIDE_PATH_DEG - convertToDegrees(Math.atan2(heightFt * METRES_PER_FT, fromOriginM))) / 0.4;
+  return (
+    (GLIDE_PATH_DEG - convertToDegrees(Math.atan2(heightFt * METRES_PER_FT, fromOriginM))) /
+    GLIDESLOPE_DOT_DEG
+  );
 }

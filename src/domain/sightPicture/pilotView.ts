@@ -2,6 +2,7 @@ import { METRES_PER_FT, type FlightState } from './flightPath';
 import { AIMING_POINT_DISTANCE_M, RUNWAY_09, RUNWAY_LENGTH_M, RUNWAY_WIDTH_M } from '../airport/layout';
 import { getPapiColor, PAPI_UNITS, type EyePoint, type PapiColor } from '../airport/papi';
 import { convertToDegrees, convertToRadians } from '../geometry/polar';
+import { LAMP_RANGE_FACTORS, type SceneConditions } from '../scene/sceneConfig';
 import { AIRCRAFT_GEOMETRY } from '../scene/sceneFrame';
 
 // The approach is to runway 09, so the airport's x is the distance past the threshold and its y is to the left.
@@ -39,6 +40,11 @@ export function getApparentRunwaySize(eye: EyePoint): { widthDeg: number; length
 /** From the pilot's left to right. */
 export function getPapiColors(eye: EyePoint): PapiColor[] {
   return PAPI_09_UNITS.map((unit) => getPapiColor(unit, eye));
+}
+
+/** False in fog that hides the PAPI, and once the aircraft is past the threshold. */
+export function isPapiInSight(eye: EyePoint, { timeOfDay, visibilityM }: SceneConditions): boolean {
+  return eye.x < 0 && AIMING_POINT_DISTANCE_M - eye.x <= visibilityM * LAMP_RANGE_FACTORS[timeOfDay];
 }
 
 /** Returns "3 white, 1 red", or "4 white". */

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CATEGORY_TITLES } from './approachCategories';
 import { FlyingSections } from './FlyingSections';
+import { LiveViewLink } from './LiveViewLink';
 import { MinimumsTable } from './MinimumsTable';
 import { NumberBadge, TextList } from './TextList';
 import { BookmarkButton } from '../../components/BookmarkButton';
@@ -68,6 +69,7 @@ function PreparationSections({ approach }: { approach: Approach }): ReactElement
   return (
     <>
       <MinimumsTable approach={approach} />
+      {approach.category === 'precision' && <LiveViewLink approachId={approach.id} />}
       {isFullyMounted && (
         <>
           <SectionTitle title="How it works" />

@@ -1,8 +1,17 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { Screen } from '../../ui/Screen';
+import { LiveView } from './live/LiveView';
+import { SceneUnsupportedScreen } from '../../components/scene/SceneUnsupportedScreen';
+import type { ScreenProps } from '../../navigation/routes';
 
-export function SightLiveScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="SightLive" breadcrumb="Home" />}>{null}</Screen>;
+export function SightLiveScreen({ navigation, route: { params } }: ScreenProps<'SightLive'>): ReactElement {
+  const [hasFailed, setHasFailed] = useState(false);
+  if (!hasFailed) return <LiveView approachId={params?.approachId} onError={() => setHasFailed(true)} />;
+  return (
+    <SceneUnsupportedScreen
+      title="Live view"
+      message="The sight picture frames show the same approach without it."
+      action={{ label: 'Open the frames', onPress: () => navigation.popTo('SightPicture') }}
+    />
+  );
 }

@@ -21,8 +21,8 @@ interface AidOverlayProps {
   /** In drawing units. The overlay fills its parent, which must have this aspect ratio. */
   size: Size;
   camera: SightCamera;
-  /** The same picture's camera on the profile. */
-  onProfileCamera: SightCamera;
+  /** The runway's outline is drawn as this camera sees it. */
+  outlineCamera: SightCamera;
   aids: readonly SightAid[];
 }
 
@@ -70,9 +70,10 @@ function AimingPointMark({ camera, size }: Pick<AidOverlayProps, 'camera' | 'siz
   );
 }
 
-export function AidOverlay({ size, camera, onProfileCamera, aids }: AidOverlayProps): ReactElement {
+export function AidOverlay({ size, camera, outlineCamera, aids }: AidOverlayProps): ReactElement {
   return (
     <Svg
+      testID="sight-aids"
       width="100%"
       height="100%"
       viewBox={`0 0 ${size.width} ${size.height}`}
@@ -81,7 +82,7 @@ export function AidOverlay({ size, camera, onProfileCamera, aids }: AidOverlayPr
       {aids.includes('horizon') && (
         <AidLine aid="horizon" path={`M0 ${getHorizonY(camera, size)}H${size.width}`} />
       )}
-      {aids.includes('outline') && <AidLine aid="outline" path={createOutlinePath(onProfileCamera, size)} />}
+      {aids.includes('outline') && <AidLine aid="outline" path={createOutlinePath(outlineCamera, size)} />}
       {aids.includes('aimingPoint') && <AimingPointMark camera={camera} size={size} />}
     </Svg>
   );
