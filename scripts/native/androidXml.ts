@@ -6,6 +6,7 @@ export type XmlAttributes = Record<string, string>;
 export interface AndroidManifest {
   permissions: XmlAttributes[];
   application: XmlAttributes;
+  activities: XmlAttributes[];
 }
 
 /** The `exclude` elements of each section. A section that is absent has none. */
@@ -21,19 +22,19 @@ function createElementSchema<Shape extends z.ZodRawShape>(
   return z.preprocess((element) => (typeof element === 'string' ? {} : element), z.object(shape));
 }
 
+const attributesSchema = z.record(z.string(), z.string()).default({});
+
 const attributeListSchema = z
-  .array(
-    createElementSchema({ $: z.record(z.string(), z.string()).default({}) }).transform(
-      (element) => element.$,
-    ),
-  )
+  .array(createElementSchema({ $: attributesSchema }).transform((element) => element.$))
   .default([]);
 
 const manifestSchema = z.object({
   manifest: createElementSchema({
     'uses-permission': attributeListSchema,
     'uses-permission-sdk-23': attributeListSchema,
-    application: attributeListSchema,
+    application: z
+      .array(createElementSchema({ $: attributesSchema, activity: attributeListSchema }))
+      .default([]),
   }),
 });
 
@@ -53,7 +54,8 @@ export async function parseAndroidManifest(xml: string): Promise<AndroidManifest
   const { manifest } = manifestSchema.parse(await XML.parseXMLAsync(xml));
   return {
     permissions: [...manifest['uses-permission'], ...manifest['uses-permission-sdk-23']],
-    application: manifest.application[0] ?? {},
+    application: manifest.application[0]?.$ ?? {},
+    activities: manifest.application[0]?.activity ?? [],
   };
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { AppleModule } from './checks/findAutolinkingErrors';
+import type { LinkedModule } from './checks/findAutolinkingErrors';
 import { runExpoCommand } from './expoCommand';
 
 const appleModulesSchema = z.object({
@@ -11,7 +11,14 @@ const androidProjectSchema = z.object({ sourceDir: z.string() });
 
 const androidModulesSchema = z.object({
   modules: z.array(
-    z.object({ packageName: z.string(), projects: z.array(androidProjectSchema).default([]) }),
+    z.object({
+      packageName: z.string(),
+      projects: z
+        .array(
+          androidProjectSchema.extend({ modules: z.array(z.object({ classifier: z.string() })).default([]) }),
+        )
+        .default([]),
+    }),
   ),
 });
 
@@ -30,7 +37,7 @@ function queryAutolinking(
   return JSON.parse(runExpoCommand('expo-modules-autolinking', [command, '--platform', platform, '--json']));
 }
 
-export function getLinkedAppleModules(): AppleModule[] {
+export function getLinkedAppleModules(): LinkedModule[] {
   const { modules } = appleModulesSchema.parse(queryAutolinking('resolve', 'apple'));
   return modules.map((module) => ({
     name: module.packageName,
@@ -38,9 +45,12 @@ export function getLinkedAppleModules(): AppleModule[] {
   }));
 }
 
-export function getLinkedAndroidModuleNames(): string[] {
+export function getLinkedAndroidModules(): LinkedModule[] {
   const { modules } = androidModulesSchema.parse(queryAutolinking('resolve', 'android'));
-  return modules.map((module) => module.packageName);
+  return modules.map((module) => ({
+    name: module.packageName,
+    classNames: module.projects.flatMap((project) => project.modules.map((entry) => entry.classifier)),
+  }));
 }
 
 /** Returns the Gradle project directories of React Native, the Expo modules and the React Native libraries. */

@@ -3,14 +3,15 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { getLinkedAndroidModuleNames, getLinkedAppleModules } from './autolinking';
+import { getLinkedAndroidModules, getLinkedAppleModules } from './autolinking';
 import { findAndroidBackupErrors } from './checks/findAndroidBackupErrors';
 import { findAndroidPermissionErrors } from './checks/findAndroidPermissionErrors';
-import { findAndroidAutolinkingErrors, findAppleAutolinkingErrors } from './checks/findAutolinkingErrors';
+import { findAutolinkingErrors } from './checks/findAutolinkingErrors';
 import { findBundleErrors } from './checks/findBundleErrors';
+import { findConfigChangeErrors } from './checks/findConfigChangeErrors';
 import { findIosPermissionErrors } from './checks/findIosPermissionErrors';
 import { findPrivacyManifestErrors } from './checks/findPrivacyManifestErrors';
-import { findSwiftSyntaxErrors } from './checks/findSwiftSyntaxErrors';
+import { findSyntaxErrors } from './checks/findSyntaxErrors';
 import { exportBundle } from './exportBundle';
 import { generateNativeProjects } from './generateNativeProjects';
 import { readAndroidProject } from './readAndroidProject';
@@ -20,10 +21,10 @@ import { runCheck } from './runCheck';
 
 async function checkBundles(outputDirectory: string): Promise<boolean[]> {
   return [
-    await runCheck('iOS Hermes bundle builds without development code', () =>
+    await runCheck('iOS Hermes bundle has the store adapter and no fake or development code', () =>
       findBundleErrors(exportBundle('ios', path.join(outputDirectory, 'ios'))),
     ),
-    await runCheck('Android Hermes bundle builds without development code', () =>
+    await runCheck('Android Hermes bundle has the store adapter and no fake or development code', () =>
       findBundleErrors(exportBundle('android', path.join(outputDirectory, 'android'))),
     ),
   ];
@@ -45,6 +46,9 @@ async function checkNativeProjects(prebuildDirectory: string): Promise<boolean[]
     await runCheck('Android release permissions are on the allowlist', () =>
       findAndroidPermissionErrors(android),
     ),
+    await runCheck('A controller connection does not recreate the Android activity', () =>
+      findConfigChangeErrors(android.mainManifest),
+    ),
     await runCheck('iOS release usage descriptions are on the allowlist', () =>
       findIosPermissionErrors(ios.infoPlist, ios.xcodeProject),
     ),
@@ -57,16 +61,18 @@ async function checkNativeProjects(prebuildDirectory: string): Promise<boolean[]
 async function checkLocalModules(): Promise<boolean[]> {
   const localModules = readLocalModules();
   const appleModules = getLinkedAppleModules();
-  const androidModuleNames = getLinkedAndroidModuleNames();
+  const androidModules = getLinkedAndroidModules();
   return [
     await runCheck('Local modules are autolinked', () =>
       localModules.flatMap((module) => [
-        ...findAppleAutolinkingErrors(module, appleModules),
-        ...findAndroidAutolinkingErrors(module, androidModuleNames),
+        ...findAutolinkingErrors(module, 'ios', appleModules),
+        ...findAutolinkingErrors(module, 'android', androidModules),
       ]),
     ),
-    await runCheck('Local Swift files have valid syntax', () =>
-      localModules.flatMap((module) => module.swiftFiles).flatMap(findSwiftSyntaxErrors),
+    await runCheck('Local Swift and Kotlin files have valid syntax', () =>
+      localModules
+        .flatMap(({ sourceFiles }) => [...sourceFiles.ios, ...sourceFiles.android])
+        .flatMap(findSyntaxErrors),
     ),
   ];
 }

@@ -1,4 +1,4 @@
-import { existsSync, globSync, readdirSync, readFileSync } from 'node:fs';
+import { globSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { PROJECT_ROOT } from './expoCommand';
@@ -10,19 +10,23 @@ export interface SourceFile {
 
 export interface LocalModule {
   name: string;
-  swiftFiles: SourceFile[];
-  hasAndroidProject: boolean;
+  sourceFiles: Record<'ios' | 'android', SourceFile[]>;
+}
+
+function readSourceFiles(pattern: string): SourceFile[] {
+  return globSync(pattern, { cwd: PROJECT_ROOT }).map((filePath) => ({
+    path: filePath,
+    text: readFileSync(path.join(PROJECT_ROOT, filePath), 'utf8'),
+  }));
 }
 
 function readLocalModule(name: string): LocalModule {
-  const swiftPaths = globSync(`modules/${name}/**/*.swift`, { cwd: PROJECT_ROOT });
   return {
     name,
-    swiftFiles: swiftPaths.map((filePath) => ({
-      path: filePath,
-      text: readFileSync(path.join(PROJECT_ROOT, filePath), 'utf8'),
-    })),
-    hasAndroidProject: existsSync(path.join(PROJECT_ROOT, 'modules', name, 'android')),
+    sourceFiles: {
+      ios: readSourceFiles(`modules/${name}/**/*.swift`),
+      android: readSourceFiles(`modules/${name}/android/src/**/*.kt`),
+    },
   };
 }
 

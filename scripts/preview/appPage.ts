@@ -37,3 +37,10 @@ export async function fillFields(page: Page, valuesByLabel: Record<string, strin
 export async function simulateFailure(page: Page, flag: 'hasNoVoices' | 'isDatabaseBroken'): Promise<void> {
   await page.evaluate(`localStorage.setItem('${flag}', 'true')`);
 }
+
+/** Opens the dev panel, presses the keys with `labels`, such as "Store: offline", and closes it. */
+export async function pressDevPanelKeys(page: Page, ...labels: string[]): Promise<void> {
+  await page.keyboard.press('F2');
+  await pressControls(page, ...labels);
+  await page.keyboard.press('F2');
+}

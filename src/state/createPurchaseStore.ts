@@ -30,9 +30,9 @@ export interface PurchaseState extends RequestResult {
   activeRequest: PurchaseRequest | undefined;
   displayPrice: string | undefined;
   /** Fetches the price, and finds a purchase that is already owned or pending. */
-  load: () => Promise<void>;
-  purchase: () => Promise<void>;
-  restore: () => Promise<void>;
+  load: () => void;
+  purchase: () => void;
+  restore: () => void;
 }
 
 function getFailureResult(error: unknown): RequestResult {
@@ -77,16 +77,16 @@ export function createPurchaseStore({ services: { billing }, actions }: AppConte
       outcome: undefined,
       displayPrice: undefined,
       load: () =>
-        runRequest('load', async () => {
+        void runRequest('load', async () => {
           set({ displayPrice: (await billing.fetchProduct()).displayPrice });
           return saveOwnership(await billing.getPurchases(), 'store');
         }),
       purchase: () =>
-        runRequest('purchase', async () =>
+        void runRequest('purchase', async () =>
           saveOwnership(await billing.purchase(), 'store', { owned: 'purchased', notOwned: 'unknown' }),
         ),
       restore: () =>
-        runRequest('restore', async () =>
+        void runRequest('restore', async () =>
           saveOwnership(await billing.restore(), 'restore', {
             owned: 'restored',
             notOwned: 'nothingToRestore',

@@ -1,7 +1,11 @@
 import type { AndroidManifest } from '../androidXml';
 import type { AndroidProject } from '../readAndroidProject';
 
-const ALLOWED_PERMISSIONS = ['android.permission.VIBRATE'];
+const ALLOWED_PERMISSIONS = [
+  'android.permission.ACCESS_NETWORK_STATE',
+  'android.permission.VIBRATE',
+  'com.android.vending.BILLING',
+];
 
 /** `manifests` is in ascending merge priority: a removal applies only to the manifests before it. */
 function mergePermissions(manifests: AndroidManifest[]): string[] {

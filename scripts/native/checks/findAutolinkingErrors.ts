@@ -1,30 +1,33 @@
-import type { LocalModule } from '../readLocalModules';
+import type { LocalModule, SourceFile } from '../readLocalModules';
 
-export interface AppleModule {
+export interface LinkedModule {
   name: string;
+  /** Qualified by their package on Android. */
   classNames: string[];
 }
 
-export function findAppleAutolinkingErrors(
-  { name, swiftFiles }: LocalModule,
-  linkedModules: AppleModule[],
-): string[] {
-  if (swiftFiles.length === 0) return [];
-
-  const classNames = linkedModules.find((module) => module.name === name)?.classNames ?? [];
-  if (classNames.length === 0) return [`Local module "${name}" is not autolinked on iOS`];
-
-  return classNames
-    .filter((className) => !swiftFiles.some(({ text }) => new RegExp(`\\bclass ${className}\\b`).test(text)))
-    .map(
-      (className) => `Local module "${name}" registers class "${className}", which no Swift file declares`,
-    );
+function isClassDeclared(qualifiedName: string, { text }: SourceFile): boolean {
+  const packageParts = qualifiedName.split('.');
+  const className = packageParts.pop();
+  const isInPackage = packageParts.length === 0 || text.includes(`package ${packageParts.join('.')}\n`);
+  return isInPackage && new RegExp(`\\bclass ${className}\\b`).test(text);
 }
 
-export function findAndroidAutolinkingErrors(
-  { name, hasAndroidProject }: LocalModule,
-  linkedModuleNames: string[],
+export function findAutolinkingErrors(
+  { name, sourceFiles }: LocalModule,
+  platform: keyof LocalModule['sourceFiles'],
+  linkedModules: LinkedModule[],
 ): string[] {
-  if (!hasAndroidProject || linkedModuleNames.includes(name)) return [];
-  return [`Local module "${name}" is not autolinked on Android`];
+  const files = sourceFiles[platform];
+  if (files.length === 0) return [];
+
+  const classNames = linkedModules.find((module) => module.name === name)?.classNames ?? [];
+  if (classNames.length === 0) return [`Local module "${name}" is not autolinked on ${platform}`];
+
+  return classNames
+    .filter((className) => !files.some((file) => isClassDeclared(className, file)))
+    .map(
+      (className) =>
+        `Local module "${name}" registers class "${className}", which no ${platform} file declares`,
+    );
 }

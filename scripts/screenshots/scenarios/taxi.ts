@@ -7,7 +7,7 @@ import type { Scenario } from '../scenario';
 const SCENE_TIMEOUT_MS = 300_000;
 
 /** The taxi view locks a phone to landscape, which a browser cannot do. */
-async function startScene(page: Page): Promise<void> {
+export async function startScene(page: Page): Promise<void> {
   const { width = 0, height = 0 } = page.viewportSize() ?? {};
   page.setDefaultTimeout(SCENE_TIMEOUT_MS);
   await page.setViewportSize({ width: Math.max(width, height), height: Math.min(width, height) });
@@ -15,7 +15,7 @@ async function startScene(page: Page): Promise<void> {
   await page.getByText('Preparing the airport').waitFor();
 }
 
-async function waitForScene(page: Page): Promise<void> {
+export async function waitForScene(page: Page): Promise<void> {
   await page.getByText('Preparing the airport').waitFor({ state: 'hidden' });
 }
 

@@ -39,7 +39,7 @@ export function ProSettings(): ReactElement {
           onPress={restore}
         />
       </ListCard>
-      {outcome && <PurchaseNotice outcome={outcome} storeMessage={storeMessage} />}
+      {outcome && <PurchaseNotice status={outcome} storeMessage={storeMessage} />}
     </>
   );
 }

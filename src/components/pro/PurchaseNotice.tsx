@@ -1,8 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { PURCHASE_MESSAGES, type PurchaseMessage } from './purchaseMessages';
-import type { PurchaseOutcome } from '../../state/createPurchaseStore';
+import { PURCHASE_MESSAGES, type PurchaseMessage, type PurchaseStatus } from './purchaseMessages';
 import { Icon } from '../../ui/Icon';
 import { layout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
@@ -17,21 +16,25 @@ const TONE_COLORS: Record<PurchaseMessage['tone'], { color: ColorToken; fill: Co
 };
 
 interface PurchaseNoticeProps {
-  outcome: PurchaseOutcome;
-  storeMessage: string | undefined;
+  status: PurchaseStatus;
+  storeMessage?: string;
 }
 
-export function PurchaseNotice({ outcome, storeMessage }: PurchaseNoticeProps): ReactElement {
-  const { colors } = useTheme();
-  const { icon, tone, title, text: defaultText } = PURCHASE_MESSAGES[outcome];
+export function PurchaseNotice({ status, storeMessage }: PurchaseNoticeProps): ReactElement {
+  const { colors, isNarrow } = useTheme();
+  const { icon, tone, title, text: defaultText } = PURCHASE_MESSAGES[status];
   const { color, fill } = TONE_COLORS[tone];
-  const text = outcome === 'unknown' && storeMessage ? storeMessage : defaultText;
+  const text = status === 'unknown' && storeMessage ? storeMessage : defaultText;
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(`${title}. ${text}`), [title, text]);
 
   return (
     <View accessible role="alert" style={[styles.notice, { backgroundColor: colors[fill] }]}>
-      <Icon name={icon} color={color} />
+      {icon ? (
+        !isNarrow && <Icon name={icon} color={color} />
+      ) : (
+        <ActivityIndicator aria-hidden color={colors.accent} />
+      )}
       <View style={layout.fill}>
         <Text variant="control" color={color}>
           {title}

@@ -1,19 +1,31 @@
-import type { PurchaseOutcome } from '../../state/createPurchaseStore';
+import type { PurchaseOutcome, PurchaseRequest } from '../../state/createPurchaseStore';
 import type { IconName } from '../../ui/Icon';
 
+export type PurchaseStatus = PurchaseRequest | PurchaseOutcome | 'owned';
+
 export interface PurchaseMessage {
-  icon: IconName;
+  /** Without one, a spinner is shown. */
+  icon?: IconName;
   tone: 'neutral' | 'progress' | 'success' | 'error';
   title: string;
   text: string;
 }
 
-export const PURCHASE_MESSAGES: Record<PurchaseOutcome, PurchaseMessage> = {
+export const PURCHASE_MESSAGES: Record<PurchaseStatus, PurchaseMessage> = {
+  load: { tone: 'neutral', title: 'Contacting the store', text: 'Getting the price and your purchases.' },
+  purchase: { tone: 'neutral', title: 'Waiting for the store', text: 'Confirm the payment when it asks.' },
+  restore: { tone: 'neutral', title: 'Restoring', text: 'Looking for your earlier purchase.' },
+  owned: {
+    icon: 'badge-check',
+    tone: 'success',
+    title: 'You have Pro',
+    text: 'There is nothing more to pay.',
+  },
   purchased: {
     icon: 'circle-check',
     tone: 'success',
     title: 'Pro is unlocked',
-    text: 'Thank you. Your controller now works, offline too.',
+    text: 'Thank you. Your controller is ready to use.',
   },
   restored: {
     icon: 'circle-check',
@@ -74,13 +86,13 @@ export const PURCHASE_MESSAGES: Record<PurchaseOutcome, PurchaseMessage> = {
     icon: 'receipt',
     tone: 'progress',
     title: 'Already bought',
-    text: 'The store has a purchase of Pro for this account. Tap Restore purchases.',
+    text: 'The store has a purchase of Pro for this account. Tap Restore.',
   },
   notSaved: {
     icon: 'circle-x',
     tone: 'error',
     title: 'Pro is paid for, but not saved',
-    text: 'Free some storage, then tap Restore purchases. You will not pay again.',
+    text: 'Free some storage, then tap Restore. You will not pay again.',
   },
   unknown: {
     icon: 'circle-x',

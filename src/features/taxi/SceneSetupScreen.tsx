@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RouteMap } from './RouteMap';
+import { ControllerStatus } from '../../components/controller/ControllerStatus';
 import { useSceneQuality } from '../../components/scene/useSceneQuality';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SettingSelector } from '../../components/SettingControl';
@@ -81,6 +82,7 @@ export function SceneSetupScreen({ navigation }: ScreenProps<'SceneSetup'>): Rea
   return (
     <Screen header={<ScreenHeader title="3D Cockpit" breadcrumb="Home" />} footer={footer}>
       <ScreenScrollView>
+        <ControllerStatus />
         <RouteMap
           label="Airport map with the start position"
           pose={motion}

@@ -6,6 +6,7 @@ import { HudMessage } from './hud/HudMessage';
 import { TaxiHud } from './hud/TaxiHud';
 import { LookAround } from './LookAround';
 import { SceneLoading } from './SceneLoading';
+import { useTaxiController } from './useTaxiController';
 import { SceneSurface } from '../../components/scene/SceneSurface';
 import { useIsForeground } from '../../components/scene/useIsForeground';
 import { useSceneQuality } from '../../components/scene/useSceneQuality';
@@ -49,6 +50,7 @@ export function TaxiView({ session, size, phrase, onError }: TaxiViewProps): Rea
   const isForeground = useIsForeground();
   const [loading, setLoading] = useState<{ fraction: number; renderer?: SceneRenderer }>({ fraction: 0 });
   const [control, setControl] = useState<Control>();
+  useTaxiController(session);
 
   function describeControl({ x, y }: Point): void {
     const deckPoint = loading.renderer?.findDeckPoint({ x: x / size.width, y: y / size.height });

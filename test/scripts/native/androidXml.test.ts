@@ -25,6 +25,7 @@ describe('parseAndroidManifest', () => {
     expect(await parseAndroidManifest('<manifest>\n</manifest>')).toEqual({
       permissions: [],
       application: {},
+      activities: [],
     });
   });
 });

@@ -2,7 +2,7 @@ import type { AndroidManifest, XmlAttributes } from '../../../scripts/native/and
 import { findAndroidPermissionErrors } from '../../../scripts/native/checks/findAndroidPermissionErrors';
 
 function createManifest(...permissions: XmlAttributes[]): AndroidManifest {
-  return { permissions, application: {} };
+  return { permissions, application: {}, activities: [] };
 }
 
 const cameraRequest = createManifest({ 'android:name': 'android.permission.CAMERA' });
@@ -11,8 +11,8 @@ const cameraError = 'Release permission "android.permission.CAMERA" is not in AL
 const project = { libraryManifests: [], mainManifest: createManifest(), releaseManifest: undefined };
 
 describe('findAndroidPermissionErrors', () => {
-  it('accepts VIBRATE', () => {
-    const mainManifest = createManifest({ 'android:name': 'android.permission.VIBRATE' });
+  it.each(['android.permission.VIBRATE', 'com.android.vending.BILLING'])('accepts %s', (name) => {
+    const mainManifest = createManifest({ 'android:name': name });
 
     expect(findAndroidPermissionErrors({ ...project, mainManifest })).toEqual([]);
   });

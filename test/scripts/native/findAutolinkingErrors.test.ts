@@ -1,57 +1,46 @@
-import {
-  findAndroidAutolinkingErrors,
-  findAppleAutolinkingErrors,
-} from '../../../scripts/native/checks/findAutolinkingErrors';
+import { findAutolinkingErrors } from '../../../scripts/native/checks/findAutolinkingErrors';
 
-const appleModule = {
-  name: 'example',
-  swiftFiles: [{ path: 'ExampleModule.swift', text: 'public class ExampleModule: Module {}' }],
-  hasAndroidProject: false,
+const swiftFile = { path: 'ExampleModule.swift', text: 'public class ExampleModule: Module {}' };
+const kotlinFile = {
+  path: 'ExampleModule.kt',
+  text: 'package app.example\n\nclass ExampleModule : Module()',
 };
-const androidModule = { name: 'example', swiftFiles: [], hasAndroidProject: true };
+const module = { name: 'example', sourceFiles: { ios: [swiftFile], android: [kotlinFile] } };
 
-describe('findAppleAutolinkingErrors', () => {
+function link(...classNames) {
+  return [{ name: 'example', classNames }];
+}
+
+describe.each([
+  ['ios', 'ExampleModule'],
+  ['android', 'app.example.ExampleModule'],
+])('findAutolinkingErrors on %s', (platform, className) => {
+  const notLinkedError = `Local module "example" is not autolinked on ${platform}`;
+
   it('accepts a linked module', () => {
-    expect(
-      findAppleAutolinkingErrors(appleModule, [{ name: 'example', classNames: ['ExampleModule'] }]),
-    ).toEqual([]);
+    expect(findAutolinkingErrors(module, platform, link(className))).toEqual([]);
   });
 
-  it('ignores a module without Swift files', () => {
-    expect(findAppleAutolinkingErrors(androidModule, [])).toEqual([]);
+  it('ignores a module without source files for the platform', () => {
+    const sourceFiles = { ...module.sourceFiles, [platform]: [] };
+    expect(findAutolinkingErrors({ ...module, sourceFiles }, platform, [])).toEqual([]);
   });
 
   it('reports a module that is not linked', () => {
-    expect(findAppleAutolinkingErrors(appleModule, [])).toEqual([
-      'Local module "example" is not autolinked on iOS',
-    ]);
+    expect(findAutolinkingErrors(module, platform, [])).toEqual([notLinkedError]);
   });
 
   it('reports a linked module that registers no class', () => {
-    expect(findAppleAutolinkingErrors(appleModule, [{ name: 'example', classNames: [] }])).toEqual([
-      'Local module "example" is not autolinked on iOS',
-    ]);
+    expect(findAutolinkingErrors(module, platform, link())).toEqual([notLinkedError]);
   });
 
   it('reports a registered class that is not declared', () => {
-    expect(findAppleAutolinkingErrors(appleModule, [{ name: 'example', classNames: ['Example'] }])).toEqual([
-      'Local module "example" registers class "Example", which no Swift file declares',
+    expect(findAutolinkingErrors(module, platform, link('Example'))).toEqual([
+      `Local module "example" registers class "Example", which no ${platform} file declares`,
     ]);
   });
 });
 
-describe('findAndroidAutolinkingErrors', () => {
-  it('accepts a linked module', () => {
-    expect(findAndroidAutolinkingErrors(androidModule, ['example'])).toEqual([]);
-  });
-
-  it('ignores a module without an Android project', () => {
-    expect(findAndroidAutolinkingErrors(appleModule, [])).toEqual([]);
-  });
-
-  it('reports a module that is not linked', () => {
-    expect(findAndroidAutolinkingErrors(androidModule, [])).toEqual([
-      'Local module "example" is not autolinked on Android',
-    ]);
-  });
+it('reports a Kotlin class that is declared in another package', () => {
+  expect(findAutolinkingErrors(module, 'android', link('app.other.ExampleModule'))).toHaveLength(1);
 });

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
-import { getTaskLabel } from '../../../domain/content/procedure';
 import { Button } from '../../../ui/Button';
 import { layout } from '../../../ui/layout';
+import { checkCurrentItem } from '../checkCurrentItem';
 import { isResponseHidden, type RunView } from '../createRunController';
 import { useRun, useRunView } from '../runContext';
 
@@ -20,17 +19,12 @@ function selectAction(view: RunView): keyof typeof APPEARANCES {
 }
 
 export function CheckButton(): ReactElement {
-  const { store, pressItem } = useRun();
-
-  // Reads the store at the time of the press, so taps that arrive before the next render each tick one item.
-  function pressCurrentItem(): void {
-    const task = store.getState().currentTask;
-    if (task?.type !== 'item') return;
-    pressItem(task);
-    const nextTask = store.getState().currentTask;
-    if (nextTask !== task)
-      AccessibilityInfo.announceForAccessibility(nextTask ? getTaskLabel(nextTask) : 'Complete');
-  }
-
-  return <Button {...APPEARANCES[useRunView(selectAction)]} onPress={pressCurrentItem} style={layout.fill} />;
+  const run = useRun();
+  return (
+    <Button
+      {...APPEARANCES[useRunView(selectAction)]}
+      onPress={() => checkCurrentItem(run)}
+      style={layout.fill}
+    />
+  );
 }

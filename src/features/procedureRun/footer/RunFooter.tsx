@@ -13,6 +13,7 @@ import { SPACING } from '../../../ui/tokens';
 import { useRun, useRunView } from '../runContext';
 import { CheckButton } from './CheckButton';
 import { ContinueButton } from './ContinueButton';
+import { ControllerBar } from './ControllerBar';
 import { RunOptionsSheet } from './RunOptionsSheet';
 import { ShortcutStrip } from './ShortcutStrip';
 
@@ -57,6 +58,7 @@ export function RunFooter(): ReactElement {
 
   return (
     <BottomBar>
+      <ControllerBar />
       <ShortcutStrip />
       <View style={styles.buttons}>
         {/* Disabled until the engine has listed its voices: speech queued earlier cannot be stopped. */}

@@ -4,19 +4,12 @@ import { useStore } from 'zustand';
 import { HudButton } from './HudButton';
 import { HudMessage } from './HudMessage';
 import { requestClearance, resetToPavement, startPushback } from '../../../domain/taxi/actions';
-import type { Hazard } from '../../../domain/taxi/hazards';
+import { getAdvisory, type Advisory } from '../../../domain/taxi/advisory';
 import { useAppContext } from '../../../state/hooks';
 import type { HudState, TaxiSession } from '../createTaxiSession';
 
-type Advisory = Hazard | 'stopBar' | 'tooFast' | 'clearance' | 'pushback' | undefined;
-
-/** Returns the most urgent one. */
 function selectAdvisory({ status }: HudState): Advisory {
-  if (status.hazard) return status.hazard;
-  if (status.hasStopBarWarning) return 'stopBar';
-  if (status.canRequestClearance) return 'clearance';
-  if (status.isTooFastToSteer) return 'tooFast';
-  return status.canPushBack ? 'pushback' : undefined;
+  return getAdvisory(status);
 }
 
 /** Returns whether the advisory is drawn as a message. The other advisories are one button. */

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { Advisories, selectHasAdvisoryMessage } from './Advisories';
 import { QualityOffer } from './QualityOffer';
+import { useControllerMessage } from './useControllerMessage';
 import { SPACING } from '../../../ui/tokens';
 import type { TaxiSession } from '../createTaxiSession';
 
@@ -12,14 +13,19 @@ interface HudMessagesProps {
   controlMessage: ReactElement | undefined;
 }
 
-/** Shows one message, since two overflow a small screen: an advisory, `controlMessage` or the quality offer. */
+/**
+ * Shows one message, since two overflow a small screen: an advisory, `controlMessage`, a message about the
+ * controller or the quality offer.
+ */
 export function HudMessages({ session, controlMessage }: HudMessagesProps): ReactElement {
   const hasAdvisoryMessage = useStore(session.hudStore, selectHasAdvisoryMessage);
+  const controllerMessage = useControllerMessage(session);
+  const message = controlMessage ?? controllerMessage;
   return (
     <View style={styles.messages}>
       <Advisories session={session} />
-      {!hasAdvisoryMessage && controlMessage}
-      <QualityOffer session={session} isHidden={hasAdvisoryMessage || controlMessage !== undefined} />
+      {!hasAdvisoryMessage && message}
+      <QualityOffer session={session} isHidden={hasAdvisoryMessage || message !== undefined} />
     </View>
   );
 }

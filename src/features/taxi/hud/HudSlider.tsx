@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -7,6 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { HUD_PLATE } from './hudStyles';
 import { Text } from '../../../ui/Text';
 import { COLORS, RADIUS } from '../../../ui/tokens';
+import type { TaxiSession } from '../createTaxiSession';
 
 const THICKNESS = 64;
 const THUMB_LENGTH = 44;
@@ -16,24 +17,36 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface HudSliderProps {
   label: string;
-  /** A tiller runs sideways from -1 to 1 and springs back to 0. A lever runs upward from 0 to 1 and stays. */
-  kind: 'tiller' | 'lever';
+  session: TaxiSession;
+  /** The tiller runs sideways from -1 to 1 and springs back to 0. Thrust runs upward from 0 to 1 and stays. */
+  controlName: 'tiller' | 'thrust';
   length: number;
-  onChange: (value: number) => void;
 }
 
-export function HudSlider({ label, kind, length, onChange }: HudSliderProps): ReactElement {
-  const isTiller = kind === 'tiller';
+export function HudSlider({ label, session, controlName, length }: HudSliderProps): ReactElement {
+  const { setControl, subscribeToMoves } = session;
+  const isTiller = controlName === 'tiller';
   const minValue = isTiller ? -1 : 0;
   const travel = length - THUMB_LENGTH - 2 * PADDING;
   const value = useSharedValue(0);
   const [settledValue, setSettledValue] = useState(0);
 
+  useEffect(
+    () =>
+      subscribeToMoves((movedName, movedValue) => {
+        if (movedName !== controlName) return;
+        value.set(movedValue);
+        // A controller settles only at rest, so its other values render nothing.
+        if (movedValue === 0) setSettledValue(0);
+      }),
+    [subscribeToMoves, controlName, value],
+  );
+
   const setValue = (nextValue: number): void => {
     'worklet';
     const clampedValue = Math.min(1, Math.max(minValue, nextValue));
     value.set(clampedValue);
-    scheduleOnRN(onChange, clampedValue);
+    scheduleOnRN(setControl, controlName, clampedValue);
   };
   const followTouch = ({ x, y }: { x: number; y: number }): void => {
     'worklet';

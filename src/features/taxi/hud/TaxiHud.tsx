@@ -9,7 +9,6 @@ import { HudSlider } from './HudSlider';
 import { MovingMap } from './MovingMap';
 import { StatusPlate } from './StatusPlate';
 import type { Size } from '../../../domain/geometry/rect';
-import { createView } from '../../../domain/scene/sceneView';
 import { toggleParkingBrake } from '../../../domain/taxi/actions';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { layout } from '../../../ui/layout';
@@ -28,22 +27,15 @@ function ParkingBrakeButton({ session: { hudStore, applyAction } }: { session: T
   );
 }
 
-function ViewButtons({ session: { getView, updateView } }: { session: TaxiSession }): ReactElement {
-  const [mode, setMode] = useState(getView().mode);
-  const otherMode = mode === 'cockpit' ? 'external' : 'cockpit';
-
-  function switchView(): void {
-    updateView(() => createView(otherMode));
-    setMode(otherMode);
-  }
-
+function ViewButtons({
+  session: { hudStore, centreView, switchView },
+}: {
+  session: TaxiSession;
+}): ReactElement {
+  const mode = useStore(hudStore, (state) => state.viewMode);
   return (
     <>
-      <HudButton
-        label="Centre the view"
-        icon="crosshair"
-        onPress={() => updateView(() => createView(mode))}
-      />
+      <HudButton label="Centre the view" icon="crosshair" onPress={centreView} />
       <HudButton
         label={mode === 'cockpit' ? 'Outside view' : 'Cockpit view'}
         icon={mode === 'cockpit' ? 'plane' : 'armchair'}
@@ -100,9 +92,9 @@ export function TaxiHud({ session, size, controlMessage }: TaxiHudProps): ReactE
       <View style={[styles.passThrough, styles.row, styles.controls]}>
         <HudSlider
           label="Tiller"
-          kind="tiller"
           length={Math.min(240, size.width * (isLandscape ? 0.26 : 0.42))}
-          onChange={(value) => session.setControl('tiller', value)}
+          session={session}
+          controlName="tiller"
         />
         <View style={[styles.passThrough, layout.fill]}>{isLandscape && messages}</View>
         <View style={styles.brakes}>
@@ -116,9 +108,9 @@ export function TaxiHud({ session, size, controlMessage }: TaxiHudProps): ReactE
         </View>
         <HudSlider
           label="Thrust"
-          kind="lever"
           length={Math.min(200, size.height * 0.4)}
-          onChange={(value) => session.setControl('thrust', value)}
+          session={session}
+          controlName="thrust"
         />
       </View>
     </View>

@@ -1,9 +1,10 @@
+import kotlin from '@ast-grep/lang-kotlin';
 import swift from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi';
 
 import type { SourceFile } from '../readLocalModules';
 
-registerDynamicLanguage({ swift });
+registerDynamicLanguage({ kotlin, swift });
 
 function findInvalidNodes(node: SgNode): SgNode[] {
   // The parser recovers from a missing token, such as a closing brace, by inserting an empty node.
@@ -11,9 +12,10 @@ function findInvalidNodes(node: SgNode): SgNode[] {
   return node.children().flatMap(findInvalidNodes);
 }
 
-/** Checks the syntax only: names and types need the Swift compiler. */
-export function findSwiftSyntaxErrors({ path, text }: SourceFile): string[] {
-  return findInvalidNodes(parse('swift', text).root()).map(
-    (node) => `Swift syntax error at ${path}:${node.range().start.line + 1}`,
+/** Checks the syntax only: names and types need a compiler. */
+export function findSyntaxErrors({ path, text }: SourceFile): string[] {
+  const language = path.endsWith('.kt') ? 'kotlin' : 'swift';
+  return findInvalidNodes(parse(language, text).root()).map(
+    (node) => `Syntax error at ${path}:${node.range().start.line + 1}`,
   );
 }
