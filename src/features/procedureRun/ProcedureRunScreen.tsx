@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { RunFooter } from './footer/RunFooter';
 import { GlanceView } from './GlanceView';
@@ -12,7 +12,10 @@ import { Screen } from '../../ui/Screen';
 
 function RunBody({ initialStepId }: { initialStepId?: string }): ReactElement {
   const isGlanceMode = useSetting('glanceMode');
-  const glanceTask = useRunView((view) => (isGlanceMode ? view.currentTask : undefined));
+  const currentTask = useRunView((view) => (isGlanceMode ? view.currentTask : undefined));
+  // Glance mode shows only the current task, so a link to a step shows the list until the run moves on.
+  const [taskAtOpening] = useState(currentTask);
+  const glanceTask = initialStepId && currentTask === taskAtOpening ? undefined : currentTask;
   return glanceTask ? <GlanceView task={glanceTask} /> : <StepList initialStepId={initialStepId} />;
 }
 

@@ -5,8 +5,10 @@ import { AutoScroll, COMPLETION_ROW_ID } from './AutoScroll';
 import { CompletionPanel } from './CompletionPanel';
 import { useRun, useRunView } from './runContext';
 import { RunIntro } from './RunIntro';
+import { LinkedStepView } from './steps/LinkedStepView';
 import { StepView } from './steps/StepView';
 import { getActivePath, type PathEntry } from '../../domain/checklist/activePath';
+import { findStepLocation, type StepLocation } from '../../domain/checklist/findStepLocation';
 import { createListScroller, type ListScroller } from '../../ui/createListScroller';
 import { layout } from '../../ui/layout';
 import { createStylesHook } from '../../ui/theme';
@@ -16,11 +18,18 @@ import { SPACING } from '../../ui/tokens';
 const INITIAL_ROW_COUNT = 8;
 const GROUP_SIZE = 10;
 
+interface RowContext {
+  scroller: ListScroller;
+  /** The step that the run was opened at. */
+  linkedLocation: StepLocation | undefined;
+}
+
 const ListRow = memo(function ListRow({
   step,
   depth,
   scroller,
-}: PathEntry & { scroller: ListScroller }): ReactElement {
+  linkedLocation,
+}: PathEntry & RowContext): ReactElement {
   const styles = useStyles();
   return (
     <View
@@ -30,15 +39,19 @@ const ListRow = memo(function ListRow({
     >
       {depth > 0 && <View style={styles.branchRail} />}
       {depth > 1 && <View style={[styles.branchRail, styles.nestedBranchRail]} />}
-      <StepView step={step} />
+      {linkedLocation?.rowId === step.id ? (
+        <LinkedStepView step={step} location={linkedLocation} />
+      ) : (
+        <StepView step={step} />
+      )}
     </View>
   );
 });
 
 /** React visits every sibling of an updated row, so groups keep the cost of a tick low in a long list. */
-function RowGroup({ entries, scroller }: { entries: PathEntry[]; scroller: ListScroller }): ReactElement[] {
+function RowGroup({ entries, ...rowContext }: { entries: PathEntry[] } & RowContext): ReactElement[] {
   return entries.map(({ step, depth }) => (
-    <ListRow key={step.id} step={step} depth={depth} scroller={scroller} />
+    <ListRow key={step.id} step={step} depth={depth} {...rowContext} />
   ));
 }
 
@@ -53,12 +66,16 @@ export function StepList({ initialStepId }: { initialStepId?: string }): ReactEl
   const { procedure, store } = useRun();
   const branchSelections = useRunView((view) => view.progress.branchSelections);
   const path = useMemo(() => getActivePath(procedure.steps, branchSelections), [procedure, branchSelections]);
+  const linkedLocation = useMemo(
+    () => (initialStepId ? findStepLocation(path, initialStepId) : undefined),
+    [path, initialStepId],
+  );
   const [scroller] = useState(createListScroller);
 
   // The first render has at most one screen of rows, so the transition starts at once. React mounts the
   // others in a background render, and a run that opens further down waits for them.
   const isFullyMounted = useDeferredValue(true, false);
-  const targetId = initialStepId ?? store.getState().currentTask?.id;
+  const targetId = linkedLocation?.rowId ?? store.getState().currentTask?.id;
   const initialPath = path.slice(0, INITIAL_ROW_COUNT);
   const isTargetMounted = isFullyMounted || initialPath.some(({ step }) => step.id === targetId);
   const mountedPath = isFullyMounted ? path : initialPath;
@@ -72,13 +89,13 @@ export function StepList({ initialStepId }: { initialStepId?: string }): ReactEl
       >
         <RunIntro />
         {splitIntoGroups(mountedPath).map((entries, index) => (
-          <RowGroup key={index} entries={entries} scroller={scroller} />
+          <RowGroup key={index} entries={entries} scroller={scroller} linkedLocation={linkedLocation} />
         ))}
         <View ref={(view) => scroller.registerRow(COMPLETION_ROW_ID, view)} collapsable={false}>
           <CompletionPanel />
         </View>
       </View>
-      {isTargetMounted && <AutoScroll scroller={scroller} initialStepId={initialStepId} />}
+      {isTargetMounted && <AutoScroll scroller={scroller} initialStepId={linkedLocation?.rowId} />}
     </ScrollView>
   );
 }

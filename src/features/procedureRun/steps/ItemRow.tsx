@@ -28,7 +28,13 @@ function getCheckboxIcon(status: TaskStatus, isSpoken: boolean): IconName | unde
   return status === 'skipped' ? 'chevrons-right' : undefined;
 }
 
-export function ItemRow({ item }: { item: ItemStep }): ReactElement {
+interface ItemRowProps {
+  item: ItemStep;
+  /** Shows the details although the item is not the current one. */
+  isExpanded?: boolean;
+}
+
+export function ItemRow({ item, isExpanded = false }: ItemRowProps): ReactElement {
   const styles = useStyles();
   const { pressItem } = useRun();
   const status = useTaskStatus(item);
@@ -76,7 +82,9 @@ export function ItemRow({ item }: { item: ItemStep }): ReactElement {
         </View>
       </Touchable>
       <NoteButton item={item} />
-      {status === 'current' && <ItemDetails item={item} isResponseHidden={isHidden} style={styles.details} />}
+      {(isExpanded || status === 'current') && (
+        <ItemDetails item={item} isResponseHidden={isHidden} style={styles.details} />
+      )}
       {status === 'skipped' && (
         <Text aria-hidden variant="label" color="textSecondary" style={styles.skippedLabel}>
           SKIPPED
