@@ -20,7 +20,12 @@ export function ChipRow<Value>({ label, options, value, onChange }: ChipRowProps
   const styles = useStyles();
   const isChoice = value !== undefined;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scrollView}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+    >
       <View role={isChoice ? 'radiogroup' : 'toolbar'} aria-label={label} style={styles.row}>
         {options.map((option, index) => {
           const isSelected = option.value === value;

@@ -10,15 +10,23 @@ const MAX_QUERY_LENGTH = 100;
 interface SearchInputProps {
   label: string;
   placeholder: string;
+  autoFocus?: boolean;
   value: string;
   onChange: (query: string) => void;
 }
 
-export function SearchInput({ label, placeholder, value, onChange }: SearchInputProps): ReactElement {
+export function SearchInput({
+  label,
+  placeholder,
+  autoFocus,
+  value,
+  onChange,
+}: SearchInputProps): ReactElement {
   return (
     <TextInput
       aria-label={label}
       placeholder={placeholder}
+      autoFocus={autoFocus}
       value={value}
       onChangeText={onChange}
       maxLength={MAX_QUERY_LENGTH}
