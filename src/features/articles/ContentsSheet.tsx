@@ -5,6 +5,7 @@ import { ListCard } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/tokens';
 
 interface ContentsSheetProps {
   sections: ArticleSection[];
@@ -21,8 +22,8 @@ export function ContentsSheet({ sections, onSelect, onClose }: ContentsSheetProp
             key={id}
             title={title}
             thumbnail={
-              <Text variant="readout" color="accent">
-                {String(index + 1).padStart(2, '0')}
+              <Text variant="readout" color="accent" style={{ minWidth: SPACING.lg }}>
+                {index + 1}
               </Text>
             }
             onPress={() => {
