@@ -1,40 +1,14 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Image, View } from 'react-native';
 
+import { PROFILE_HEIGHT, WAYPOINTS } from './profileWaypoints';
+import areaImage from '../../../assets/icons/profile-area.png';
+import lineImage from '../../../assets/icons/profile-line.png';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 
-const HEIGHT = 72;
-const GROUND_Y = HEIGHT - 2;
 const MARKER_SIZE = 10;
 const CURRENT_MARKER_SIZE = 24;
-
-/** For each phase: x in percent of the width, y in dp, and the slope of the profile in dp per percent. */
-const WAYPOINTS = [
-  [0, GROUND_Y, 0],
-  [7, GROUND_Y, 0],
-  [14, GROUND_Y, 0],
-  [21, GROUND_Y, 0],
-  [28, GROUND_Y, 0],
-  [40, 34, -4.6],
-  [54, 2, 0],
-  [67, 24, 2.9],
-  [77, 52, 2.4],
-  [86, GROUND_Y, 0],
-  [93, GROUND_Y, 0],
-  [100, GROUND_Y, 0],
-] as const;
-
-/** One cubic curve for each leg, where leg n ends at waypoint n + 1. */
-const LEG_PATHS = WAYPOINTS.slice(1).map(([endX, endY, endSlope], index) => {
-  const [startX, startY, startSlope] = WAYPOINTS[index] ?? WAYPOINTS[0];
-  const handleWidth = (endX - startX) / 3;
-  const firstHandle = `${startX + handleWidth} ${startY + handleWidth * startSlope}`;
-  const secondHandle = `${endX - handleWidth} ${endY - handleWidth * endSlope}`;
-  return { start: `M${startX} ${startY}`, curve: `C${firstHandle} ${secondHandle} ${endX} ${endY}` };
-});
-const PROFILE_PATH = `M0 ${GROUND_Y}${LEG_PATHS.map((leg) => leg.curve).join('')}`;
 
 interface FlightProfileProps {
   /** Whether each phase's checklist is complete. */
@@ -43,33 +17,27 @@ interface FlightProfileProps {
   currentIndex: number;
 }
 
+/** Tinted images, because loading react-native-svg would add a tenth to the startup time. */
 export function FlightProfile({ completionFlags, currentIndex }: FlightProfileProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const flownPath = LEG_PATHS.filter((_, index) => completionFlags[index])
-    .map((leg) => leg.start + leg.curve)
-    .join('');
+  // The line is green as far as the first phase that is not complete.
+  const flownPercent = WAYPOINTS[completionFlags.indexOf(false)]?.[0] ?? 100;
 
   return (
     <View aria-hidden style={styles.profile}>
-      <Svg width="100%" height={HEIGHT} viewBox={`0 0 100 ${HEIGHT}`} preserveAspectRatio="none">
-        <Path
-          d={PROFILE_PATH}
-          fill={colors.accentTint}
-          stroke={colors.outline}
-          strokeWidth={1.5}
-          vectorEffect="non-scaling-stroke"
-        />
-        {flownPath !== '' && (
-          <Path
-            d={flownPath}
-            fill="none"
-            stroke={colors.success}
-            strokeWidth={2.5}
-            vectorEffect="non-scaling-stroke"
+      <Image source={areaImage} tintColor={colors.accentTint} resizeMode="stretch" style={styles.layer} />
+      <Image source={lineImage} tintColor={colors.outline} resizeMode="stretch" style={styles.layer} />
+      {flownPercent > 0 && (
+        <View style={[styles.layer, { width: `${flownPercent}%`, overflow: 'hidden' }]}>
+          <Image
+            source={lineImage}
+            tintColor={colors.success}
+            resizeMode="stretch"
+            style={[styles.layer, { width: `${10_000 / flownPercent}%` }]}
           />
-        )}
-      </Svg>
+        </View>
+      )}
       {WAYPOINTS.map(([x, y], index) => (
         <View
           key={x}
@@ -86,7 +54,8 @@ export function FlightProfile({ completionFlags, currentIndex }: FlightProfilePr
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  profile: { height: HEIGHT, marginHorizontal: SPACING.sm, marginVertical: SPACING.sm },
+  layer: { position: 'absolute', width: '100%', height: PROFILE_HEIGHT },
+  profile: { height: PROFILE_HEIGHT, marginHorizontal: SPACING.sm, marginVertical: SPACING.sm },
   marker: {
     position: 'absolute',
     width: MARKER_SIZE,

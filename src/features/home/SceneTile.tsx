@@ -1,28 +1,35 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 
-import { useCardStyles } from '../../ui/Card';
-import { Icon } from '../../ui/Icon';
-import { layout } from '../../ui/layout';
+import runwayImage from '../../../assets/sight/home-runway.jpg';
 import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/tokens';
+import { COLORS, RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 
 export function SceneTile({ onPress }: { onPress: () => void }): ReactElement {
   return (
-    <Touchable
-      aria-label="3D Cockpit"
-      onPress={onPress}
-      style={[useCardStyles().card, layout.row, { gap: SPACING.md }]}
-    >
-      <Icon name="tower-control" size={28} color="accent" />
-      <View style={layout.fill}>
-        <Text variant="heading">3D Cockpit</Text>
-        <Text variant="caption" color="textSecondary">
-          Taxi by day, dusk and night
-        </Text>
-      </View>
-      <Icon name="chevron-right" size={20} color="textSecondary" />
+    <Touchable aria-label="3D Cockpit" onPress={onPress} style={styles.tile}>
+      <Image source={runwayImage} aria-hidden style={styles.image} />
+      <Text variant="heading" style={styles.text}>
+        3D Cockpit
+      </Text>
+      <Text variant="caption" style={styles.text}>
+        Taxi by day, dusk and night
+      </Text>
     </Touchable>
   );
 }
+
+// The picture is dark in both themes.
+const styles = StyleSheet.create({
+  tile: {
+    minHeight: 112,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    borderRadius: RADIUS.lg,
+    backgroundColor: COLORS.dark.background,
+    paddingVertical: SPACING.md,
+  },
+  image: { position: 'absolute', inset: 0, width: 'auto', height: 'auto' },
+  text: { paddingHorizontal: SPACING.lg, color: COLORS.dark.text },
+});

@@ -2,7 +2,8 @@ import { findContentErrors } from '../../../scripts/content/findContentErrors';
 import { readContent } from '../../../scripts/content/readContent';
 import { createCondition, createItem } from '../../fixtures/testContent';
 
-const content = readContent();
+// These tests replace steps that the articles, glossary and questions link to.
+const content = { ...readContent(), articleFiles: [], glossaryFiles: [], questionFiles: [] };
 
 function findErrorsWithSteps(steps) {
   const [firstFile, ...otherFiles] = content.abnormalFiles;
