@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
 
+import { typeQuery } from './search';
 import { getControl, pressControls } from '../../preview/appPage';
 import type { Scenario } from '../scenario';
 
@@ -55,8 +56,18 @@ const captureLimitDrawings: Scenario = async (page, capture) => {
   await capture('limits-autoland-a321');
 };
 
+const captureLinkedLimit: Scenario = async (page, capture) => {
+  await pressControls(page, 'Limits & Performance', 'Search');
+  await typeQuery(page, 'maximum crosswind on dry or wet snow');
+  await pressControls(page, /^Maximum crosswind on dry or wet snow/);
+  await capture('limits-linked-row');
+  await pressControls(page, 'A320neo');
+  await capture('limits-linked-row-a320neo');
+};
+
 export const LIMIT_SCENARIOS: Record<string, Scenario> = {
   referenceHub: captureReferenceHub,
   limitTables: captureLimitTables,
   limitDrawings: captureLimitDrawings,
+  limitLink: captureLinkedLimit,
 };

@@ -9,12 +9,18 @@ import { useAppContext, useSetting } from '../../state/hooks';
 import { BottomBar } from '../../ui/BottomBar';
 import { Screen } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import { useTheme } from '../../ui/theme';
 
 const VARIANT_OPTIONS = AIRCRAFT_VARIANTS.map((value) => ({ value, label: VARIANT_LABELS[value].name }));
+/** "A320neo" is as wide as a segment of the narrowest phone. */
+const NARROW_VARIANT_OPTIONS = VARIANT_OPTIONS.map((option) =>
+  option.value === 'a320neo' ? { ...option, label: 'neo', accessibilityLabel: option.label } : option,
+);
 
 export function LimitTableScreen({ route: { params } }: ScreenProps<'LimitTable'>): ReactElement {
   const { content, actions } = useAppContext();
   const variant = useSetting('limitVariant');
+  const { isNarrow } = useTheme();
   const topic = content.getLimitTopics().find(({ id }) => id === params.topicId);
   if (!topic) throw new Error(`Unknown topicId "${params.topicId}"`);
 
@@ -25,7 +31,7 @@ export function LimitTableScreen({ route: { params } }: ScreenProps<'LimitTable'
     <BottomBar>
       <SegmentedControl
         label="Aircraft"
-        options={VARIANT_OPTIONS}
+        options={isNarrow ? NARROW_VARIANT_OPTIONS : VARIANT_OPTIONS}
         value={variant}
         onChange={(limitVariant) => actions.updateSettings({ limitVariant })}
       />
