@@ -6,12 +6,12 @@ import type { Scenario } from '../scenario';
 
 /** Software rendering takes this long to build the scene on a loaded machine. */
 const SCENE_TIMEOUT_MS = 300_000;
-const LOADING_TEXT = 'Preparing the approach';
 
-async function waitForScene(page: Page): Promise<void> {
-  await page.getByText(LOADING_TEXT).waitFor({ timeout: SCENE_TIMEOUT_MS });
-  await page.getByText(LOADING_TEXT).waitFor({ state: 'hidden', timeout: SCENE_TIMEOUT_MS });
+async function openLiveView(page: Page, label: RegExp): Promise<void> {
   page.setDefaultTimeout(SCENE_TIMEOUT_MS);
+  await pressControls(page, label);
+  await getControl(page, '3D view of the approach').waitFor();
+  await page.getByText('Preparing the approach').waitFor({ state: 'hidden' });
 }
 
 async function tapSlider(page: Page, label: string, fraction: number): Promise<void> {
@@ -46,20 +46,23 @@ const captureDrill: Scenario = async (page, capture) => {
 };
 
 const captureLiveView: Scenario = async (page, capture) => {
-  await pressControls(page, 'Sight Picture', /^Live view/);
-  await waitForScene(page);
+  await pressControls(page, 'Sight Picture');
+  await openLiveView(page, /^Live view/);
   await tapSlider(page, 'Distance', 0.55);
   await tapSlider(page, 'Height offset', 0.7);
   await pressControls(page, 'Magnify the runway');
   await capture('sight-live');
+  await tapSlider(page, 'Distance', 0.99);
+  await pressControls(page, 'Dusk', 'Play');
+  await page.getByText(/^Touchdown/).waitFor();
+  await capture('sight-live-touchdown');
 };
 
 const captureMinimum: Scenario = async (page, capture) => {
   await pressControls(page, 'Approaches', /^ILS CAT II,/);
   await getControl(page, /^See it at the minimum/).scrollIntoViewIfNeeded();
   await capture('approach-live-link');
-  await pressControls(page, /^See it at the minimum/);
-  await waitForScene(page);
+  await openLiveView(page, /^See it at the minimum/);
   await capture('sight-live-minimum');
   await page.getByText(/^Speeds and the flare/).scrollIntoViewIfNeeded();
   await capture('sight-live-conditions');

@@ -1,6 +1,7 @@
 import type { ContentRef } from '../content/contentRef';
 import type { SightFrame, SightPosition, SightVariant } from '../content/sightPosition';
 import type { PracticeResult } from '../practice/practiceResult';
+import { shuffle } from '../random/shuffle';
 
 export const DRILL_REF: ContentRef = { kind: 'sight', id: 'drill', itemId: null };
 export const DRILL_QUESTION_COUNT = 10;
@@ -14,12 +15,10 @@ export interface DrillAnswer extends DrillQuestion {
   chosenVariant: SightVariant;
 }
 
-/** Draws distinct frames in random order. `getRandom` returns a number in [0, 1). */
-export function drawDrillQuestions(positions: SightPosition[], getRandom: () => number): DrillQuestion[] {
+/** Draws distinct frames, in an order that `seed` determines. */
+export function drawDrillQuestions(positions: SightPosition[], seed: string): DrillQuestion[] {
   const pool = positions.flatMap((position) => position.frames.map((frame) => ({ position, frame })));
-  return Array.from({ length: DRILL_QUESTION_COUNT }).flatMap(() =>
-    pool.splice(Math.floor(getRandom() * pool.length), 1),
-  );
+  return shuffle(pool, seed, DRILL_QUESTION_COUNT);
 }
 
 export function isAnswerCorrect({ frame, chosenVariant }: DrillAnswer): boolean {

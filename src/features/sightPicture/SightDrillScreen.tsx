@@ -13,7 +13,7 @@ import { useAppContext, useResolvedContent } from '../../state/hooks';
 function Drill({ onRestart }: { onRestart: () => void }): ReactElement {
   const { content, actions, services, playHaptic } = useAppContext();
   const positions = useResolvedContent(content.getSightPositions());
-  const [questions] = useState(() => drawDrillQuestions(positions, Math.random));
+  const [questions] = useState(() => drawDrillQuestions(positions, services.createId()));
   const [startTimeMs] = useState(services.getTimeMs);
   const [questionIndex, setQuestionIndex] = useState(0);
   const [{ answers, durationMs }, setProgress] = useState({ answers: [] as DrillAnswer[], durationMs: 0 });

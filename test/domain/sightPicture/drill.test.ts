@@ -7,14 +7,10 @@ import { createDrillResult, drawDrillQuestions } from '../../../src/domain/sight
 const POSITIONS = createContentLibrary(contentManifest).getSightPositions();
 
 describe('the drill', () => {
-  it('draws ten distinct frames for any random numbers', async () => {
-    const randomNumbers = fc.array(fc.double({ min: 0, max: 1, maxExcluded: true, noNaN: true }), {
-      minLength: 10,
-    });
+  it('draws ten distinct frames for any seed', async () => {
     await fc.assert(
-      fc.asyncProperty(randomNumbers, async (numbers) => {
-        const questions = drawDrillQuestions(POSITIONS, () => numbers.pop());
-        expect(new Set(questions.map(({ frame }) => frame)).size).toBe(10);
+      fc.asyncProperty(fc.string(), async (seed) => {
+        expect(new Set(drawDrillQuestions(POSITIONS, seed).map(({ frame }) => frame)).size).toBe(10);
       }),
       { seed: 1 },
     );

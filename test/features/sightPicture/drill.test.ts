@@ -1,19 +1,25 @@
 import { screen } from '@testing-library/react-native';
 
+import { createContentLibrary } from '../../../src/content/createContentLibrary';
+import { contentManifest } from '../../../src/content/manifest.generated';
+import { SIGHT_VARIANT_LABELS } from '../../../src/domain/content/sightPosition';
+import { drawDrillQuestions } from '../../../src/domain/sightPicture/drill';
 import { launchAtHome, press, relaunchApp } from '../../fixtures/appDriver';
 
-/** The frames then come in order: on profile, high and low at 10 NM, then at 5 NM, and so on. */
+const SEED = 'drill-seed';
+const FRAMES = drawDrillQuestions(createContentLibrary(contentManifest).getSightPositions(), SEED).map(
+  ({ frame }) => frame,
+);
+const WRONG_FIRST_ANSWER = FRAMES[0].id === 'low' ? 'High' : 'Low';
+
 async function startDrill() {
-  const app = await launchAtHome();
-  await press('Sight Picture');
-  const randomSpy = jest.spyOn(Math, 'random').mockReturnValue(0);
-  await press(/^Drill/);
-  randomSpy.mockRestore();
+  const app = await launchAtHome({ createId: () => SEED });
+  await press('Sight Picture', /^Drill/);
   return app;
 }
 
-async function answerAll(label) {
-  await press(label, ...Array(9).fill(['Next', label]).flat());
+async function answerWithFirstWrong() {
+  await press(WRONG_FIRST_ANSWER, ...FRAMES.slice(1).flatMap(({ id }) => ['Next', SIGHT_VARIANT_LABELS[id]]));
 }
 
 describe('the sight picture drill', () => {
@@ -26,17 +32,17 @@ describe('the sight picture drill', () => {
 
   it('names the chosen and the true variant after a wrong answer', async () => {
     await startDrill();
-    await press('On profile', 'Next', 'Low');
-    expect(screen.getByText('Not quite: you chose Low')).toBeOnTheScreen();
-    expect(screen.getByText('High by 1,000 ft')).toBeOnTheScreen();
+    await press(WRONG_FIRST_ANSWER);
+    expect(screen.getByText(`Not quite: you chose ${WRONG_FIRST_ANSWER}`)).toBeOnTheScreen();
+    expect(screen.getByText(FRAMES[0].title)).toBeOnTheScreen();
   });
 
   it('keeps the result of the last answer across a restart', async () => {
     const app = await startDrill();
-    await answerAll('On profile');
+    await answerWithFirstWrong();
     await relaunchApp(app);
     await press('Sight Picture');
-    expect(screen.getByLabelText('Drill, Last: 4 of 10')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Drill, Last: 9 of 10')).toBeOnTheScreen();
   });
 
   it('stores nothing for an abandoned drill', async () => {
@@ -47,14 +53,14 @@ describe('the sight picture drill', () => {
 
   it('opens a missed frame from the debrief', async () => {
     await startDrill();
-    await answerAll('On profile');
-    await press('See result', /^3 NM: Low/);
-    expect(screen.getByRole('heading', { name: 'Low by 250 ft' })).toBeOnTheScreen();
+    await answerWithFirstWrong();
+    await press('See result', /you chose/);
+    expect(screen.getByRole('heading', { name: FRAMES[0].title })).toBeOnTheScreen();
   });
 
   it('starts from the first frame again', async () => {
     await startDrill();
-    await answerAll('High');
+    await answerWithFirstWrong();
     await press('See result', 'Again');
     expect(screen.getByText('Drill · frame 1 of 10')).toBeOnTheScreen();
   });

@@ -67,8 +67,8 @@ export function DrillDebrief({ answers, durationMs, onRestart }: DrillDebriefPro
                 <ListRow
                   key={index}
                   thumbnail={<Thumbnail {...answer} />}
-                  title={`${answer.position.title}: ${answer.frame.title}`}
-                  description={`You chose ${SIGHT_VARIANT_LABELS[answer.chosenVariant]}`}
+                  title={answer.frame.title}
+                  description={`${answer.position.title} · you chose ${SIGHT_VARIANT_LABELS[answer.chosenVariant]}`}
                   onPress={() => openContent(getFrameRef(answer))}
                 />
               ))}

@@ -40,8 +40,8 @@ export function PositionTabs({ positions, selectedIndex, onSelect }: PositionTab
   );
 }
 
-const useStyles = createStylesHook(({ colors, isNarrow }) => ({
-  row: { flexDirection: 'row', paddingHorizontal: isNarrow ? 0 : SPACING.lg },
+const useStyles = createStylesHook(({ colors, isLandscape }) => ({
+  row: { flexDirection: 'row', paddingHorizontal: isLandscape ? SPACING.sm : 0 },
   tab: {
     flexGrow: 1,
     minHeight: TOUCH_TARGET_SIZE,
