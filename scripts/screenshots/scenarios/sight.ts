@@ -1,4 +1,4 @@
-import type { Page, Route } from 'playwright-core';
+import type { Locator, Page, Route } from 'playwright-core';
 
 import { DRILL_QUESTION_COUNT } from '../../../src/domain/sightPicture/drill';
 import { getControl, pressControls } from '../../preview/appPage';
@@ -14,6 +14,21 @@ async function openLiveView(page: Page, label: RegExp): Promise<void> {
   await page.getByText('Preparing the approach').waitFor({ state: 'hidden' });
 }
 
+/** Drags across the middle of `target`, between two fractions of its width. */
+async function dragAcross(
+  page: Page,
+  target: Locator,
+  startFraction: number,
+  endFraction: number,
+): Promise<void> {
+  await target.scrollIntoViewIfNeeded();
+  const { x = 0, y = 0, width = 0, height = 0 } = (await target.boundingBox()) ?? {};
+  await page.mouse.move(x + width * startFraction, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width * endFraction, y + height / 2, { steps: 6 });
+  await page.mouse.up();
+}
+
 async function tapSlider(page: Page, label: string, fraction: number): Promise<void> {
   const track = page.getByTestId(`${label} track`);
   const { width = 0, height = 0 } = (await track.boundingBox()) ?? {};
@@ -23,6 +38,9 @@ async function tapSlider(page: Page, label: string, fraction: number): Promise<v
 const captureFrames: Scenario = async (page, capture) => {
   await pressControls(page, 'Sight Picture');
   await capture('sight-10-nm');
+  await dragAcross(page, page.getByTestId('sight-carousel'), 0.9, 0.1);
+  await page.getByRole('tab', { name: '5 NM', selected: true }).waitFor();
+  await capture('sight-5-nm');
   await pressControls(page, '3 NM', 'High');
   await capture('sight-3-nm-high');
   await pressControls(page, 'Flare');
@@ -49,7 +67,7 @@ const captureLiveView: Scenario = async (page, capture) => {
   await pressControls(page, 'Sight Picture');
   await openLiveView(page, /^Live view/);
   await tapSlider(page, 'Distance', 0.55);
-  await tapSlider(page, 'Height offset', 0.7);
+  await dragAcross(page, page.getByTestId('Height offset track'), 0.5, 0.7);
   await pressControls(page, 'Magnify the runway');
   await capture('sight-live');
   await tapSlider(page, 'Distance', 0.99);

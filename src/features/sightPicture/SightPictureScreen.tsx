@@ -18,7 +18,7 @@ import { SIGHT_AIDS, type SightAid } from '../../instruments/sight/sightAids';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppContext, useResolvedContent } from '../../state/hooks';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { useReducedMotion, useTheme } from '../../ui/theme';
+import { useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 
 const VARIANT_OPTIONS = SIGHT_VARIANTS.map((value) => ({ value, label: SIGHT_VARIANT_LABELS[value] }));
@@ -27,7 +27,6 @@ const PAGE_GAP = SPACING.sm;
 export function SightPictureScreen({ route: { params } }: ScreenProps<'SightPicture'>): ReactElement {
   const positions = useResolvedContent(useAppContext().content.getSightPositions());
   const { isShort } = useTheme();
-  const isMotionReduced = useReducedMotion();
   const carousel = useRef<CarouselRef>(null);
   const [positionIndex, setPositionIndex] = useState(
     Math.max(
@@ -43,7 +42,7 @@ export function SightPictureScreen({ route: { params } }: ScreenProps<'SightPict
 
   function showPosition(index: number): void {
     setPositionIndex(index);
-    carousel.current?.scrollTo({ index, animated: !isMotionReduced });
+    carousel.current?.scrollTo({ index, animated: false });
   }
 
   const renderCarousel = ({ width, height }: Size): ReactElement => (
