@@ -28,7 +28,7 @@ async function checkMode(mode: HostMode, bundlePath: string): Promise<boolean> {
     ),
   ];
   for (const [title, findErrors] of Object.entries(ACCEPTANCE_CHECKS)) {
-    results.push(await runCheck(`${mode}: at night in low visibility, ${title}`, () => findErrors(readShot)));
+    results.push(await runCheck(`${mode}: acceptance check 11, ${title}`, () => findErrors(readShot)));
   }
   return !results.includes(false);
 }

@@ -16,10 +16,8 @@ export function PanelPicture({ panelId, controlId }: { panelId: string; controlI
   const panel = deck.panels.find(({ id }) => id === panelId);
   if (!panel) throw new Error(`Unknown panelId "${panelId}"`);
   const located = controlId === undefined ? undefined : deck.getControl(controlId);
-  const rect =
-    located && !isReadableWhole(panel)
-      ? getContextRect(located.rect)
-      : expandRect(getPrimaryRect(panel), PANEL_MARGIN_MM);
+  const isZoomed = located !== undefined && !isReadableWhole(panel);
+  const rect = isZoomed ? getContextRect(located.rect) : expandRect(getPrimaryRect(panel), PANEL_MARGIN_MM);
 
   return (
     <StaticDrawing
@@ -29,7 +27,7 @@ export function PanelPicture({ panelId, controlId }: { panelId: string; controlI
       render={(visibleRect, scale) => (
         <>
           <PanelDrawing
-            panels={[{ ...panel, placements: [panel.placements[0]] }]}
+            panels={isZoomed ? deck.panels : [{ ...panel, placements: [panel.placements[0]] }]}
             positions={{}}
             visibleRect={visibleRect}
             pixelsPerMm={scale}
