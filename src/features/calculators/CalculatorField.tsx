@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import type { FieldTexts } from './useCalculation';
 import type { FieldDefinition } from '../../domain/calculators/form/calculatorForm';
-import { ChipRow } from '../../ui/ChipRow';
 import { Field } from '../../ui/Field';
 import { layout } from '../../ui/layout';
 import { PillButton } from '../../ui/PillButton';
@@ -26,10 +25,12 @@ interface ChoiceProps {
 function Choice({ texts, ...props }: ChoiceProps): ReactElement {
   const options = texts.map((text) => ({ value: text, label: text }));
   if (options.length <= MAX_SEGMENT_COUNT) return <SegmentedControl options={options} {...props} />;
-  // The chips scroll to the edges of the card.
+  // More options than fit on one line take two, so that all stay in view.
+  const firstRowCount = Math.floor(options.length / 2);
   return (
-    <View style={{ marginHorizontal: -SPACING.lg }}>
-      <ChipRow options={options} {...props} />
+    <View style={{ gap: SPACING.xs }}>
+      <SegmentedControl options={options.slice(0, firstRowCount)} {...props} />
+      <SegmentedControl options={options.slice(firstRowCount)} {...props} />
     </View>
   );
 }
@@ -69,7 +70,6 @@ export const CalculatorField = memo(function CalculatorField({
         <TextInput
           ref={ref}
           aria-label={label}
-          variant="readout"
           inputMode={entry}
           returnKeyType="done"
           autoCapitalize="characters"

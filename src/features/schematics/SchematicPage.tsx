@@ -67,17 +67,17 @@ function SchematicPageView<Id extends string>({
   activeIds,
   onToggle,
 }: SchematicPageProps<Id>): ReactElement {
+  const activeLabels = toggles
+    .filter(({ id }) => activeIds.has(id))
+    .map(({ kind, label }) => (kind === 'failure' ? `${label} failed` : label));
+  const label = [`ECAM ${drawing.pageName} page`, ...activeLabels].join(', ');
+
   function renderContent(viewport: Size): ReactElement {
     const camera = getFitCamera(SCHEMATIC_RECT, viewport);
     const origin = getVisibleRect(camera, viewport);
     return (
       <>
-        <View
-          accessible
-          role="img"
-          aria-label={`ECAM ${drawing.pageName} page`}
-          style={StyleSheet.absoluteFill}
-        >
+        <View accessible role="img" aria-label={label} style={StyleSheet.absoluteFill}>
           <DrawingLayer camera={camera} viewport={viewport} render={() => drawing.renderPage(activeIds)} />
         </View>
         {toggles.map((toggle) => {

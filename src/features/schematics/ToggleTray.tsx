@@ -94,7 +94,7 @@ const useStyles = createStylesHook(({ colors, typography, isLandscape }) => ({
     backgroundColor: colors.surface,
   },
   row: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.lg },
-  title: { width: typography.label.fontSize * 3.2 },
+  title: { minWidth: typography.label.fontSize * 3.2 },
   chips: { gap: SPACING.sm, paddingRight: SPACING.lg },
   target: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
   chip: {

@@ -8,7 +8,7 @@ import type { Loadsheet } from '../../domain/calculators/loading/loadsheet';
 import type { BalancePoint } from '../../domain/calculators/loading/stations';
 import type { Point, Size } from '../../domain/geometry/rect';
 import { convertToThousands, type WeightUnit } from '../../domain/units/weight';
-import { createLinePath, createPolygonPath } from '../paths';
+import { createLinePath, createPolygonPath, createRectPath } from '../paths';
 
 /** The landing point lies between the other two, so its label goes on the other side. */
 const PHASE_STYLES = {
@@ -17,6 +17,8 @@ const PHASE_STYLES = {
   landing: { label: 'LW', labelSide: -1 },
 } as const;
 const CG_MARGIN_PERCENT = 6;
+const TAG_WIDTH = 33;
+const TAG_HEIGHT = 15;
 
 interface EnvelopeChartProps {
   loadsheet: Loadsheet;
@@ -64,6 +66,7 @@ export function EnvelopeChart({ loadsheet: { phases }, weightUnit, size }: Envel
           weightKg: loading.maxWeightKg,
         });
         const isExceeded = loading.isTooHeavy || loading.exceededCgLimit !== undefined;
+        const tagX = x + labelSide * (8 + TAG_WIDTH / 2);
         const color = isExceeded ? 'warning' : 'success';
         return (
           <Fragment key={phase}>
@@ -75,15 +78,14 @@ export function EnvelopeChart({ loadsheet: { phases }, weightUnit, size }: Envel
               size={10}
             />
             <ChartDot x={x} y={y} color={color} />
-            <ChartLabel
-              x={x + 9 * labelSide}
-              y={y}
-              text={isExceeded ? `${label} !` : label}
-              anchor={labelSide > 0 ? 'start' : 'end'}
-              color={color}
-              size={12}
-              isStrong
+            <ChartPath
+              path={createRectPath(
+                { x: tagX - TAG_WIDTH / 2, y: y - TAG_HEIGHT / 2, width: TAG_WIDTH, height: TAG_HEIGHT },
+                4,
+              )}
+              fill={isExceeded ? 'warning' : 'surface'}
             />
+            <ChartLabel x={tagX} y={y} text={label} color={isExceeded ? 'onFill' : color} isStrong />
           </Fragment>
         );
       })}

@@ -11,8 +11,8 @@ import { createLinePath } from '../paths';
 /** `labelOffset` keeps the labels of neighbouring lines apart. */
 const SERIES = [
   { key: 'greenDotKt', name: 'Green dot', color: 'success', labelOffset: -11 },
-  { key: 'slatRetractionKt', name: 'S', color: 'textSecondary', labelOffset: 13 },
-  { key: 'flapRetractionKt', name: 'F', color: 'textSecondary', labelOffset: -11 },
+  { key: 'slatRetractionKt', name: 'S', color: 'textSecondary', labelOffset: 11 },
+  { key: 'flapRetractionKt', name: 'F', color: 'textSecondary', labelOffset: -10 },
   { key: 'v2Kt', name: 'Min V2', color: 'accent', labelOffset: 13 },
 ] as const;
 
@@ -47,7 +47,7 @@ export function TakeoffChart({
       {series.map(({ key, name, color, labelOffset }) => {
         const { x, y } = getPoint(selectedRow, selectedRow[key]);
         // The lines rise to the right, so a label above one is clear on the left, and one below on the right.
-        const slopeOffset = labelOffset * labelSide < 0 ? -6 * labelSide : 0;
+        const slopeOffset = labelOffset * labelSide < 0 ? -0.8 * name.length * labelSide : 0;
         return (
           <Fragment key={key}>
             <ChartPath

@@ -6,7 +6,7 @@ import type { Point, Rect, Size } from '../../domain/geometry/rect';
 import { formatNumber } from '../../domain/units/formatNumber';
 import { createLinePath } from '../paths';
 
-const MARGINS = { left: 30, right: 8, top: 20, bottom: 32 };
+const MARGINS = { left: 30, right: 14, top: 20, bottom: 32 };
 
 export interface Chart {
   plot: Rect;

@@ -16,7 +16,7 @@ describe('a calculator', () => {
   it.each([
     ['weight-and-balance', 'Takeoff at 68,464 kg, CG 29.6% MAC'],
     ['speeds', 'VAPP 137 kt'],
-    ['wind', 'Headwind 14G20 kt, crosswind 12G17 kt from the right'],
+    ['wind', 'Head 14G20 kt, cross 12G17 kt from the right'],
     ['top-of-descent', 'Start down at 104 NM'],
     ['takeoff-table', 'V2 at least 141 kt'],
     ['cruise-table', 'Optimum FL361'],

@@ -26,9 +26,8 @@ function formatSpeeds({ steadyKt, gustKt }: WindComponent): string {
 
 function getVerdict({ components, crosswindSide }: RunwayWind): Verdict {
   const { headwind, tailwind, crosswind } = components;
-  const alongText =
-    tailwind.gustKt > 0 ? `Tailwind ${formatSpeeds(tailwind)}` : `Headwind ${formatSpeeds(headwind)}`;
-  const detail = `${alongText}, crosswind ${formatSpeeds(crosswind)}${crosswindSide ? ` from the ${crosswindSide}` : ''}`;
+  const alongText = tailwind.gustKt > 0 ? `Tail ${formatSpeeds(tailwind)}` : `Head ${formatSpeeds(headwind)}`;
+  const detail = `${alongText}, cross ${formatSpeeds(crosswind)}${crosswindSide ? ` from the ${crosswindSide}` : ''}`;
   const exceededNames = COMPONENT_NAMES.filter(([key]) => components[key].isExceeded).map(([key]) => key);
   return exceededNames.length === 0
     ? { status: 'within', title: 'Within limits', detail }
