@@ -39,10 +39,17 @@ const captureApproach: Scenario = async (page, capture) => {
   await capture('calculator-wind-exceeded');
   await scrollToText(page, 'COMPONENTS, KT');
   await capture('calculator-wind-tables');
+  await fillFields(page, { Wind: 'VRB05' });
+  await scrollToDrawing(page);
+  await capture('calculator-wind-variable');
   await pressControls(page, 'Back', /^Top of descent,/);
   await capture('calculator-descent');
   await scrollToText(page, 'ON THE WAY DOWN');
   await capture('calculator-descent-table');
+  await fillFields(page, { 'Cruise altitude': 'FL390', 'Target altitude': 'FL370', 'Mean wind': '90' });
+  await pressControls(page, 'Head');
+  await scrollToDrawing(page);
+  await capture('calculator-descent-short');
 };
 
 const captureTables: Scenario = async (page, capture) => {
@@ -51,8 +58,14 @@ const captureTables: Scenario = async (page, capture) => {
   await capture('calculator-takeoff');
   await scrollToText(page, 'MINIMUM V2, KT');
   await capture('calculator-takeoff-table');
+  await fillFields(page, { 'Takeoff weight': '43' });
+  await scrollToDrawing(page);
+  await capture('calculator-takeoff-light');
   await pressControls(page, 'Back', /^Cruise table,/);
   await capture('calculator-cruise');
+  await fillFields(page, { Weight: '77', 'Cost index': '999' });
+  await scrollToDrawing(page);
+  await capture('calculator-cruise-heavy');
   await pressControls(
     page,
     'Back',

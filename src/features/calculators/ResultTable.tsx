@@ -100,6 +100,6 @@ const useStyles = createStylesHook(({ colors, typography, isNarrow }) => ({
   selected: { backgroundColor: colors.accentTint },
   exceeded: { backgroundColor: colors.warningTint },
   cell: { flex: 1, textAlign: 'right' },
-  text: { fontVariant: ['tabular-nums'], ...(isNarrow && { fontSize: 15 }) },
+  text: { fontVariant: ['tabular-nums'], ...(isNarrow && { fontSize: 14 }) },
   plainText: { fontFamily: typography.body.fontFamily },
 }));

@@ -16,7 +16,7 @@ import { ChipRow } from '../../ui/ChipRow';
 import { IconButton } from '../../ui/IconButton';
 import { layout } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
-import { createStylesHook } from '../../ui/theme';
+import { createStylesHook, useTheme } from '../../ui/theme';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../ui/tokens';
 
 interface SchematicViewProps<Id extends string> {
@@ -37,6 +37,9 @@ export function SchematicView<Id extends string>({
   drawing,
 }: SchematicViewProps<Id>): ReactElement {
   const styles = useStyles();
+  const { isLandscape, isShort, isNarrow } = useTheme();
+  // A pinned page would leave too few lines of text on a small phone or in a large text size.
+  const isPagePinned = isLandscape || !(isShort || isNarrow);
   const [activeIds, setActiveIds] = useState<ReadonlySet<Id>>(new Set());
   const onToggle = useCallback((id: Id) => setActiveIds((ids) => toggleMember(ids, id)), []);
   // The page and the chips answer a tap first. The text follows in a background render.
@@ -74,19 +77,19 @@ export function SchematicView<Id extends string>({
     </>
   );
 
+  const page = (
+    <View style={styles.page}>
+      <SchematicPage drawing={drawing} toggles={model.toggles} activeIds={activeIds} onToggle={onToggle} />
+    </View>
+  );
+
   return (
     <Screen header={<ScreenHeader isCompact title={tool.title} actions={actions} />}>
       <View style={styles.container}>
-        <View style={styles.page}>
-          <SchematicPage
-            drawing={drawing}
-            toggles={model.toggles}
-            activeIds={activeIds}
-            onToggle={onToggle}
-          />
-        </View>
+        {isPagePinned && page}
         <View style={layout.fill}>
           <ScrollView contentContainerStyle={styles.text}>
+            {!isPagePinned && page}
             {scenarioRow}
             <AssessmentSections
               assessment={assessment}
@@ -101,13 +104,13 @@ export function SchematicView<Id extends string>({
   );
 }
 
-const useStyles = createStylesHook(({ isLandscape, isShort }) => ({
+const useStyles = createStylesHook(({ isLandscape }) => ({
   container: { flex: 1, flexDirection: isLandscape ? 'row' : 'column' },
   page: isLandscape
     ? { flex: 0.85, paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm }
     : {
         alignSelf: 'center',
-        width: isShort ? '80%' : '96%',
+        width: '96%',
         maxWidth: 620,
         aspectRatio: SCHEMATIC_RECT.width / SCHEMATIC_RECT.height,
       },

@@ -26,7 +26,7 @@ function getVerdict({ optimum }: CruiseTable, weightUnit: WeightUnit): Verdict {
   return {
     status: 'neutral',
     title: `Optimum ${formatFlightLevel(optimum.altitudeFt)}`,
-    detail: `M${optimum.mach.toFixed(2)}, ${optimum.trueAirspeedKt.toFixed(0)} kt true, ${formatFuelFlow(optimum, weightUnit)} ${weightUnit}/h`,
+    detail: `M${optimum.mach.toFixed(2)}, ${optimum.trueAirspeedKt.toFixed(0)}\u00A0kt true, ${formatFuelFlow(optimum, weightUnit)}\u00A0${weightUnit}/h`,
   };
 }
 

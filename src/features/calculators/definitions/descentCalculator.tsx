@@ -21,8 +21,8 @@ function formatRate(rateFtPerMin: number): string {
 function getVerdict({ distanceNm, timeMin, meanRateFtPerMin }: Descent): Verdict {
   return {
     status: 'neutral',
-    title: `Start down at ${Math.round(distanceNm)} NM`,
-    detail: `${Math.ceil(timeMin)} min, at a mean ${formatRate(meanRateFtPerMin)} ft/min`,
+    title: `Start down at ${Math.round(distanceNm)}\u00A0NM`,
+    detail: `${Math.ceil(timeMin)}\u00A0min, at a mean ${formatRate(meanRateFtPerMin)}\u00A0ft/min`,
   };
 }
 
@@ -39,7 +39,7 @@ function renderDetails({ checkpoints, ruleOfThumbNm }: Descent): ReactElement {
           formatRate(rateFtPerMin),
         ],
       }))}
-      note={`The rule of thumb, 3 NM for each 1,000 ft, gives ${Math.round(ruleOfThumbNm)} NM. It ignores wind, weight and speed.`}
+      note={`The rule of thumb, 3 NM for each 1,000 ft, gives ${Math.round(ruleOfThumbNm)}\u00A0NM. It ignores wind, weight and speed.`}
     />
   );
 }

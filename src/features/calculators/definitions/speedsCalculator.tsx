@@ -13,14 +13,14 @@ import type { Calculator, Verdict } from '../calculator';
 import { ResultTable } from '../ResultTable';
 
 function getVerdict({ vappKt, vlsKt, overweightKg }: ApproachSpeeds, weightUnit: WeightUnit): Verdict {
-  const title = `VAPP ${vappKt} kt`;
+  const title = `VAPP ${vappKt}\u00A0kt`;
   return overweightKg > 0
     ? {
         status: 'exceeded',
         title,
         detail: `${formatWeight(overweightKg, weightUnit)} above the maximum landing weight`,
       }
-    : { status: 'neutral', title, detail: `VLS ${vlsKt} kt plus ${vappKt - vlsKt} kt` };
+    : { status: 'neutral', title, detail: `VLS ${vlsKt}\u00A0kt plus ${vappKt - vlsKt}\u00A0kt` };
 }
 
 function renderDetails(speeds: ApproachSpeeds): ReactElement {
@@ -43,7 +43,7 @@ function renderDetails(speeds: ApproachSpeeds): ReactElement {
           status: 'selected',
         },
       ]}
-      note={`VLS, the lowest selectable speed, is ${speeds.vlsConf3Kt} kt in CONF 3 and ${speeds.vlsFullKt} kt in FULL.`}
+      note={`VLS, the lowest selectable speed, is ${speeds.vlsConf3Kt}\u00A0kt in CONF 3 and ${speeds.vlsFullKt}\u00A0kt in FULL.`}
     />
   );
 }

@@ -14,12 +14,14 @@ import type { Calculator, Verdict } from '../calculator';
 import { WeightTable } from '../WeightTable';
 
 function getVerdict({ selectedRow, flaps }: TakeoffTable): Verdict {
-  const slatText = `flaps up at ${selectedRow.slatRetractionKt} kt`;
+  const slatText = `flaps up at ${selectedRow.slatRetractionKt}\u00A0kt`;
   return {
     status: 'neutral',
-    title: `V2 at least ${selectedRow.v2Kt} kt`,
+    title: `V2 at least ${selectedRow.v2Kt}\u00A0kt`,
     detail:
-      flaps > 1 ? `Then flaps 1 at ${selectedRow.flapRetractionKt} kt and ${slatText}` : `Then ${slatText}`,
+      flaps > 1
+        ? `Then flaps 1 at ${selectedRow.flapRetractionKt}\u00A0kt and ${slatText}`
+        : `Then ${slatText}`,
   };
 }
 
@@ -37,7 +39,7 @@ function renderDetails({ rows, selectedRow }: TakeoffTable, weightUnit: WeightUn
         title="Minimum V2, kt"
         headings={['CONF\n1+F', 'CONF\n2', 'CONF\n3']}
         getCells={(row) => row.v2ByFlapsKt.map(String)}
-        note={`At any weight, directional control needs a V1 of at least ${selectedRow.v1Kt} kt and a VR of at least ${selectedRow.vrKt} kt.`}
+        note={`At any weight, directional control needs a V1 of at least ${selectedRow.v1Kt}\u00A0kt and a VR of at least ${selectedRow.vrKt}\u00A0kt.`}
       />
       <WeightTable
         {...tableProps}

@@ -21,7 +21,7 @@ const COMPONENT_NAMES = [
 ] as const;
 
 function formatSpeeds({ steadyKt, gustKt }: WindComponent): string {
-  return gustKt > steadyKt ? `${steadyKt}G${gustKt} kt` : `${steadyKt} kt`;
+  return gustKt > steadyKt ? `${steadyKt}G${gustKt}\u00A0kt` : `${steadyKt}\u00A0kt`;
 }
 
 function getVerdict({ components, crosswindSide }: RunwayWind): Verdict {
