@@ -26,6 +26,11 @@ const captureLoading: Scenario = async (page, capture) => {
   await capture('calculator-invalid');
   await scrollToText(page, 'ASSUMPTIONS');
   await capture('calculator-assumptions');
+  await pressControls(page, 'Reset to the example');
+  // The browser has no keyboard, so the app is given only the height that one would leave.
+  await page.locator('#root').evaluate((root) => (root.style.maxHeight = '55%'));
+  await scrollToText(page, 'Takeoff fuel');
+  await capture('calculator-keyboard');
 };
 
 const captureApproach: Scenario = async (page, capture) => {

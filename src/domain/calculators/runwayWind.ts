@@ -8,7 +8,7 @@ export const CROSSWIND_LIMIT_IDS = {
   'Dry or wet': 'max-crosswind',
   'Compacted snow': 'max-crosswind-compacted-snow',
   Snow: 'max-crosswind-snow',
-  'Water or slush': 'max-crosswind-slush',
+  'Water, slush': 'max-crosswind-slush',
   Ice: 'max-crosswind-ice',
 };
 

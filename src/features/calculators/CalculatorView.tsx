@@ -17,8 +17,10 @@ import { Screen, ScreenScrollView } from '../../ui/Screen';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 
-/** From this window height a field still fits between the pinned drawing and the keyboard. */
-const MIN_PINNING_HEIGHT = 840;
+/** From this window height the pinned drawing stays legible above the fields and the keyboard. */
+const MIN_PINNING_HEIGHT = 780;
+/** A field with its label and a two-line error. The pinned drawing shrinks to leave this much. */
+const MIN_FORM_HEIGHT = 160;
 
 interface CalculatorViewProps<Input, Result> {
   tool: Tool;
@@ -61,7 +63,7 @@ export function CalculatorView<Input, Result>({
         {isPinned && (
           <View style={isLandscape ? styles.sidePane : [layout.column, styles.topPane]}>{resultCard}</View>
         )}
-        <View style={layout.fill}>
+        <View style={styles.form}>
           <ScreenScrollView>
             {!isPinned && resultCard}
             <FieldSections
@@ -83,6 +85,7 @@ export function CalculatorView<Input, Result>({
 
 const useStyles = createStylesHook(({ isLandscape }) => ({
   container: { flex: 1, flexDirection: isLandscape ? 'row' : 'column' },
-  topPane: { paddingBottom: SPACING.sm },
+  form: { flex: 1, minHeight: isLandscape ? 0 : MIN_FORM_HEIGHT },
+  topPane: { flexShrink: 1, paddingBottom: SPACING.sm },
   sidePane: { flex: 1, paddingTop: SPACING.xs, paddingLeft: SPACING.lg, paddingBottom: SPACING.lg },
 }));

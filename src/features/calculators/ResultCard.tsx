@@ -21,7 +21,7 @@ const STATUS_STYLES = {
 } as const;
 const DRAWING_HEIGHTS = { phone: 216, tablet: 340 };
 const MIN_TABLET_WIDTH = 700;
-/** The keyboard leaves less than this in landscape, and then only the verdict is shown. */
+/** Where the keyboard leaves less than this, only the verdict is shown. */
 const MIN_DRAWING_HEIGHT = 120;
 
 interface ResultCardProps<Input, Result> {
@@ -54,7 +54,10 @@ function ResultCardView<Input, Result>({
 
   return (
     <Card style={styles.card}>
-      <MeasuredView style={isLandscape ? layout.fill : { height }} renderContent={renderDrawing} />
+      <MeasuredView
+        style={isLandscape ? layout.fill : { height, flexShrink: 1 }}
+        renderContent={renderDrawing}
+      />
       <View accessible aria-live="polite" style={styles.verdict}>
         <View style={layout.row}>
           {icon && <Icon name={icon} size={20} color={color} />}
@@ -75,7 +78,7 @@ function ResultCardView<Input, Result>({
 export const ResultCard = memo(ResultCardView) as typeof ResultCardView;
 
 const useStyles = createStylesHook(({ colors, isLandscape }) => ({
-  card: { padding: SPACING.md, gap: SPACING.sm, ...(isLandscape && { flex: 1 }) },
+  card: { padding: SPACING.md, gap: SPACING.sm, ...(isLandscape ? { flex: 1 } : { flexShrink: 1 }) },
   staleDrawing: { opacity: 0.3 },
   verdict: {
     gap: 2,

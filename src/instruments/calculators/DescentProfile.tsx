@@ -10,13 +10,18 @@ import { createLinePath, createPolygonPath } from '../paths';
 
 export function DescentProfile({ descent, size }: { descent: Descent; size: Size }): ReactElement {
   const { distanceNm, ruleOfThumbNm, cruiseAltitudeFt, targetAltitudeFt, pathAngleDeg } = descent;
+  const heightFt = cruiseAltitudeFt - targetAltitudeFt;
   const longestNm = Math.max(distanceNm, ruleOfThumbNm);
   const distanceAxis = createAxis(-0.08 * longestNm, 1.25 * longestNm, 7);
   // The distance to go falls from left to right.
   const chart = createChart(
     size,
     { ticks: distanceAxis.ticks.filter((tick) => tick >= 0), min: distanceAxis.max, max: distanceAxis.min },
-    createAxis(0, (1.15 * cruiseAltitudeFt) / 100, 5),
+    createAxis(
+      Math.max(0, targetAltitudeFt - 0.2 * heightFt) / 100,
+      (cruiseAltitudeFt + 0.2 * heightFt) / 100,
+      5,
+    ),
   );
   const { plot } = chart;
   const top = chart.getPoint(distanceNm, cruiseAltitudeFt / 100);
@@ -55,8 +60,8 @@ export function DescentProfile({ descent, size }: { descent: Descent; size: Size
         isStrong
       />
       <ChartLabel
-        x={right - 4}
-        y={plot.y + 10}
+        x={right}
+        y={6}
         text={`${pathAngleDeg.toFixed(1)}° to ${formatQuantity(targetAltitudeFt, 'ft')}`}
         anchor="end"
         color="accent"

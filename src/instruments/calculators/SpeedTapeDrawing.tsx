@@ -1,5 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
-import { Path } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 
 import { createAxis, getAxisFraction } from './axis';
 import { ChartLabel, ChartPath } from './marks';
@@ -29,6 +29,7 @@ function TapeLetter({ text, y }: { text: string; y: number }): ReactElement {
 /** The symbols of the PFD's speed scale, all at once, each led to its name and figure. */
 export function SpeedTapeDrawing({ speeds, size }: { speeds: ApproachSpeeds; size: Size }): ReactElement {
   const { height } = size;
+  const width = Math.min(size.width, MAX_WIDTH);
   const getY = (speedKt: number): number =>
     height - TAPE_MARGIN - (height - 2 * TAPE_MARGIN) * getAxisFraction(SPEED_AXIS, speedKt);
   const marks = [
@@ -48,7 +49,7 @@ export function SpeedTapeDrawing({ speeds, size }: { speeds: ApproachSpeeds; siz
   ];
 
   return (
-    <>
+    <G transform={`translate(${(size.width - width) / 2} 0)`}>
       <Path
         d={createRectPath({ x: 0, y: 0, width: PANEL_WIDTH, height }, 10)}
         fill={DISPLAY_COLORS.background}
@@ -94,7 +95,7 @@ export function SpeedTapeDrawing({ speeds, size }: { speeds: ApproachSpeeds; siz
             <ChartPath path={createLinePath(leader)} stroke={name === 'VAPP' ? 'accent' : 'outline'} />
             <ChartLabel x={LABEL_X} y={y} text={name} anchor="start" color={color} size={14} />
             <ChartLabel
-              x={Math.min(size.width, MAX_WIDTH)}
+              x={width}
               y={y}
               text={`${speedKt} kt`}
               anchor="end"
@@ -105,6 +106,6 @@ export function SpeedTapeDrawing({ speeds, size }: { speeds: ApproachSpeeds; siz
           </Fragment>
         );
       })}
-    </>
+    </G>
   );
 }

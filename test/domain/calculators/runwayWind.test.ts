@@ -42,7 +42,7 @@ describe('the wind on a runway', () => {
   it.each([
     ['Compacted snow', 'Manual', 29],
     ['Snow', 'Manual', 25],
-    ['Water or slush', 'Manual', 20],
+    ['Water, slush', 'Manual', 20],
     ['Ice', 'Manual', 15],
     ['Snow', 'Autoland', 20],
     ['Ice', 'Autoland', 15],

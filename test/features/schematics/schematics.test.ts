@@ -27,7 +27,7 @@ describe('a schematic', () => {
   it('opens the abnormal procedure of the failure', async () => {
     await openSchematic('Electrics');
     await press('Fail AC BUS 1', /^AC bus 1 lost,/);
-    expect(screen.getByRole('checkbox', { name: /^AC ESS FEED,/ })).toBeOnTheScreen();
+    expect(screen.getByRole('checkbox', { name: /^BLOWER,/ })).toBeOnTheScreen();
   });
 
   it('returns to normal on Reset', async () => {

@@ -26,9 +26,9 @@ function formatDirection(directionDeg: number): string {
   return String(directionDeg).padStart(3, '0');
 }
 
-export function formatWind({ directionDeg, speedKt, gustKt }: ReportedWind): string {
-  if (gustKt === 0) return 'Calm';
-  const direction = directionDeg === null ? 'Variable' : `${formatDirection(directionDeg)}°`;
+function formatWind({ directionDeg, speedKt, gustKt }: ReportedWind): string {
+  if (gustKt === 0) return 'calm';
+  const direction = directionDeg === null ? 'variable' : `${formatDirection(directionDeg)}°`;
   return `${direction} at ${speedKt} kt${gustKt > speedKt ? `, gusting ${gustKt}` : ''}`;
 }
 

@@ -77,6 +77,10 @@ function getAdvice(sources: BusSources, activeIds: ElectricalToggles): string[] 
       isHealthyBusUnpowered && activeIds.has('busTieOff'),
       'With BUS TIE off, neither the APU nor the opposite generator can reach a bus.',
     ],
+    [
+      haveBothEnginesFailed(activeIds),
+      'Without engines, green and yellow hydraulics are lost too. That alone brings alternate law.',
+    ],
     [isBusTied, 'Start the APU. It replaces the lost generator and brings the galley back.'],
     [
       isEmergencyConfiguration(sources) && isHealthyBusUnpowered && !activeIds.has('apuOn'),

@@ -39,7 +39,7 @@ const DC_ESSENTIAL_LOSSES: LossGroup = {
 };
 const MAIN_AC_LOSSES: LossGroup = {
   title: 'With both main AC buses',
-  items: ['autopilot', "first officer's PFD and ND", 'all fuel pumps', 'heating of probes 2 and 3'],
+  items: ['autopilot', "first officer's PFD and ND", 'all fuel pumps', 'probe heat for ADR 2 and 3'],
 };
 const SHED_BUS_LOSSES: LossGroup = {
   title: 'With the shed essential buses',

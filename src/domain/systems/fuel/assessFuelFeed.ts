@@ -93,7 +93,7 @@ function getAdvice(state: FuelState, activeIds: FuelToggles): string[] {
     ],
     [
       drainingWing !== undefined,
-      `Only the ${drainingWing} wing is being used. The ECAM advises at a difference of {{limit:fuel-imbalance-advisory}}.`,
+      `The ${drainingWing} wing is being used and the other is not. The imbalance advisory comes at {{limit:fuel-imbalance-advisory}}.`,
     ],
     [isCrossfeedOpen, 'Rule out a leak first. An open crossfeed would feed it from both wings.'],
     [
