@@ -28,7 +28,7 @@ export interface DescentInput {
   windSign: number;
 }
 
-export interface DescentCheckpoint {
+interface DescentCheckpoint {
   altitudeFt: number;
   distanceToGoNm: number;
   groundSpeedKt: number;

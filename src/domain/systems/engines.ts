@@ -11,7 +11,7 @@ export function haveBothEnginesFailed(activeIds: EngineToggles): boolean {
   return activeIds.has('engine1') && activeIds.has('engine2');
 }
 
-export function hasEngineFailed(activeIds: EngineToggles): boolean {
+function hasEngineFailed(activeIds: EngineToggles): boolean {
   return activeIds.has('engine1') || activeIds.has('engine2');
 }
 

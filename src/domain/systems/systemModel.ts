@@ -5,7 +5,7 @@ export interface Toggle<Id extends string> {
   label: string;
 }
 
-export interface SystemScenario<Id extends string> {
+interface SystemScenario<Id extends string> {
   title: string;
   activeIds: readonly Id[];
 }

@@ -6,7 +6,7 @@ import { Text } from '../../ui/Text';
 import { createStylesHook } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 
-export interface TableRow {
+interface TableRow {
   /** The first cell names the row. */
   cells: string[];
   status?: 'selected' | 'exceeded';

@@ -30,7 +30,7 @@ export interface CalculatorForm<Input> {
   findConflicts?: (input: Input) => FieldErrors<Input>;
 }
 
-export interface ParsedForm<Input> {
+interface ParsedForm<Input> {
   /** Undefined while a field is invalid. */
   input?: Input;
   invalidNames: FieldName<Input>[];

@@ -32,7 +32,7 @@ interface Exceedance {
   detail: string;
 }
 
-export interface PhaseLoading extends BalancePoint, CgLimits {
+interface PhaseLoading extends BalancePoint, CgLimits {
   name: string;
   maxWeightKg: number;
   envelope: BalancePoint[];
