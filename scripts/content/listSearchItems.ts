@@ -73,12 +73,8 @@ function listFlightDeckItems(library: ContentLibrary): SearchItem[] {
         panel.controls.map(({ id, name, description, usage, positions, lights }) => ({
           id,
           title: name,
-          texts: [
-            description,
-            usage,
-            ...positions.map(({ label }) => label),
-            ...lights.map(({ legend }) => legend),
-          ],
+          summary: description,
+          texts: [usage, ...positions.map(({ label }) => label), ...lights.map(({ legend }) => legend)],
         })),
       ),
     ),
@@ -86,7 +82,7 @@ function listFlightDeckItems(library: ContentLibrary): SearchItem[] {
       listWithParts(
         'display',
         guide,
-        guide.callouts.map(({ id, title, text }) => ({ id, title, texts: [text] })),
+        guide.callouts.map(({ id, title, text }) => ({ id, title, summary: text })),
       ),
     ),
     ...library.getWalkthroughs().flatMap((walkthrough) =>

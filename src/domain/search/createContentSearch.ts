@@ -9,6 +9,10 @@ import type { ContentKind, ContentRef } from '../content/contentRef';
 const MISSING_WORD_FACTOR = 0.3;
 /** For an entry whose title or alias is the whole query. */
 const EXACT_NAME_FACTOR = 2;
+/** For each better match of the same kind and title, so that one item of five procedures does not fill the list. */
+const REPETITION_FACTOR = 0.7;
+/** The matches beyond `maxCount` that can replace a repetition. */
+const RESERVE_COUNT = 30;
 const MAX_WORD_COUNT = 8;
 
 export interface ContentResult {
@@ -46,6 +50,22 @@ function createResult(entry: IndexEntry, hasAllWords: boolean): ContentResult {
     summary,
     hasAllWords,
   };
+}
+
+function compareScores(first: Candidate, second: Candidate): number {
+  return second.score - first.score;
+}
+
+function rankMatches(matches: Candidate[], maxCount: number): Candidate[] {
+  const bestMatches = matches.sort(compareScores).slice(0, maxCount + RESERVE_COUNT);
+  const repetitionCounts = new Map<string, number>();
+  for (const match of bestMatches) {
+    const [kind, , , , title] = match.entry;
+    const repetitionCount = repetitionCounts.get(kind + title) ?? 0;
+    match.score *= REPETITION_FACTOR ** repetitionCount;
+    repetitionCounts.set(kind + title, repetitionCount + 1);
+  }
+  return bestMatches.sort(compareScores).slice(0, maxCount);
 }
 
 export function createContentSearch({ entries, miniSearchJson }: ContentIndex): ContentSearch {
@@ -101,16 +121,17 @@ export function createContentSearch({ entries, miniSearchJson }: ContentIndex): 
         const candidate = candidates.get(id);
         if (candidate) candidate.score *= EXACT_NAME_FACTOR;
       }
-      const matches = [...candidates.values()].filter(
-        ({ entry, wordCount }) => 2 * wordCount >= words.length && kinds.includes(entry[0]),
-      );
-      for (const match of matches) {
-        match.score *= match.entry[3] * MISSING_WORD_FACTOR ** (words.length - match.wordCount);
+      const matches: Candidate[] = [];
+      for (const candidate of candidates.values()) {
+        const { 0: kind, 3: weight } = candidate.entry;
+        const missingWordCount = words.length - candidate.wordCount;
+        if (missingWordCount > candidate.wordCount || !kinds.includes(kind)) continue;
+        candidate.score *= weight * MISSING_WORD_FACTOR ** missingWordCount;
+        matches.push(candidate);
       }
-      return matches
-        .sort((first, second) => second.score - first.score)
-        .slice(0, maxCount)
-        .map(({ entry, wordCount }) => createResult(entry, wordCount === words.length));
+      return rankMatches(matches, maxCount).map(({ entry, wordCount }) =>
+        createResult(entry, wordCount === words.length),
+      );
     },
   };
 }

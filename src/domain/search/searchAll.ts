@@ -5,11 +5,10 @@ import type { Note } from '../userData/userData';
 
 const SCOPE_KINDS = {
   all: CONTENT_KINDS,
-  procedures: ['normal', 'abnormal'],
+  procedures: ['normal', 'abnormal', 'approach', 'sight'],
   limits: ['limit', 'calculator'],
   systems: ['article', 'schematic'],
   flightDeck: ['panel', 'display', 'walkthrough'],
-  approaches: ['approach', 'sight'],
   glossary: ['glossary'],
   notes: [],
 } satisfies Record<string, readonly ContentKind[]>;

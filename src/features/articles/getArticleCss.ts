@@ -4,13 +4,14 @@ import type { Theme } from '../../ui/theme';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../ui/tokens';
 
 const MAX_DIAGRAM_WIDTH = 480;
+const MIN_TABLE_WIDTH_EM = 17;
 
 /** A web view cannot use the fonts that the app has loaded, so the page embeds subsets of them. */
 function getFontFace(family: string, weight: number, base64: string): string {
   return `@font-face { font-family: ${family}; font-weight: ${weight}; src: url(data:font/woff2;base64,${base64}); }`;
 }
 
-export function getArticleCss({ colors, colorScheme, typography, isNarrow }: Theme): string {
+export function getArticleCss({ colors, colorScheme, typography }: Theme): string {
   const { body, caption, heading, label, title } = typography;
   const { xs, sm, md, lg, xl, xxl } = SPACING;
   const card = `margin: ${lg}px 0; border-radius: ${RADIUS.lg}px; background: ${colors.surface};`;
@@ -56,12 +57,19 @@ export function getArticleCss({ colors, colorScheme, typography, isNarrow }: The
     blockquote::before { content: 'Tip'; color: ${colors.accent}; }
     .summary { color: ${colors.textSecondary}; }
     .summary span { white-space: nowrap; }
-    .diagram { ${card} display: block; padding: ${lg}px ${isNarrow ? xs : sm}px; }
+    .diagram { ${card} display: block; padding: ${lg}px ${sm}px; }
     .diagram svg { display: block; width: 100%; max-width: ${MAX_DIAGRAM_WIDTH}px; margin: auto; overflow: visible; }
     .table { ${card} overflow-x: auto; padding: 0 ${sm}px; }
     table { width: 100%; border-collapse: collapse; font-size: ${caption.fontSize + 1}px; line-height: 1.45; }
     th, td { display: table-cell; padding: ${md}px ${sm}px; text-align: left; vertical-align: top; }
     td { border-top: 1px solid ${colors.border}; }
+    /* With few words to a line, a row's cells stand one above the other. */
+    @media (max-width: ${MIN_TABLE_WIDTH_EM * body.fontSize}px) {
+      tr { display: block; padding: ${md}px 0; }
+      tbody tr { border-top: 1px solid ${colors.border}; }
+      th, td { display: block; margin: 0; padding: 0 ${sm}px; border: 0; }
+      td:first-child { font-weight: 600; }
+    }
     nav { ${card} padding: ${lg}px ${lg}px ${xs}px; }
     nav ol { margin: 0; padding: 0; list-style: none; counter-reset: section; columns: 18em; }
     nav li { margin: 0; break-inside: avoid; }

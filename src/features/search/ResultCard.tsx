@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { Icon, type IconName } from '../../ui/Icon';
 import { layout } from '../../ui/layout';
@@ -29,7 +29,10 @@ export function ResultCard(props: ResultCardProps): ReactElement {
       <Touchable
         aria-label={[title, figure, kindLabel.label, parentTitle].filter(Boolean).join(', ')}
         accessibilityHint={summary || undefined}
-        onPress={onPress}
+        onPress={() => {
+          Keyboard.dismiss();
+          onPress();
+        }}
         style={styles.target}
       >
         <View style={layout.row}>

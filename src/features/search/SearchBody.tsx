@@ -15,7 +15,7 @@ interface SearchBodyProps {
   query: string;
   scope: SearchScope;
   onQueryChange: (query: string) => void;
-  onScopeChange: (scope: SearchScope) => void;
+  onScopeReset: () => void;
 }
 
 function formatCount(count: number, noun: string): string {
@@ -49,7 +49,7 @@ export function SearchBody({
   query,
   scope,
   onQueryChange,
-  onScopeChange,
+  onScopeReset,
 }: SearchBodyProps): ReactElement {
   if (query === '' || !search) {
     return (
@@ -79,7 +79,7 @@ export function SearchBody({
       icon="search-x"
       title="Nothing in this category"
       message={`Another part of the guide may have “${query}”.`}
-      action={{ label: 'Search everything', onPress: () => onScopeChange('all') }}
+      action={{ label: 'Search everything', onPress: onScopeReset }}
     />
   );
 }

@@ -18,7 +18,6 @@ const SCOPE_OPTIONS: { value: SearchScope; label: string }[] = [
   { value: 'limits', label: 'Limits' },
   { value: 'systems', label: 'Systems' },
   { value: 'flightDeck', label: 'Flight deck' },
-  { value: 'approaches', label: 'Approaches' },
   { value: 'glossary', label: 'Glossary' },
   { value: 'notes', label: 'Notes' },
 ];
@@ -39,11 +38,18 @@ const ScopeChips = memo(function ScopeChips({ scope, onChange }: ScopeChipsProps
 export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElement {
   const [typedText, setTypedText] = useState('');
   const [scope, setScope] = useState<SearchScope>('all');
+  const [scopeResetCount, setScopeResetCount] = useState(0);
   const query = typedText.trim();
   const search = useSearch(query, scope);
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
 
   useEffect(() => scrollViewRef.current?.scrollTo({ y: 0, animated: false }), [query, scope]);
+
+  function resetScope(): void {
+    setScope('all');
+    // A new row of chips is scrolled to its start, where "All" is.
+    setScopeResetCount(scopeResetCount + 1);
+  }
 
   return (
     <Screen avoidsKeyboard>
@@ -59,7 +65,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
           />
         </View>
       </View>
-      <ScopeChips scope={scope} onChange={setScope} />
+      <ScopeChips key={scopeResetCount} scope={scope} onChange={setScope} />
       <ScrollView
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
@@ -71,7 +77,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
           query={query}
           scope={scope}
           onQueryChange={setTypedText}
-          onScopeChange={setScope}
+          onScopeReset={resetScope}
         />
       </ScrollView>
     </Screen>

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { FLIGHT_LEGS, type LegLink } from './flightLegs';
 import { FlightScene } from './FlightScene';
@@ -19,6 +19,8 @@ import { SplitView } from '../../ui/SplitView';
 import { StepperButtons } from '../../ui/StepperButtons';
 import { Text } from '../../ui/Text';
 
+const MIN_TABLET_HEIGHT = 1000;
+
 function LegLinkRow({ legLink }: { legLink: LegLink }): ReactElement {
   const navigation = useAppNavigation();
   const openContent = useOpenContent();
@@ -35,6 +37,7 @@ function LegLinkRow({ legLink }: { legLink: LegLink }): ReactElement {
 export function StartHereScreen({ navigation }: ScreenProps<'StartHere'>): ReactElement {
   const [legIndex, setLegIndex] = useState(0);
   const { title, scene, pictureLabel, text, links } = FLIGHT_LEGS[legIndex] ?? FLIGHT_LEGS[0];
+  const { height } = useWindowDimensions();
   const isLastLeg = legIndex === FLIGHT_LEGS.length - 1;
   const stepper = (
     <StepperButtons
@@ -48,7 +51,7 @@ export function StartHereScreen({ navigation }: ScreenProps<'StartHere'>): React
     <Screen header={<ScreenHeader title="Start here" isCompact />}>
       <SplitView
         drawing={<FlightScene scene={scene} label={pictureLabel} />}
-        drawingSize="small"
+        drawingSize={height < MIN_TABLET_HEIGHT ? 'small' : 'medium'}
         textKey={title}
         actions={stepper}
       >

@@ -30,8 +30,8 @@ describe('searchAll', () => {
   });
 
   it('keeps to the kinds of a scope', () => {
-    expect(new Set(getKinds(search('fire', { scope: 'procedures' })))).toEqual(
-      new Set(['normal', 'abnormal']),
+    expect(new Set(getKinds(search('hydraulic', { scope: 'systems' })))).toEqual(
+      new Set(['article', 'schematic']),
     );
   });
 
