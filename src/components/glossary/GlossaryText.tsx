@@ -18,10 +18,13 @@ export function GlossaryText({ children, ...props }: GlossaryTextProps): ReactEl
   const { content } = useAppContext();
   const openContent = useOpenContent();
   const [openTermId, setOpenTermId] = useState<string>();
+  const segments = content.splitAbbreviations(children, new Set());
+  if (segments.every(({ termId }) => termId === undefined)) return <Text {...props}>{children}</Text>;
+
   return (
     <>
       <Text {...props}>
-        {content.splitAbbreviations(children, new Set()).map(({ text, termId }) =>
+        {segments.map(({ text, termId }) =>
           termId === undefined ? (
             text
           ) : (
