@@ -92,13 +92,21 @@ module.exports = defineConfig([
       'no-restricted-globals': [
         'error',
         ...['Temporal', 'crypto'].map((name) => ({ name, message: HERMES_MESSAGE })),
-        ...['fetch', 'XMLHttpRequest', 'WebSocket'].map((name) => ({ name, message: NETWORK_MESSAGE })),
+        ...['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'].map((name) => ({
+          name,
+          message: NETWORK_MESSAGE,
+        })),
         { name: '__DEV__', message: 'The dev entry passes its own services instead.' },
       ],
+      'no-restricted-imports': ['error', { name: 'expo/fetch', message: NETWORK_MESSAGE }],
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', message: HERMES_MESSAGE },
         { object: 'Array', property: 'fromAsync', message: HERMES_MESSAGE },
+        ...['fetch', 'sendBeacon', 'openURL', 'downloadFileAsync', 'prefetch'].map((property) => ({
+          property,
+          message: NETWORK_MESSAGE,
+        })),
       ],
     },
   },

@@ -29,6 +29,11 @@ export async function pressCheck(page: Page, pressCount: number): Promise<void> 
   await pressControls(page, ...Array<string>(pressCount).fill('Check'));
 }
 
+/** Presses an option of the question on screen. */
+export async function chooseOption(page: Page, index: number): Promise<void> {
+  await getControl(page, 'Answers').getByRole('radio').nth(index).click();
+}
+
 export async function fillFields(page: Page, valuesByLabel: Record<string, string>): Promise<void> {
   for (const [label, value] of Object.entries(valuesByLabel)) await getControl(page, label).fill(value);
 }

@@ -2,16 +2,12 @@ import type { Page } from 'playwright-core';
 
 import { captureFlowPractice } from './instruments';
 import { captureWalkthrough } from './mcdu';
-import { fillFields, getControl, pressControls } from '../../preview/appPage';
+import { chooseOption, fillFields, getControl, pressControls } from '../../preview/appPage';
 import type { Scenario } from '../scenario';
 
 const QUESTION_COUNT = 10;
 const PICTURE_COUNT = 4;
 const SAVE_TIME_MS = 1000;
-
-async function chooseOption(page: Page, index: number): Promise<void> {
-  await getControl(page, 'Answers').getByRole('radio').nth(index).click();
-}
 
 async function answerQuestions(page: Page, questionCount: number): Promise<void> {
   for (let index = 0; index < questionCount; index++) {

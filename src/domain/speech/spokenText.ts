@@ -38,7 +38,7 @@ function expandFigures(text: string): string {
       (_, digit: string, unit: string) => `${digit} ${TIME_UNITS[unit.toLowerCase()]}`,
     )
     .replace(UNIT_PATTERN, (_, digit: string, unit: string) => `${digit} ${UNIT_WORDS[unit]}`)
-    .replace(/(^| )-(\d)/g, '$1minus $2')
+    .replace(/(^|[ /])-(\d)/g, '$1minus $2')
     .replace(/ ?°C?/g, ' degrees')
     .replaceAll('%', ' percent');
 }
@@ -57,6 +57,7 @@ export function createSpokenTextConverter(pronunciations: Record<string, string>
     expandFigures(text.replace(/\s+/g, ' '))
       .replace(wordPattern, (word) => pronunciations[word] ?? word.toLowerCase())
       .replace(/ ?& ?/g, ' and ')
+      .replace(/\* ?/g, ' star ')
       .replace(/ ?\+ ?/g, ' plus ')
       .replace(/ ?\/ ?/g, ', ');
 }

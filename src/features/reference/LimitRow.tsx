@@ -69,7 +69,7 @@ export const LimitRow = memo(function LimitRow({
       ref={(view) => scroller.registerRow(row.limitId, view)}
       accessible
       aria-label={describeRow(row)}
-      aria-selected={isHighlighted}
+      accessibilityState={{ selected: isHighlighted }}
       style={[styles.row, isHighlighted && styles.highlightedRow]}
     >
       <View style={styles.labelAndFigure}>

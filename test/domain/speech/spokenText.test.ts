@@ -19,6 +19,8 @@ describe('the spoken text converter', () => {
     ['MIN 140 KT', 'minimum 140 knots'],
     ['Still lit after 30 s?', 'Still lit after 30 seconds?'],
     ['12.5°', '12.5 degrees'],
+    ['G/S* or G/S', 'glideslope star or glideslope'],
+    ['FL350/-54', 'flight level 3 5 0, minus 54'],
     ['750\u00A0ft/min at 200\u00A0kt', '750 feet per minute at 200 knots'],
     ['-43\u00A0°C', 'minus 43 degrees'],
     ['ENG 1 A/THR', 'engine 1 autothrust'],
