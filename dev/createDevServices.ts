@@ -1,6 +1,7 @@
 import { isRunningInExpoGo } from 'expo';
 import { Platform } from 'react-native';
 
+import { browserFiles } from './browserFiles';
 import { browserGraphics } from './browserGraphics';
 import { BrowserHtmlView } from './BrowserHtmlView';
 import { browserSpeech } from './browserSpeech';
@@ -18,6 +19,7 @@ export function createDevServices(fakes: Pick<Services, 'billing' | 'controller'
     return {
       ...services,
       openSqliteConnection: openBrowserConnection,
+      getFileService: () => browserFiles,
       speech: browserSpeech,
       graphics: browserGraphics,
       HtmlView: BrowserHtmlView,

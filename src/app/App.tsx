@@ -1,13 +1,19 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaInsetsContext,
+  SafeAreaProvider,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 
 import { AppShell } from './AppShell';
 import { StartupErrorScreen } from './StartupErrorScreen';
+import { StorageProblemBar } from './StorageProblemBar';
 import { contentManifest } from '../content/manifest.generated';
 import type { ContentManifest } from '../domain/content/manifest';
 import type { Services } from '../services/services';
 import { createAppContext, type AppContext } from '../state/createAppContext';
-import { AppReactContext } from '../state/hooks';
+import { AppReactContext, useSetting, useStorageProblem } from '../state/hooks';
 import { ThemeProvider } from '../ui/ThemeProvider';
 
 interface AppProps {
@@ -15,45 +21,58 @@ interface AppProps {
   manifest?: ContentManifest;
 }
 
-type StartupResult = { context: AppContext } | { error: unknown };
+async function startApp(services: Services, manifest: ContentManifest): Promise<AppContext> {
+  const [context] = await Promise.all([createAppContext(services, manifest), services.display.loadFonts()]);
+  return context;
+}
 
-async function startApp(services: Services, manifest: ContentManifest): Promise<StartupResult> {
-  const [result] = await Promise.all([
-    createAppContext(services, manifest).then(
-      (context) => ({ context }),
-      (error: unknown) => ({ error }),
-    ),
-    services.display.loadFonts(),
-  ]);
-  return result;
+/** Explains a storage problem of the launch before the app opens. A later one does not interrupt the user. */
+function StorageGate({ onRetry }: { onRetry: () => void }): ReactElement {
+  const problem = useStorageProblem();
+  const preference = useSetting('theme');
+  const textScale = useSetting('textScale');
+  const insets = useSafeAreaInsets();
+  const [isOpen, setIsOpen] = useState(problem === null);
+  if (problem === null && !isOpen) setIsOpen(true);
+
+  return (
+    <>
+      {isOpen && (
+        // The bar takes over the bottom inset.
+        <SafeAreaInsetsContext value={problem ? { ...insets, bottom: 0 } : insets}>
+          <AppShell />
+        </SafeAreaInsetsContext>
+      )}
+      {problem && (
+        <ThemeProvider preference={preference} textScale={textScale}>
+          {isOpen ? (
+            <StorageProblemBar problem={problem} />
+          ) : (
+            <StartupErrorScreen problem={problem} onRetry={onRetry} onContinue={() => setIsOpen(true)} />
+          )}
+        </ThemeProvider>
+      )}
+    </>
+  );
 }
 
 export function App({ services, manifest = contentManifest }: AppProps): ReactElement | null {
-  const [startup, setStartup] = useState<StartupResult>();
+  const [context, setContext] = useState<AppContext>();
 
-  useEffect(() => void startApp(services, manifest).then(setStartup), [services, manifest]);
+  useEffect(() => void startApp(services, manifest).then(setContext), [services, manifest]);
 
   useEffect(() => {
-    if (startup) services.display.hideSplashScreen();
-  }, [startup, services]);
+    if (context) services.display.hideSplashScreen();
+  }, [context, services]);
 
   // The splash screen covers the app until the database and fonts are ready.
-  if (!startup) return null;
+  if (!context) return null;
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      {'context' in startup ? (
-        <AppReactContext value={startup.context}>
-          <AppShell />
-        </AppReactContext>
-      ) : (
-        <ThemeProvider preference="system" textScale={1}>
-          <StartupErrorScreen
-            error={startup.error}
-            onRetry={() => startApp(services, manifest).then(setStartup)}
-          />
-        </ThemeProvider>
-      )}
+      <AppReactContext value={context}>
+        <StorageGate onRetry={() => startApp(services, manifest).then(setContext)} />
+      </AppReactContext>
     </SafeAreaProvider>
   );
 }

@@ -23,7 +23,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
           <EmptyState
             icon="circle-alert"
             title="This screen could not be shown"
-            message="Your progress and notes are saved."
+            message="Your progress and notes are not affected."
             action={{ label: 'Back to Home', onPress: () => this.setState({ hasError: false }) }}
           />
         </ScreenScrollView>

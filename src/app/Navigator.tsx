@@ -2,11 +2,16 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import { AbnormalListScreen } from '../features/abnormalList/AbnormalListScreen';
+import { AboutScreen } from '../features/about/AboutScreen';
+import { LicencesScreen } from '../features/about/LicencesScreen';
+import { SourcesScreen } from '../features/about/SourcesScreen';
 import { ApproachListScreen } from '../features/approaches/ApproachListScreen';
 import { ApproachScreen } from '../features/approaches/ApproachScreen';
 import { ArticleScreen } from '../features/articles/ArticleScreen';
+import { BackupScreen } from '../features/backup/BackupScreen';
 import { BookmarksScreen } from '../features/bookmarks/BookmarksScreen';
 import { CalculatorScreen } from '../features/calculators/CalculatorScreen';
 import { DisclaimerGateScreen } from '../features/disclaimer/DisclaimerGateScreen';
@@ -65,10 +70,11 @@ const TAXI_SCREEN_OPTIONS = {
 } as const;
 
 export function Navigator(): ReactElement {
-  const { content, services } = useAppContext();
+  const { content, services, disclaimerStore } = useAppContext();
   const { colors, colorScheme } = useTheme();
   const animation = useReducedMotion() ? 'fade' : 'default';
-  const isDisclaimerAccepted = useSetting('disclaimerAcceptedVersion') === content.contentVersion;
+  const isAcceptanceStored = useSetting('disclaimerAcceptedVersion') === content.contentVersion;
+  const isDisclaimerAccepted = useStore(disclaimerStore).isAccepted || isAcceptanceStored;
   const navigationTheme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -133,6 +139,10 @@ export function Navigator(): ReactElement {
             <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
             <Stack.Screen name="Voice" getComponent={() => VoiceScreen} />
             <Stack.Screen name="Disclaimer" getComponent={() => DisclaimerScreen} />
+            <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
+            <Stack.Screen name="About" getComponent={() => AboutScreen} />
+            <Stack.Screen name="Sources" getComponent={() => SourcesScreen} />
+            <Stack.Screen name="Licences" getComponent={() => LicencesScreen} />
           </>
         ) : (
           <Stack.Screen name="DisclaimerGate" getComponent={() => DisclaimerGateScreen} />

@@ -1,28 +1,38 @@
 import type { ReactElement } from 'react';
 
-import { NewerSchemaError } from '../database/openDatabase';
+import { RecoverButton } from './RecoverButton';
+import { MEMORY_ONLY_SECTION, STORAGE_PROBLEM_TEXTS } from './storageProblemTexts';
+import { InfoSections } from '../components/InfoSections';
+import type { StorageProblem } from '../database/storageProblem';
+import { BottomBar } from '../ui/BottomBar';
+import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen, ScreenScrollView } from '../ui/Screen';
 
 interface StartupErrorScreenProps {
-  error: unknown;
+  problem: StorageProblem;
   onRetry: () => void;
+  onContinue: () => void;
 }
 
-export function StartupErrorScreen({ error, onRetry }: StartupErrorScreenProps): ReactElement {
-  const advice =
-    error instanceof NewerSchemaError
-      ? 'It was saved by a newer version of this app. Update the app to open it.'
-      : 'Check that the phone has free storage, then try again.';
+export function StartupErrorScreen({ problem, onRetry, onContinue }: StartupErrorScreenProps): ReactElement {
+  const { title, message, remedy } = STORAGE_PROBLEM_TEXTS[problem];
+  const footer = (
+    <BottomBar>
+      <Button
+        label="Continue without saving"
+        variant={problem === 'newer' ? 'primary' : 'secondary'}
+        onPress={onContinue}
+      />
+      {problem === 'damaged' && <RecoverButton />}
+      {problem === 'unavailable' && <Button label="Try again" icon="rotate-cw" onPress={onRetry} />}
+    </BottomBar>
+  );
   return (
-    <Screen>
+    <Screen footer={footer}>
       <ScreenScrollView>
-        <EmptyState
-          icon="database"
-          title="Your saved data did not open"
-          message={`${advice} Nothing has been deleted.`}
-          action={{ label: 'Try again', onPress: onRetry }}
-        />
+        <EmptyState icon="database" title={title} message={message} />
+        <InfoSections sections={[remedy, MEMORY_ONLY_SECTION]} />
       </ScreenScrollView>
     </Screen>
   );

@@ -1,19 +1,93 @@
-import { loadDeferredData } from './loadDeferredData';
-import { loadUserData } from './loadUserData';
+import { loadDeferredData, loadReviewLogs } from './loadDeferredData';
+import { loadUserData, salvageUserData } from './loadUserData';
+import { openDatabase } from './openDatabase';
 import { saveUserData } from './saveUserData';
 import type { Database } from './schema';
-import type { DeferredKey, UserData } from '../domain/userData/userData';
+import { classifyStorageError, type StorageProblem } from './storageProblem';
+import type { ReviewLog } from '../domain/review/reviewLog';
+import { EMPTY_USER_DATA } from '../domain/userData/emptyUserData';
+import type { DeferredKey, UserData, UserDataSnapshot } from '../domain/userData/userData';
+import type { SqliteConnection } from '../services/services';
 
+/** While there is a `StorageProblem`, `save` writes nothing, and a part that cannot be read is empty. */
 export interface UserDataStorage {
+  /** Opens the database and reads the launch data. A failure is reported as a problem. */
   load: () => Promise<UserData>;
   loadDeferred: (key: DeferredKey) => Promise<Partial<UserData>>;
-  save: (previous: UserData, next: UserData) => Promise<void>;
+  loadReviewLogs: () => Promise<ReviewLog[]>;
+  save: (previous: UserData, next: UserData, reviewLogs?: ReviewLog[]) => Promise<void>;
+  /** Archives the damaged database, and stores `snapshot` in a new one. */
+  replaceDatabase: (snapshot: UserDataSnapshot) => Promise<void>;
 }
 
-export function createUserDataStorage(database: Database): UserDataStorage {
+export function createUserDataStorage(
+  openConnection: () => Promise<SqliteConnection>,
+  onProblemChange: (problem: StorageProblem | null) => void,
+): UserDataStorage {
+  // The connection to a damaged or newer database stays open: closing it would checkpoint the WAL into the file.
+  let connection: SqliteConnection | undefined;
+  let database: Database | undefined;
+  let problem: StorageProblem | null = null;
+
+  function setProblem(nextProblem: StorageProblem | null): void {
+    problem = nextProblem;
+    onProblemChange(problem);
+  }
+
+  /** Rethrows an error that is not damage, because a retry can succeed. */
+  function handleQueryError(error: unknown): void {
+    if (classifyStorageError(error) !== 'damaged') throw error;
+    setProblem('damaged');
+  }
+
+  async function read<Result>(
+    query: (source: SqliteConnection) => Promise<Result>,
+    getEmptyResult: () => Result,
+  ): Promise<Result> {
+    try {
+      if (connection && problem !== 'newer') return await query(connection);
+    } catch (error) {
+      handleQueryError(error);
+    }
+    return getEmptyResult();
+  }
+
   return {
-    load: () => loadUserData(database),
-    loadDeferred: (key) => loadDeferredData(database, key),
-    save: (previous, next) => saveUserData(database, previous, next),
+    async load() {
+      try {
+        connection = await openConnection();
+        database = await openDatabase(connection);
+        return await loadUserData(connection);
+      } catch (error) {
+        setProblem(classifyStorageError(error));
+        if (problem === 'unavailable') {
+          await connection?.close().catch(() => undefined);
+          connection = undefined;
+        }
+        return read(salvageUserData, () => EMPTY_USER_DATA);
+      }
+    },
+
+    loadDeferred: (key) =>
+      read<Partial<UserData>>(
+        (source) => loadDeferredData(source, key),
+        () => ({ [key]: EMPTY_USER_DATA[key] }),
+      ),
+
+    loadReviewLogs: () => read(loadReviewLogs, () => []),
+
+    async save(previous, next, reviewLogs) {
+      if (database && !problem)
+        await saveUserData(database, previous, next, reviewLogs).catch(handleQueryError);
+    },
+
+    async replaceDatabase({ data, reviewLogs }) {
+      await connection?.archive();
+      connection = undefined;
+      connection = await openConnection();
+      database = await openDatabase(connection);
+      await saveUserData(database, EMPTY_USER_DATA, data, reviewLogs);
+      setProblem(null);
+    },
   };
 }

@@ -1,6 +1,6 @@
 // SQLite builds each collection as JSON on its own thread, so JavaScript parses one string instead of
 // converting every row. The arguments of these functions are SQL that the app wrote, never user data.
-import type { Database } from './schema';
+import type { RowSource } from './schema';
 
 /** Returns the SQL of a JSON object with the named `columns`, and `expressions` by property name. */
 export function formatJsonObject(columns: string[], expressions: Record<string, string> = {}): string {
@@ -19,11 +19,11 @@ export function formatRecordQuery(source: string, key: string, value: string): s
 
 /** Runs `queries` as one statement and parses the JSON value of each. A query without a row gives null. */
 export async function readJson<Result>(
-  database: Database,
+  source: RowSource,
   queries: Record<keyof Result, string>,
 ): Promise<Result> {
   const columns = Object.entries<string>(queries).map(([name, query]) => `(${query}) AS ${name}`);
-  const [row = {}] = await database.getRows<Record<string, string | null>>(`SELECT ${columns.join(', ')}`);
+  const [row = {}] = await source.getRows<Record<string, string | null>>(`SELECT ${columns.join(', ')}`);
   return Object.fromEntries(
     Object.entries(row).map(([name, json]) => [name, JSON.parse(json ?? 'null')]),
   ) as Result;

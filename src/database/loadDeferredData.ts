@@ -1,7 +1,8 @@
 import { formatJsonBoolean, formatJsonObject, formatRecordQuery, readJson } from './jsonQuery';
-import type { Database } from './schema';
+import type { RowSource } from './schema';
 import type { QuizData } from '../domain/quiz/quiz';
 import { ACTIVITY_DAY_COUNT, type ReviewData } from '../domain/review/reviewCard';
+import type { ReviewLog } from '../domain/review/reviewLog';
 import type { DeferredKey, UserData } from '../domain/userData/userData';
 
 const REVIEW_QUERIES = {
@@ -41,8 +42,23 @@ const QUIZ_QUERIES = {
   ),
 };
 
-export async function loadDeferredData(database: Database, key: DeferredKey): Promise<Partial<UserData>> {
-  return key === 'review'
-    ? { review: await readJson<ReviewData>(database, REVIEW_QUERIES) }
-    : { quiz: await readJson<QuizData>(database, QUIZ_QUERIES) };
+export async function loadDeferredData(source: RowSource, key: DeferredKey): Promise<Partial<UserData>> {
+  switch (key) {
+    case 'review':
+      return { review: await readJson<ReviewData>(source, REVIEW_QUERIES) };
+    case 'quiz':
+      return { quiz: await readJson<QuizData>(source, QUIZ_QUERIES) };
+    case 'noteDrafts':
+      return readJson<Pick<UserData, 'noteDrafts'>>(source, {
+        noteDrafts: formatRecordQuery('noteDrafts', 'key', 'json(value)'),
+      });
+  }
+}
+
+export async function loadReviewLogs(source: RowSource): Promise<ReviewLog[]> {
+  const log = formatJsonObject(['cardKey', 'reviewNumber', 'day', 'grade']);
+  const { reviewLogs } = await readJson<{ reviewLogs: ReviewLog[] }>(source, {
+    reviewLogs: `SELECT json_group_array(${log}) FROM reviewLogs`,
+  });
+  return reviewLogs;
 }

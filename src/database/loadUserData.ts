@@ -1,5 +1,6 @@
 import { formatJsonBoolean, formatJsonObject, formatRecordQuery, readJson } from './jsonQuery';
-import type { Database } from './schema';
+import type { RowSource } from './schema';
+import { EMPTY_USER_DATA } from '../domain/userData/emptyUserData';
 import { parseSettings } from '../domain/userData/settings';
 import type { DeferredKey, UserData } from '../domain/userData/userData';
 
@@ -49,8 +50,24 @@ const LAUNCH_QUERIES = {
   ),
 };
 
+function convertToUserData(storedData: StoredData): UserData {
+  const settings = parseSettings(storedData.settings);
+  return { ...storedData, settings, noteDrafts: null, review: null, quiz: null };
+}
+
 /** Reads everything but the deferred parts. */
-export async function loadUserData(database: Database): Promise<UserData> {
-  const storedData = await readJson<StoredData>(database, LAUNCH_QUERIES);
-  return { ...storedData, settings: parseSettings(storedData.settings), review: null, quiz: null };
+export async function loadUserData(source: RowSource): Promise<UserData> {
+  return convertToUserData(await readJson<StoredData>(source, LAUNCH_QUERIES));
+}
+
+/** Reads a damaged database one table at a time. An unreadable table is empty, and the disclaimer is not accepted. */
+export async function salvageUserData(source: RowSource): Promise<UserData> {
+  const storedData: StoredData = { ...EMPTY_USER_DATA, settings: {} };
+  for (const [name, query] of Object.entries(LAUNCH_QUERIES)) {
+    Object.assign(storedData, await readJson(source, { [name]: query }).catch(() => undefined));
+  }
+  return convertToUserData({
+    ...storedData,
+    settings: { ...storedData.settings, disclaimerAcceptedVersion: 0 },
+  });
 }

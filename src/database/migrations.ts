@@ -88,5 +88,9 @@ export const MIGRATIONS: Migration[] = [
       PRIMARY KEY (cardKey, reviewNumber)
     ) STRICT, WITHOUT ROWID`,
     `CREATE INDEX reviewLogsByDay ON reviewLogs (day)`,
+    `CREATE TABLE noteDrafts (
+      key TEXT PRIMARY KEY,
+      value TEXT NOT NULL CHECK (json_type(value) = 'object')
+    ) STRICT`,
   ],
 ];

@@ -2,9 +2,8 @@ import { Kysely, sql } from 'kysely';
 
 import { MIGRATIONS, type Migration } from './migrations';
 import type { Database, Schema } from './schema';
+import { NewerSchemaError } from './storageProblem';
 import type { SqliteConnection } from '../services/services';
-
-export class NewerSchemaError extends Error {}
 
 function createDatabase(connection: SqliteConnection): Database {
   let kysely: Kysely<Schema> | undefined;
@@ -28,25 +27,27 @@ async function applyMigration(
   });
 }
 
-/** Configures durability and applies the pending migrations. A newer database is left unmodified. */
+async function assertIntegrity(connection: SqliteConnection): Promise<void> {
+  const [row] = await connection.getRows<{ quick_check: string }>('PRAGMA quick_check(1)');
+  if (row?.quick_check !== 'ok') throw new Error(`Database is malformed: ${row?.quick_check}`);
+}
+
+/** Configures durability and applies the pending migrations, unless the database is newer or damaged. */
 export async function openDatabase(connection: SqliteConnection, migrations = MIGRATIONS): Promise<Database> {
-  const database = createDatabase(connection);
-  try {
-    const [versionRow] = await connection.getRows<{ user_version: number }>('PRAGMA user_version');
-    const schemaVersion = versionRow?.user_version ?? 0;
-    if (schemaVersion > migrations.length) {
-      throw new NewerSchemaError(
-        `schemaVersion ${schemaVersion} exceeds supported version ${migrations.length}`,
-      );
-    }
-    await connection.getRows('PRAGMA journal_mode = WAL');
-    await connection.getRows('PRAGMA synchronous = FULL');
-    for (const [index, migration] of migrations.entries()) {
-      if (index >= schemaVersion) await applyMigration(database.getKysely(), migration, index + 1);
-    }
-    return database;
-  } catch (error) {
-    await connection.close();
-    throw error;
+  const [versionRow] = await connection.getRows<{ user_version: number }>('PRAGMA user_version');
+  const schemaVersion = versionRow?.user_version ?? 0;
+  if (schemaVersion > migrations.length) {
+    throw new NewerSchemaError(
+      `schemaVersion ${schemaVersion} exceeds supported version ${migrations.length}`,
+    );
   }
+  if (schemaVersion > 0 && schemaVersion < migrations.length) await assertIntegrity(connection);
+
+  await connection.getRows('PRAGMA journal_mode = WAL');
+  await connection.getRows('PRAGMA synchronous = FULL');
+  const database = createDatabase(connection);
+  for (const [index, migration] of migrations.entries()) {
+    if (index >= schemaVersion) await applyMigration(database.getKysely(), migration, index + 1);
+  }
+  return database;
 }

@@ -1,7 +1,8 @@
-import type { ChecklistRunRow, ContentRefColumns, PracticeResultRow } from './schema';
+import type { ChecklistRunRow, ContentRefColumns, PracticeResultRow, QuizAttemptRow } from './schema';
 import type { ChecklistRun } from '../domain/checklist/run';
 import type { ContentRef } from '../domain/content/contentRef';
 import type { PracticeResult } from '../domain/practice/practiceResult';
+import type { QuizAttempt } from '../domain/quiz/quiz';
 
 export function convertRunToRow(run: ChecklistRun): ChecklistRunRow {
   return {
@@ -26,4 +27,8 @@ export function convertResultToRow(result: PracticeResult): PracticeResultRow {
     isGuided: Number(result.isGuided),
     errorRefs: JSON.stringify(result.errorRefs),
   };
+}
+
+export function convertAttemptToRow(attempt: QuizAttempt): QuizAttemptRow {
+  return { ...attempt, isExam: Number(attempt.isExam), misses: JSON.stringify(attempt.misses) };
 }

@@ -3,7 +3,8 @@ import type { Kysely } from 'kysely';
 import type { RunStatus } from '../domain/checklist/run';
 import type { ContentKind } from '../domain/content/contentRef';
 import type { QuizAttempt } from '../domain/quiz/quiz';
-import type { ReviewCard, ReviewGrade } from '../domain/review/reviewCard';
+import type { ReviewCard } from '../domain/review/reviewCard';
+import type { ReviewLog } from '../domain/review/reviewLog';
 import type { SqliteConnection } from '../services/services';
 
 export interface KeyValueRow {
@@ -71,14 +72,6 @@ export interface ReviewCardRow extends Omit<ReviewCard, 'isRetired'> {
   isRetired: number;
 }
 
-export interface ReviewLogRow {
-  cardKey: string;
-  /** The card's `reviewCount` after this review. */
-  reviewNumber: number;
-  day: number;
-  grade: ReviewGrade;
-}
-
 export interface Schema {
   /** Each value is JSON. */
   settings: KeyValueRow;
@@ -87,17 +80,20 @@ export interface Schema {
   checklistRuns: ChecklistRunRow;
   bookmarks: BookmarkRow;
   notes: NoteRow;
+  /** Each value is JSON. */
+  noteDrafts: KeyValueRow;
   practiceResults: PracticeResultRow;
   /** `session` is JSON. */
   quizSession: { id: 1; session: string };
   quizAttempts: QuizAttemptRow;
   reviewCards: ReviewCardRow;
-  reviewLogs: ReviewLogRow;
+  reviewLogs: ReviewLog;
 }
 
-export interface Database {
-  /** Runs a query without Kysely, whose 200 modules would add a tenth to the startup time. */
-  getRows: SqliteConnection['getRows'];
+/** Reads run without Kysely, whose 200 modules would add a tenth to the startup time. */
+export type RowSource = Pick<SqliteConnection, 'getRows'>;
+
+export interface Database extends RowSource {
   /** Loads Kysely at the first migration or write. */
   getKysely: () => Kysely<Schema>;
 }

@@ -53,6 +53,10 @@ export type RouteParams = {
   Settings: undefined;
   Voice: undefined;
   Disclaimer: undefined;
+  Backup: undefined;
+  About: undefined;
+  Sources: undefined;
+  Licences: undefined;
 };
 
 export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;

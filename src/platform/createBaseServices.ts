@@ -4,6 +4,7 @@ import { appStateLifecycle } from './appStateLifecycle';
 import { excludeDirectoryFromBackup } from './backupExclusion';
 import { openExpoConnection } from './expoDatabase';
 import { createExpoDisplay } from './expoDisplay';
+import { expoFiles } from './expoFiles';
 import { expoGraphics } from './expoGraphics';
 import { expoHaptics } from './expoHaptics';
 import { expoSpeech } from './expoSpeech';
@@ -14,6 +15,7 @@ import type { Services } from '../services/services';
 export function createBaseServices(): Omit<Services, 'billing' | 'controller'> {
   return {
     openSqliteConnection: () => openExpoConnection(excludeDirectoryFromBackup),
+    getFileService: () => expoFiles,
     speech: expoSpeech,
     haptics: expoHaptics,
     display: createExpoDisplay(),

@@ -1,6 +1,7 @@
 import { defaultDatabaseDirectory, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { ExpoDialect } from 'kysely-expo';
 
+import { archiveDatabase } from './archiveDatabase';
 import type { SqliteConnection } from '../services/services';
 
 export const DATABASE_FILE_NAME = 'user-data.db';
@@ -11,6 +12,7 @@ export function createExpoConnection(database: SQLiteDatabase): SqliteConnection
     // autoAffinityConversion must stay off: it converts text values, such as notes, to other types.
     createDialect: () => new ExpoDialect({ database }),
     close: () => database.closeAsync(),
+    archive: () => archiveDatabase(database),
   };
 }
 

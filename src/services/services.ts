@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 
 import type { BillingService } from './billing';
 import type { ControllerService } from './controller';
+import type { FileService } from './files';
 import type { GraphicsService } from './graphics';
 import type { HtmlViewProps } from './htmlView';
 import type { Voice } from '../domain/speech/voice';
@@ -13,6 +14,8 @@ export interface SqliteConnection {
   /** Returns the Kysely dialect on this same connection. */
   createDialect: () => Dialect;
   close: () => Promise<void>;
+  /** Keeps a byte-for-byte copy of the database's files, closes the connection, then deletes the originals. */
+  archive: () => Promise<void>;
 }
 
 export interface SpeechOptions {
@@ -54,6 +57,8 @@ export interface LifecycleService {
 /** Everything that the app needs from the device. An entry point constructs it and passes it to `App`. */
 export interface Services {
   openSqliteConnection: () => Promise<SqliteConnection>;
+  /** A getter, so that the adapter is not loaded at launch. */
+  getFileService: () => FileService;
   speech: SpeechService;
   haptics: HapticsService;
   display: DisplayService;

@@ -6,7 +6,6 @@ import { createUserDataStore, type UserDataStore } from './createUserDataStore';
 import { createVoiceStore, type VoiceState } from './createVoiceStore';
 import { createContentLibrary, type ContentLibrary } from '../content/createContentLibrary';
 import { createUserDataStorage } from '../database/createUserDataStorage';
-import { openDatabase } from '../database/openDatabase';
 import type { ContentManifest } from '../domain/content/manifest';
 import type { HapticsService, Services } from '../services/services';
 
@@ -22,13 +21,16 @@ export interface AppContext {
   noticeStore: StoreApi<NoticeState>;
   /** A dismissed "Pro feature" banner stays hidden until the next launch. */
   proBannerStore: StoreApi<{ isDismissed: boolean }>;
+  /** Keeps the guides open until the next launch if the acceptance could not be saved. */
+  disclaimerStore: StoreApi<{ isAccepted: boolean }>;
 }
 
 export async function createAppContext(services: Services, manifest: ContentManifest): Promise<AppContext> {
-  const database = await openDatabase(await services.openSqliteConnection());
   const content = createContentLibrary(manifest);
   const noticeStore = createNoticeStore();
-  const storage = createUserDataStorage(database);
+  const storage = createUserDataStorage(services.openSqliteConnection, (storageProblem) =>
+    noticeStore.setState({ storageProblem }),
+  );
   const userDataStore = createUserDataStore({
     ...storage,
     initialData: await storage.load(),
@@ -46,5 +48,6 @@ export async function createAppContext(services: Services, manifest: ContentMani
     voiceStore: createVoiceStore(services.speech),
     noticeStore,
     proBannerStore: createStore(() => ({ isDismissed: false })),
+    disclaimerStore: createStore(() => ({ isAccepted: false })),
   };
 }

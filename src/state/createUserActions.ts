@@ -1,6 +1,8 @@
 import { createStudyActions, type StudyActions } from './createStudyActions';
 import type { UserDataStore } from './createUserDataStore';
 import type { ContentLibrary } from '../content/createContentLibrary';
+import type { Backup } from '../domain/backup/backup';
+import { mergeBackup } from '../domain/backup/mergeBackup';
 import type { RunProgress } from '../domain/checklist/run';
 import type { ContentRef } from '../domain/content/contentRef';
 import type { Procedure } from '../domain/content/procedure';
@@ -20,8 +22,13 @@ export interface UserActions extends StudyActions {
 
   addBookmark: (input: updates.BookmarkInput) => Promise<boolean>;
   deleteBookmark: (contentRef: ContentRef) => Promise<boolean>;
+  /** Also deletes the note's draft. */
   saveNote: (input: updates.NoteInput) => Promise<boolean>;
+  /** Also deletes the note's draft. */
   deleteNote: (contentRef: ContentRef) => Promise<boolean>;
+  saveNoteDraft: (input: updates.NoteInput) => Promise<boolean>;
+  deleteNoteDraft: (contentRef: ContentRef) => Promise<boolean>;
+  restoreBackup: (backup: Backup) => Promise<boolean>;
   saveEntitlement: (entitlement: Omit<Entitlement, 'verifiedAt'>) => Promise<boolean>;
 }
 
@@ -30,7 +37,7 @@ export function createUserActions(
   content: ContentLibrary,
   { createId, getTimeMs }: Services,
 ): UserActions {
-  const { commit } = store;
+  const { commit, commitLoaded } = store;
   const createStamp = (): WriteStamp => ({
     newId: createId(),
     timestamp: new Date(getTimeMs()).toISOString(),
@@ -58,8 +65,26 @@ export function createUserActions(
 
     addBookmark: (input) => commitWithStamp((data, stamp) => updates.addBookmark(data, input, stamp)),
     deleteBookmark: (contentRef) => commit((data) => updates.deleteBookmark(data, contentRef)),
-    saveNote: (input) => commitWithStamp((data, stamp) => updates.saveNote(data, input, stamp)),
-    deleteNote: (contentRef) => commit((data) => updates.deleteNote(data, contentRef)),
+    saveNote(input) {
+      const stamp = createStamp();
+      return commitLoaded(['noteDrafts'], (data) =>
+        updates.saveNote(updates.deleteNoteDraft(data, input.contentRef), input, stamp),
+      );
+    },
+    deleteNote: (contentRef) =>
+      commitLoaded(['noteDrafts'], (data) =>
+        updates.deleteNote(updates.deleteNoteDraft(data, contentRef), contentRef),
+      ),
+    saveNoteDraft(input) {
+      const stamp = createStamp();
+      return commitLoaded(['noteDrafts'], (data) => updates.saveNoteDraft(data, input, stamp));
+    },
+    deleteNoteDraft: (contentRef) =>
+      commitLoaded(['noteDrafts'], (data) => updates.deleteNoteDraft(data, contentRef)),
+    restoreBackup(backup) {
+      const context = { newId: createId(), catalog: content.getStudyCatalog() };
+      return store.commitSnapshot((snapshot) => mergeBackup(snapshot, backup, context));
+    },
     saveEntitlement: (entitlement) =>
       commitWithStamp((data, { timestamp }) => ({
         ...data,

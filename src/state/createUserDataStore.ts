@@ -1,7 +1,15 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { UserDataStorage } from '../database/createUserDataStorage';
-import type { DeferredKey, LoadedUserData, UserData } from '../domain/userData/userData';
+import type {
+  CompleteUserData,
+  DeferredKey,
+  LoadedUserData,
+  UserData,
+  UserDataSnapshot,
+} from '../domain/userData/userData';
+
+const DEFERRED_KEYS: DeferredKey[] = ['noteDrafts', 'review', 'quiz'];
 
 /** Must be pure: it runs once for the screen, once for the database, and again after a failed save. */
 export type UserDataUpdate = (data: UserData) => UserData;
@@ -19,11 +27,16 @@ export interface UserDataStore extends Pick<
     keys: Key[],
     update: (data: LoadedUserData<Key>) => UserData,
   ) => Promise<boolean>;
+  /** Loads every deferred part, and resolves once the earlier updates are saved. Rejects if a read fails. */
+  readSnapshot: () => Promise<UserDataSnapshot>;
+  /** Saves the data that `update` returns and appends its `reviewLogs`. Shows the result only once it is saved. */
+  commitSnapshot: (update: (snapshot: UserDataSnapshot) => UserDataSnapshot) => Promise<boolean>;
+  /** Moves what is readable from a damaged database to a new one. Rejects if that fails. */
+  replaceDatabase: () => Promise<void>;
 }
 
-interface UserDataStoreOptions extends Pick<UserDataStorage, 'save' | 'loadDeferred'> {
+interface UserDataStoreOptions extends Omit<UserDataStorage, 'load'> {
   initialData: UserData;
-
   onSaveError: (error: unknown) => void;
 }
 
@@ -32,6 +45,8 @@ export function createUserDataStore({
   initialData,
   save,
   loadDeferred,
+  loadReviewLogs,
+  replaceDatabase,
   onSaveError,
 }: UserDataStoreOptions): UserDataStore {
   const { getState, getInitialState, setState, subscribe } = createStore(() => initialData);
@@ -46,6 +61,10 @@ export function createUserDataStore({
     return result;
   }
 
+  function rebuildState(): void {
+    setState(pendingUpdates.reduce((data, pendingUpdate) => pendingUpdate(data), storedData));
+  }
+
   async function saveUpdate(update: UserDataUpdate): Promise<boolean> {
     try {
       const nextData = update(storedData);
@@ -55,7 +74,7 @@ export function createUserDataStore({
       return true;
     } catch (error) {
       pendingUpdates.shift();
-      setState(pendingUpdates.reduce((data, pendingUpdate) => pendingUpdate(data), storedData));
+      rebuildState();
       onSaveError(error);
       return false;
     }
@@ -69,13 +88,20 @@ export function createUserDataStore({
     return result;
   }
 
+  async function loadPart(key: DeferredKey): Promise<void> {
+    if (storedData[key]) return;
+    const loadedPart = await loadDeferred(key);
+    storedData = { ...storedData, ...loadedPart };
+    setState(loadedPart);
+  }
+
   function load(key: DeferredKey): Promise<void> {
-    return enqueue(async () => {
-      if (storedData[key]) return;
-      const loadedPart = await loadDeferred(key);
-      storedData = { ...storedData, ...loadedPart };
-      setState(loadedPart);
-    });
+    return enqueue(() => loadPart(key));
+  }
+
+  async function readSnapshot(): Promise<UserDataSnapshot> {
+    for (const key of DEFERRED_KEYS) await loadPart(key);
+    return { data: storedData as CompleteUserData, reviewLogs: await loadReviewLogs() };
   }
 
   const commitLoaded: UserDataStore['commitLoaded'] = async (keys, update) => {
@@ -88,5 +114,29 @@ export function createUserDataStore({
     return commit(update as UserDataUpdate);
   };
 
-  return { getState, getInitialState, subscribe, commit, load, commitLoaded };
+  const commitSnapshot: UserDataStore['commitSnapshot'] = (update) =>
+    enqueue(async () => {
+      try {
+        const { data, reviewLogs } = update(await readSnapshot());
+        await save(storedData, data, reviewLogs);
+        storedData = data;
+        rebuildState();
+        return true;
+      } catch (error) {
+        onSaveError(error);
+        return false;
+      }
+    });
+
+  return {
+    getState,
+    getInitialState,
+    subscribe,
+    commit,
+    load,
+    commitLoaded,
+    readSnapshot: () => enqueue(readSnapshot),
+    commitSnapshot,
+    replaceDatabase: () => enqueue(async () => replaceDatabase(await readSnapshot())),
+  };
 }

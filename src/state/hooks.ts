@@ -2,6 +2,7 @@ import { createContext, useContext, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { AppContext } from './createAppContext';
+import type { StorageProblem } from '../database/storageProblem';
 import type { Voice } from '../domain/speech/voice';
 import type { Settings } from '../domain/userData/settings';
 import type { UserData } from '../domain/userData/userData';
@@ -20,6 +21,10 @@ export function useUserData<Selection>(select: (data: UserData) => Selection): S
 
 export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] {
   return useUserData((data) => data.settings[key]);
+}
+
+export function useStorageProblem(): StorageProblem | null {
+  return useStore(useAppContext().noticeStore, (state) => state.storageProblem);
 }
 
 /** Queries the engine at each mount, because voices can be installed or removed while the app runs. */

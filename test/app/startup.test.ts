@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { contentManifest } from '../../src/content/manifest.generated';
+import { MIGRATIONS } from '../../src/database/migrations';
 import { launchApp, launchAtHome, openNormal, press } from '../fixtures/appDriver';
+import { createVersionDatabase } from '../fixtures/storageDriver';
 import { createTestDatabase } from '../fixtures/testDatabase';
 
 describe('startup', () => {
@@ -24,11 +26,16 @@ describe('startup', () => {
     expect(screen.getByLabelText('Accept')).toBeOnTheScreen();
   });
 
-  it('explains a database from a newer version', async () => {
-    const database = createTestDatabase();
-    database.query('PRAGMA user_version = 999');
-    await launchApp({ database });
-    expect(screen.getByText(/newer version of this app/)).toBeOnTheScreen();
+  it('reads the user data with one query', async () => {
+    const { database } = await launchApp({ database: createVersionDatabase(MIGRATIONS.length) });
+    expect(database.executedStatements.filter((sql) => !sql.startsWith('PRAGMA'))).toHaveLength(1);
+  });
+
+  it('opens Home when the acceptance of the disclaimer cannot be saved', async () => {
+    const { database } = await launchApp();
+    database.failNextStatement(/settings/);
+    await press('Accept');
+    expect(screen.getByLabelText(/^START/)).toBeOnTheScreen();
   });
 });
 

@@ -10,6 +10,7 @@ import { QUIZ_SCENARIOS } from './quiz';
 import { SCHEMATIC_SCENARIOS } from './schematics';
 import { SEARCH_SCENARIOS } from './search';
 import { SIGHT_SCENARIOS } from './sight';
+import { STORAGE_SCENARIOS } from './storage';
 import * as taxiScenarios from './taxi';
 import * as userDataScenarios from './userData';
 
@@ -38,6 +39,7 @@ export const SCENARIOS = {
   ...SEARCH_SCENARIOS,
   ...PRO_SCENARIOS,
   ...QUIZ_SCENARIOS,
+  ...STORAGE_SCENARIOS,
   flightData: userDataScenarios.captureFlightData,
   notes: userDataScenarios.captureNotes,
   settings: userDataScenarios.captureSettings,

@@ -34,14 +34,18 @@ export const captureNotes: Scenario = async (page, capture) => {
   await capture('note-empty');
   await fillFields(page, { Note: 'Alignment takes about ten minutes. '.repeat(60) });
   await capture('note-too-long');
-  await pressControls(page, 'Back');
+  await pressControls(page, 'Discard');
   await capture('note-discard-dialog');
   await pressControls(page, 'Keep editing');
   await fillFields(page, {
     Note: 'Start the alignment before the walkaround, and check the position on the MCDU.',
   });
+  await capture('note-draft');
   await pressControls(page, 'Save');
   await capture('checklist-with-note');
+  await pressControls(page, /^Add note on/);
+  await fillFields(page, { Note: 'Ask the instructor whether' });
+  await pressControls(page, 'Back');
   await pressControls(page, 'Abnormal procedures');
   await fillFields(page, { 'Search procedures': 'RTO' });
   await pressControls(page, /^Rejected takeoff/, 'Bookmark', 'Back', 'Back', 'Back');

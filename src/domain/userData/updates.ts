@@ -1,5 +1,5 @@
 import type { Settings } from './settings';
-import type { Bookmark, Note, UserData, WriteStamp } from './userData';
+import type { Bookmark, LoadedUserData, Note, UserData, WriteStamp } from './userData';
 import { EMPTY_PROGRESS, type ChecklistRun, type RunProgress } from '../checklist/run';
 import { getRunState } from '../checklist/runState';
 import { getContentRefKey, type ContentRef } from '../content/contentRef';
@@ -63,6 +63,19 @@ export function saveNote(data: UserData, input: NoteInput, { newId, timestamp }:
 
 export function deleteNote(data: UserData, contentRef: ContentRef): UserData {
   return { ...data, notes: omitKeys(data.notes, [getContentRefKey(contentRef)]) };
+}
+
+export function saveNoteDraft(
+  data: LoadedUserData<'noteDrafts'>,
+  input: NoteInput,
+  { timestamp }: WriteStamp,
+): UserData {
+  const draft = { ...input, updatedAt: timestamp };
+  return { ...data, noteDrafts: { ...data.noteDrafts, [getContentRefKey(input.contentRef)]: draft } };
+}
+
+export function deleteNoteDraft(data: LoadedUserData<'noteDrafts'>, contentRef: ContentRef): UserData {
+  return { ...data, noteDrafts: omitKeys(data.noteDrafts, [getContentRefKey(contentRef)]) };
 }
 
 export function addPracticeResult(

@@ -1,10 +1,12 @@
 import { useMemo, type ReactElement } from 'react';
 import { SectionList, View } from 'react-native';
 
-import { SavedEntryCard } from './SavedEntryCard';
+import { SavedEntryCard, type SavedEntry } from './SavedEntryCard';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useDeferredData } from '../../components/useDeferredData';
 import { useNoteDeletion } from '../../components/useNoteDeletion';
-import type { Bookmark, Note } from '../../domain/userData/userData';
+import { getContentRefKey } from '../../domain/content/contentRef';
+import type { Bookmark, NoteDraft } from '../../domain/userData/userData';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppContext, useUserData } from '../../state/hooks';
 import { EmptyState } from '../../ui/EmptyState';
@@ -14,10 +16,10 @@ import { SPACING } from '../../ui/tokens';
 
 interface SavedSection {
   key: string;
-  data: (Bookmark | Note)[];
+  data: SavedEntry[];
 }
 
-function getSections(bookmarks: Bookmark[], notes: Note[]): SavedSection[] {
+function getSections(bookmarks: Bookmark[], notes: NoteDraft[]): SavedSection[] {
   return [
     {
       key: 'Bookmarked',
@@ -34,13 +36,14 @@ export function BookmarksScreen({ navigation }: ScreenProps<'Bookmarks'>): React
   const { actions } = useAppContext();
   const bookmarks = useUserData((data) => data.bookmarks);
   const notes = useUserData((data) => data.notes);
+  const drafts = useDeferredData('noteDrafts');
   const sections = useMemo(
-    () => getSections(Object.values(bookmarks), Object.values(notes)),
-    [bookmarks, notes],
+    () => getSections(Object.values(bookmarks), Object.values({ ...notes, ...drafts })),
+    [bookmarks, notes, drafts],
   );
   const { requestNoteDeletion, noteDeletionDialog } = useNoteDeletion();
 
-  function deleteEntry(entry: Bookmark | Note): void {
+  function deleteEntry(entry: SavedEntry): void {
     if ('text' in entry) requestNoteDeletion(() => actions.deleteNote(entry.contentRef));
     else void actions.deleteBookmark(entry.contentRef);
   }
@@ -49,6 +52,7 @@ export function BookmarksScreen({ navigation }: ScreenProps<'Bookmarks'>): React
     <Screen header={<ScreenHeader title="Bookmarks" breadcrumb="Home" />}>
       <SectionList
         sections={sections}
+        keyExtractor={(entry) => getContentRefKey(entry.contentRef)}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={useScrollContentStyle()}
         ListEmptyComponent={
@@ -64,7 +68,13 @@ export function BookmarksScreen({ navigation }: ScreenProps<'Bookmarks'>): React
             <SectionTitle title={section.key} />
           </View>
         )}
-        renderItem={({ item }) => <SavedEntryCard entry={item} onDelete={() => deleteEntry(item)} />}
+        renderItem={({ item }) => (
+          <SavedEntryCard
+            entry={item}
+            isDraft={item === drafts?.[getContentRefKey(item.contentRef)]}
+            onDelete={() => deleteEntry(item)}
+          />
+        )}
       />
       {noteDeletionDialog}
     </Screen>

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CONTENT_KIND_LABELS } from '../../components/contentKindLabels';
+import { DraftChip } from '../../components/DraftChip';
 import { SeverityChip } from '../../components/SeverityChip';
 import { useOpenContent } from '../../components/useOpenContent';
-import type { Bookmark, Note } from '../../domain/userData/userData';
+import type { Bookmark, Note, NoteDraft } from '../../domain/userData/userData';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAppContext } from '../../state/hooks';
 import { Chip } from '../../ui/Chip';
@@ -15,12 +16,15 @@ import { createStylesHook } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 
+export type SavedEntry = Bookmark | Note | NoteDraft;
+
 interface SavedEntryCardProps {
-  entry: Bookmark | Note;
+  entry: SavedEntry;
+  isDraft: boolean;
   onDelete: () => void;
 }
 
-export function SavedEntryCard({ entry, onDelete }: SavedEntryCardProps): ReactElement {
+export function SavedEntryCard({ entry, isDraft, onDelete }: SavedEntryCardProps): ReactElement {
   const styles = useStyles();
   const { content } = useAppContext();
   const navigation = useAppNavigation();
@@ -47,6 +51,11 @@ export function SavedEntryCard({ entry, onDelete }: SavedEntryCardProps): ReactE
             <Text variant="caption" color="textSecondary">
               {contentTitle}
             </Text>
+          )}
+          {isDraft && (
+            <View style={layout.row}>
+              <DraftChip />
+            </View>
           )}
           {!isAvailable && (
             <View style={layout.row}>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { DisclaimerSections } from './DisclaimerSections';
+import { DISCLAIMER_SECTIONS } from '../../components/disclaimerText';
+import { InfoSections } from '../../components/InfoSections';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Screen, ScreenScrollView } from '../../ui/Screen';
 
@@ -8,7 +9,7 @@ export function DisclaimerScreen(): ReactElement {
   return (
     <Screen header={<ScreenHeader title="Disclaimer" breadcrumb="Settings" />}>
       <ScreenScrollView>
-        <DisclaimerSections />
+        <InfoSections sections={DISCLAIMER_SECTIONS} />
       </ScreenScrollView>
     </Screen>
   );

@@ -26,7 +26,6 @@ const WEIGHT_UNIT_OPTIONS = WEIGHT_UNITS.map((value) => ({ value, label: value }
 
 function ResetProgressRow(): ReactElement {
   const { actions } = useAppContext();
-
   const { requestConfirmation, confirmationDialog } = useConfirmation();
 
   function requestReset(): void {
@@ -85,6 +84,15 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             title="Haptics"
             description="A tap for each tick"
           />
+        </ListCard>
+        <SectionTitle title="Your data" />
+        <ListCard>
+          <ListRow
+            icon="archive"
+            title="Backup"
+            description="Save your data to a file, or restore it"
+            onPress={() => navigation.navigate('Backup')}
+          />
           <ResetProgressRow />
         </ListCard>
         <SectionTitle title="Pro" />
@@ -96,6 +104,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             title="Disclaimer"
             description={DISCLAIMER_SUMMARY}
             onPress={() => navigation.navigate('Disclaimer')}
+          />
+          <ListRow
+            icon="info"
+            title="About this app"
+            description="Version, sources and licences"
+            onPress={() => navigation.navigate('About')}
           />
         </ListCard>
       </ScreenScrollView>

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { press, relaunchApp, typeText } from '../../fixtures/appDriver';
-import { openChecklistWith } from '../../fixtures/runDriver';
+import { openAbnormalWith, openChecklistWith } from '../../fixtures/runDriver';
+import { removeAbnormal } from '../../fixtures/testContent';
 
 const TITLE = 'Before start checklist';
 
@@ -23,6 +24,14 @@ describe('Bookmarks', () => {
     await openBookmarksWithChecklist();
     await press(`Delete bookmark ${TITLE}`);
     expect(screen.getByText('Nothing saved yet')).toBeOnTheScreen();
+  });
+
+  it('keeps the bookmark of a removed procedure readable', async () => {
+    const app = await openAbnormalWith();
+    await press('Bookmark');
+    await relaunchApp(app, removeAbnormal('apu-fire'));
+    await press('Bookmarks');
+    expect(screen.getByLabelText('Open APU fire')).toHaveTextContent(/No longer in the guide/);
   });
 
   it('keeps a bookmark when its note is deleted', async () => {

@@ -1,17 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DISCLAIMER_SECTIONS } from '../../components/disclaimerText';
-import { ListCard } from '../../ui/Card';
-import { IconBadge } from '../../ui/IconBadge';
-import { layout } from '../../ui/layout';
-import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/tokens';
+import { ListCard } from '../ui/Card';
+import type { IconName } from '../ui/Icon';
+import { IconBadge } from '../ui/IconBadge';
+import { layout } from '../ui/layout';
+import { Text } from '../ui/Text';
+import { SPACING } from '../ui/tokens';
 
-export function DisclaimerSections(): ReactElement {
+export interface InfoSection {
+  icon: IconName;
+  title: string;
+  text: string;
+}
+
+export function InfoSections({ sections }: { sections: readonly InfoSection[] }): ReactElement {
   return (
     <ListCard>
-      {DISCLAIMER_SECTIONS.map(({ icon, title, text }) => (
+      {sections.map(({ icon, title, text }) => (
         <View key={title} style={styles.section}>
           <View style={styles.heading}>
             <IconBadge icon={icon} color="accent" fill="accentTint" size={32} />
