@@ -1,4 +1,4 @@
-import type { Locator, Page, Route } from 'playwright-core';
+import type { Page, Route } from 'playwright-core';
 
 import { DRILL_QUESTION_COUNT } from '../../../src/domain/sightPicture/drill';
 import { getControl, pressControls } from '../../preview/appPage';
@@ -6,27 +6,13 @@ import type { Scenario } from '../scenario';
 
 /** Software rendering takes this long to build the scene on a loaded machine. */
 const SCENE_TIMEOUT_MS = 300_000;
+const REDUCE_QUALITY = ['3D Cockpit', 'Reduced', 'Back'];
 
 async function openLiveView(page: Page, label: RegExp): Promise<void> {
   page.setDefaultTimeout(SCENE_TIMEOUT_MS);
   await pressControls(page, label);
   await getControl(page, '3D view of the approach').waitFor();
   await page.getByText('Preparing the approach').waitFor({ state: 'hidden' });
-}
-
-/** Drags across the middle of `target`, between two fractions of its width. */
-async function dragAcross(
-  page: Page,
-  target: Locator,
-  startFraction: number,
-  endFraction: number,
-): Promise<void> {
-  await target.scrollIntoViewIfNeeded();
-  const { x = 0, y = 0, width = 0, height = 0 } = (await target.boundingBox()) ?? {};
-  await page.mouse.move(x + width * startFraction, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(x + width * endFraction, y + height / 2, { steps: 6 });
-  await page.mouse.up();
 }
 
 async function tapSlider(page: Page, label: string, fraction: number): Promise<void> {
@@ -38,9 +24,6 @@ async function tapSlider(page: Page, label: string, fraction: number): Promise<v
 const captureFrames: Scenario = async (page, capture) => {
   await pressControls(page, 'Sight Picture');
   await capture('sight-10-nm');
-  await dragAcross(page, page.getByTestId('sight-carousel'), 0.9, 0.1);
-  await page.getByRole('tab', { name: '5 NM', selected: true }).waitFor();
-  await capture('sight-5-nm');
   await pressControls(page, '3 NM', 'High');
   await capture('sight-3-nm-high');
   await pressControls(page, 'Flare');
@@ -64,20 +47,19 @@ const captureDrill: Scenario = async (page, capture) => {
 };
 
 const captureLiveView: Scenario = async (page, capture) => {
-  await pressControls(page, 'Sight Picture');
+  await pressControls(page, ...REDUCE_QUALITY, 'Sight Picture');
   await openLiveView(page, /^Live view/);
   await tapSlider(page, 'Distance', 0.55);
-  await dragAcross(page, page.getByTestId('Height offset track'), 0.5, 0.7);
+  await tapSlider(page, 'Height offset', 0.7);
   await pressControls(page, 'Magnify the runway');
   await capture('sight-live');
   await tapSlider(page, 'Distance', 0.99);
-  await pressControls(page, 'Dusk', 'Play');
   await page.getByText(/^Touchdown/).waitFor();
   await capture('sight-live-touchdown');
 };
 
 const captureMinimum: Scenario = async (page, capture) => {
-  await pressControls(page, 'Approaches', /^ILS CAT II,/);
+  await pressControls(page, ...REDUCE_QUALITY, 'Approaches', /^ILS CAT II,/);
   await getControl(page, /^See it at the minimum/).scrollIntoViewIfNeeded();
   await capture('approach-live-link');
   await openLiveView(page, /^See it at the minimum/);

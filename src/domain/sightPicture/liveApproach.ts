@@ -14,8 +14,8 @@ import { MPS_PER_KT } from '../taxi/motion';
 export const FAST_PLAYBACK_RATE = 4;
 
 const START_DISTANCE_M = 10 * METRES_PER_NM;
-/** What an offset of 1 adds to the on-profile path. */
-const FULL_OFFSET = { angleDeg: 1, crossingHeightFt: 25 };
+/** What an offset of 1 adds to the on-profile path. A steeper path needs an earlier flare. */
+const FULL_OFFSET: FlightPath = { angleDeg: 1, crossingHeightFt: 25, flareHeightFt: 8.5 };
 /** Above 1, it gives the last mile more of the slider. */
 const PROGRESS_EXPONENT = 2.5;
 /** Below this height playback is in real time, so that the callouts have their true rhythm. */
@@ -69,9 +69,9 @@ export function canMagnify({ distanceM }: LiveApproach): boolean {
 /** An aircraft that has landed moves to the new path's touchdown. */
 export function setOffset(approach: LiveApproach, offset: number): LiveApproach {
   const path = {
-    ...ON_PROFILE_PATH,
     angleDeg: ON_PROFILE_PATH.angleDeg + offset * FULL_OFFSET.angleDeg,
     crossingHeightFt: ON_PROFILE_PATH.crossingHeightFt + offset * FULL_OFFSET.crossingHeightFt,
+    flareHeightFt: ON_PROFILE_PATH.flareHeightFt + offset * FULL_OFFSET.flareHeightFt,
   };
   const touchdownDistanceM = findTouchdownDistanceM(path);
   const distanceM = hasLanded(approach)

@@ -55,6 +55,13 @@ describe('the sliders', () => {
     );
   });
 
+  it('give a later touchdown for a higher path', () => {
+    const distancesM = [-1, -0.5, 0, 0.5, 1].map(
+      (offset) => -setOffset(createLiveApproach(), offset).touchdownDistanceM,
+    );
+    expect(distancesM).toEqual([...distancesM].sort((first, second) => first - second));
+  });
+
   it('keep a landed aircraft on the ground when the offset changes', () => {
     expect(hasLanded(setOffset(setProgress(createLiveApproach(), 1), 1))).toBe(true);
   });
