@@ -19,7 +19,13 @@ export function PromptHeader({ title, actions, resultColors, totalCount }: Promp
   return (
     <>
       <ScreenHeader title={title} isCompact actions={actions} />
-      <View style={{ paddingLeft: insets.left + SPACING.lg, paddingRight: insets.right + SPACING.lg }}>
+      <View
+        style={{
+          paddingBottom: SPACING.sm,
+          paddingLeft: insets.left + SPACING.lg,
+          paddingRight: insets.right + SPACING.lg,
+        }}
+      >
         <ProgressBar
           doneCount={resultColors.length}
           totalCount={totalCount}

@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     marginLeft: SPACING.lg,
     marginVertical: SPACING.sm,
   },
-  textPane: { flex: 3 },
-  content: { gap: SPACING.md, paddingVertical: SPACING.lg },
+  textPane: { flexGrow: 3, flexBasis: 0 },
+  content: { gap: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
   picture: { width: '100%', maxWidth: 480, alignSelf: 'center' },
 });

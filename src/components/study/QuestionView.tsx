@@ -8,6 +8,8 @@ import { PromptText } from './PromptText';
 import type { Question } from '../../domain/content/question';
 import { getShuffledOptions } from '../../domain/quiz/quiz';
 import { useResolvedContent } from '../../state/hooks';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
 
 interface QuestionViewProps {
   question: Question;
@@ -31,12 +33,24 @@ export function QuestionView({
 }: QuestionViewProps): ReactElement {
   const { prompt, answer, explanation, link, picture } = question;
   const options = useMemo(() => getShuffledOptions(question, seed), [question, seed]);
+  const { isShort } = useTheme();
+  const answerText = useResolvedContent(answer);
+  const isCorrect = selectedOption === answer;
   return (
     <PromptLayout
       {...layoutProps}
       picture={picture && <QuestionPictureView picture={picture} />}
       feedback={
-        isRevealed && <Feedback isCorrect={selectedOption === answer} explanation={explanation} link={link} />
+        isRevealed && (
+          <Feedback isCorrect={isCorrect} explanation={explanation} link={link}>
+            {/* In a short window the options have scrolled out of view. */}
+            {isShort && !isCorrect && (
+              <Text variant="bodyStrong" color="success">
+                {answerText}
+              </Text>
+            )}
+          </Feedback>
+        )
       }
     >
       <PromptText text={useResolvedContent(prompt)} hasPicture={picture !== undefined} />
