@@ -56,13 +56,18 @@ const captureController: Scenario = async (page, capture) => {
   await capture('run-pro-banner');
   await pressControls(page, 'Back', 'Back');
   await unlockPro(page);
-  await pressControls(page, '3D Cockpit');
+  await pressControls(page, 'Normal', /^Before start checklist,/);
+  await pressDevPanelKeys(page, 'Button: A');
+  await getControl(page, /^1 of \d+ done$/).waitFor();
+  await pressControls(page, 'Back', 'Back', '3D Cockpit');
   await capture('scene-setup-controller');
   await pressControls(page, /^Wireless Controller,/);
   await pressDevPanelKeys(page, 'leftStickX: -1', 'rightTrigger: 0.5');
   await capture('controller-live');
   await pressControls(page, 'Checklists');
   await capture('controller-checklists');
+  await page.keyboard.press('F2');
+  await capture('dev-panel');
 };
 
 const captureTaxiController: Scenario = async (page, capture) => {

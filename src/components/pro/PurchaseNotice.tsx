@@ -36,7 +36,7 @@ export function PurchaseNotice({ status, storeMessage }: PurchaseNoticeProps): R
         <ActivityIndicator aria-hidden color={colors.accent} />
       )}
       <View style={layout.fill}>
-        <Text variant="control" color={color}>
+        <Text variant="bodyStrong" color={color}>
           {title}
         </Text>
         <Text variant="caption">{text}</Text>

@@ -1,4 +1,5 @@
 import { Fragment, memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Path, Text } from 'react-native-svg';
 
 import { GamepadDrawing } from './GamepadDrawing';
@@ -17,14 +18,14 @@ const CALLOUTS = [
 ];
 
 export const ProHero = memo(function ProHero(): ReactElement {
-  const { colors, isShort } = useTheme();
+  const { colors, isLandscape } = useTheme();
   return (
-    <Card>
+    <Card style={isLandscape && styles.sideCard}>
       <GamepadDrawing
         label="A game controller: the left stick is the tiller, the triggers are the brakes and thrust, and A checks an item"
         state={POSE}
         isConnected
-        style={{ width: '100%', maxWidth: isShort ? 280 : 520, aspectRatio: 408 / 212, alignSelf: 'center' }}
+        style={styles.drawing}
       >
         {CALLOUTS.map(({ text, y, partX, edgeX }) => (
           <Fragment key={text}>
@@ -44,4 +45,9 @@ export const ProHero = memo(function ProHero(): ReactElement {
       </GamepadDrawing>
     </Card>
   );
+});
+
+const styles = StyleSheet.create({
+  sideCard: { flex: 1, justifyContent: 'center' },
+  drawing: { width: '100%', maxWidth: 520, aspectRatio: 408 / 212, alignSelf: 'center' },
 });

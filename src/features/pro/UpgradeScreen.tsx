@@ -32,24 +32,26 @@ const BENEFITS: { icon: IconName; title: string; text: string }[] = [
 ];
 
 export function UpgradeScreen(): ReactElement {
-  const { isNarrow } = useTheme();
+  const { isNarrow, isLandscape } = useTheme();
   return (
     <Screen header={<ScreenHeader title="Study Guide Pro" breadcrumb="Upgrade" />} footer={<UpgradeFooter />}>
       <ScreenScrollView>
-        <ProHero />
-        <Card style={styles.benefits}>
-          {BENEFITS.map(({ icon, title, text }) => (
-            <View key={title} accessible style={styles.benefit}>
-              {!isNarrow && <IconBadge icon={icon} color="accent" fill="accentTint" />}
-              <View style={layout.fill}>
-                <Text variant="bodyStrong">{title}</Text>
-                <Text variant="caption" color="textSecondary">
-                  {text}
-                </Text>
+        <View style={[styles.cards, isLandscape && styles.cardRow]}>
+          <ProHero />
+          <Card style={[styles.benefits, isLandscape && styles.wideCard]}>
+            {BENEFITS.map(({ icon, title, text }) => (
+              <View key={title} accessible style={styles.benefit}>
+                {!isNarrow && <IconBadge icon={icon} color="accent" fill="accentTint" />}
+                <View style={layout.fill}>
+                  <Text variant="bodyStrong">{title}</Text>
+                  <Text variant="caption" color="textSecondary">
+                    {text}
+                  </Text>
+                </View>
               </View>
-            </View>
-          ))}
-        </Card>
+            ))}
+          </Card>
+        </View>
         <Text variant="caption" color="textSecondary" style={layout.centeredText}>
           Needs a Bluetooth or USB controller with two sticks.{'\n'}All study content is free without Pro.
         </Text>
@@ -59,6 +61,9 @@ export function UpgradeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  cards: { gap: SPACING.md },
+  cardRow: { flexDirection: 'row' },
+  wideCard: { flex: 1.2 },
   benefits: { gap: SPACING.lg },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
 });
