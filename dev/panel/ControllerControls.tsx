@@ -4,6 +4,7 @@ import { ChoiceRow, PanelKey, PanelRow } from './PanelRow';
 import type { ControllerAxis, ControllerButton } from '../../src/domain/controller/controllerInput';
 import type { FakeControllerService } from '../createFakeControllerService';
 
+const BUTTON_HOLD_MS = 150;
 const STICK_VALUES = [-1, -0.5, 0, 0.5, 1];
 const TRIGGER_VALUES = [0, 0.25, 0.5, 1];
 const AXES: ControllerAxis[] = ['leftStickX', 'rightStickX', 'rightStickY', 'leftTrigger', 'rightTrigger'];
@@ -46,8 +47,10 @@ function InputControls({ controller }: ControllerProps): ReactElement {
             key={button}
             rowLabel="Button"
             text={text}
-            onPressIn={() => controller.setButton(button, true)}
-            onPressOut={() => controller.setButton(button, false)}
+            onPress={() => {
+              controller.setButton(button, true);
+              setTimeout(() => controller.setButton(button, false), BUTTON_HOLD_MS);
+            }}
           />
         ))}
       </PanelRow>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type PressableProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../src/ui/Text';
 import { COLORS, RADIUS, SPACING } from '../../src/ui/tokens';
@@ -16,18 +16,19 @@ export function PanelRow({ label, children }: { label: string; children: ReactNo
   );
 }
 
-interface PanelKeyProps extends Pick<PressableProps, 'onPress' | 'onPressIn' | 'onPressOut'> {
+interface PanelKeyProps {
+  onPress: () => void;
   rowLabel: string;
   text: string;
   isSelected?: boolean;
 }
 
-export function PanelKey({ rowLabel, text, isSelected, ...props }: PanelKeyProps): ReactElement {
+export function PanelKey({ rowLabel, text, isSelected, onPress }: PanelKeyProps): ReactElement {
   return (
     <Touchable
       aria-label={`${rowLabel}: ${text}`}
       style={[styles.key, isSelected && styles.selected]}
-      {...props}
+      onPress={onPress}
     >
       <Text variant="footnote" color={isSelected ? 'onFill' : 'text'}>
         {text}
