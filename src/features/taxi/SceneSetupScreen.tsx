@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { RouteMap } from './RouteMap';
 import { ControllerStatus } from '../../components/controller/ControllerStatus';
+import { TIME_OPTIONS, WEATHER_OPTIONS } from '../../components/scene/conditionOptions';
 import { useSceneQuality } from '../../components/scene/useSceneQuality';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SettingSelector } from '../../components/SettingControl';
@@ -26,17 +27,6 @@ const MODE_OPTIONS = [
   { value: undefined, label: 'Free taxi' },
   { value: TAXI_CLEARANCES[0], label: 'Follow a clearance' },
 ];
-const TIME_OPTIONS = [
-  { value: 'day', label: 'Day' },
-  { value: 'dusk', label: 'Dusk' },
-  { value: 'night', label: 'Night' },
-] as const;
-const WEATHER_OPTIONS = [
-  { value: 'clear', label: 'Clear' },
-  { value: 'haze', label: 'Haze' },
-  { value: 'overcast', label: 'Overcast' },
-  { value: 'lowVis', label: 'Low vis', accessibilityLabel: 'Low visibility' },
-] as const;
 const QUALITY_OPTIONS = [
   { value: 'full', label: 'Full' },
   { value: 'reduced', label: 'Reduced' },

@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import { createTaxiSession } from './createTaxiSession';
 import { TaxiDebrief } from './TaxiDebrief';
 import { TaxiView } from './TaxiView';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { SceneUnsupportedScreen } from '../../components/scene/SceneUnsupportedScreen';
 import { useWakeLock } from '../../components/useWakeLock';
 import { getTaxiClearance } from '../../domain/taxi/clearances';
 import { getDebrief } from '../../domain/taxi/debrief';
@@ -15,26 +15,19 @@ import type { TaxiStart } from '../../domain/taxi/taxiState';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useSetting } from '../../state/hooks';
-import { EmptyState } from '../../ui/EmptyState';
 import { layout } from '../../ui/layout';
 import { MeasuredView } from '../../ui/MeasuredView';
-import { Screen, ScreenScrollView } from '../../ui/Screen';
 import { ThemeProvider } from '../../ui/ThemeProvider';
 import { COLORS } from '../../ui/tokens';
 
 function UnsupportedScreen(): ReactElement {
   const navigation = useAppNavigation();
   return (
-    <Screen header={<ScreenHeader title="3D Cockpit" isCompact />}>
-      <ScreenScrollView>
-        <EmptyState
-          icon="monitor-off"
-          title="3D view not supported on this device"
-          message="The flight deck map shows every panel without it."
-          action={{ label: 'Open the flight deck map', onPress: () => navigation.replace('DeckMap') }}
-        />
-      </ScreenScrollView>
-    </Screen>
+    <SceneUnsupportedScreen
+      title="3D Cockpit"
+      message="The flight deck map shows every panel without it."
+      action={{ label: 'Open the flight deck map', onPress: () => navigation.replace('DeckMap') }}
+    />
   );
 }
 
