@@ -4,7 +4,7 @@ import { PNG } from 'pngjs';
 import { MathUtils } from 'three';
 
 import { drawTreeSprites } from './drawTreeSprites';
-import { createRandom } from '../../src/scene/ground/random';
+import { createRandom } from '../../src/domain/random/createRandom';
 
 const OUTPUT_PATH = path.resolve(__dirname, '../../assets/scene/ground.png');
 const SIZE_PX = 1024;

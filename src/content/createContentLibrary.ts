@@ -27,13 +27,7 @@ import type { WeightUnit } from '../domain/units/weight';
 
 type ManifestLists = Pick<
   ContentManifest,
-  | 'contentVersion'
-  | 'phases'
-  | 'normalSummaries'
-  | 'abnormalSummaries'
-  | 'loadPronunciations'
-  | 'loadArticleBodies'
-  | 'loadSources'
+  'contentVersion' | 'phases' | 'normalSummaries' | 'abnormalSummaries' | 'loadArticleBodies' | 'loadSources'
 >;
 
 /** Every getter loads its content on first use. Texts still contain their limit references. */

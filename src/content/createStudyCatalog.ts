@@ -1,7 +1,7 @@
 import type { ContentLibrary } from './createContentLibrary';
 import { getContentRefKey, parseContentLink, type ContentRef } from '../domain/content/contentRef';
 import { flattenSteps } from '../domain/content/procedure';
-import { DECK_AREAS } from '../domain/flightDeck/panel';
+import { AREA_TITLES, DECK_AREAS } from '../domain/flightDeck/panel';
 import { getItemCardKey, getQuestionCardKey } from '../domain/review/reviewCard';
 import type { StudyCatalog, StudyItem, StudyTopic } from '../domain/review/studyItem';
 
@@ -55,7 +55,7 @@ function getControlTopics(content: ContentLibrary): StudyTopic[] {
   const panels = content.getPanels();
   return DECK_AREAS.map((area) => ({
     id: `controls-${area}`,
-    title: `Controls: ${area}`,
+    title: `Controls: ${AREA_TITLES[area]}`,
     category: 'systems',
     items: panels
       .filter((panel) => panel.area === area)

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
-import { AREA_OPTIONS, AREA_TITLES } from './deckAreas';
+import { AREA_OPTIONS } from './deckAreas';
 import { getGuidePanels, type LocatedControl } from '../../domain/flightDeck/flightDeck';
-import type { DeckArea, Panel } from '../../domain/flightDeck/panel';
+import { AREA_TITLES, type DeckArea, type Panel } from '../../domain/flightDeck/panel';
 import { useAppContext } from '../../state/hooks';
 import { ListCard } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';

@@ -1,13 +1,5 @@
-import { DECK_AREAS, type DeckArea, type Panel } from '../../domain/flightDeck/panel';
+import { AREA_TITLES, DECK_AREAS, type Panel } from '../../domain/flightDeck/panel';
 import { expandRect, growRect, type Rect } from '../../domain/geometry/rect';
-
-export const AREA_TITLES: Record<DeckArea, string> = {
-  overhead: 'Overhead',
-  glareshield: 'Glareshield',
-  main: 'Main panel',
-  pedestal: 'Pedestal',
-  console: 'Side console',
-};
 
 export const AREA_OPTIONS = DECK_AREAS.map((area) => ({ value: area, label: AREA_TITLES[area] }));
 

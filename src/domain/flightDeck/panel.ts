@@ -6,6 +6,14 @@ import type { Point, Rect, Size } from '../geometry/rect';
 export const DECK_AREAS = ['overhead', 'glareshield', 'main', 'pedestal', 'console'] as const;
 export type DeckArea = (typeof DECK_AREAS)[number];
 
+export const AREA_TITLES: Record<DeckArea, string> = {
+  overhead: 'Overhead',
+  glareshield: 'Glareshield',
+  main: 'Main panel',
+  pedestal: 'Pedestal',
+  console: 'Side console',
+};
+
 export const LIGHT_COLORS = ['red', 'amber', 'green', 'blue', 'white'] as const;
 export type LightColor = (typeof LIGHT_COLORS)[number];
 

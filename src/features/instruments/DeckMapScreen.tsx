@@ -2,12 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ControlDetails } from '../../components/flightDeck/ControlDetails';
-import { AREA_TITLES } from '../../components/flightDeck/deckAreas';
 import { DeckView } from '../../components/flightDeck/DeckView';
 import { useDeckNavigation } from '../../components/flightDeck/useDeckNavigation';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useOpenContent } from '../../components/useOpenContent';
-import type { ControlPositions } from '../../domain/flightDeck/panel';
+import { AREA_TITLES, type ControlPositions } from '../../domain/flightDeck/panel';
 import { IconButton } from '../../ui/IconButton';
 import { layout } from '../../ui/layout';
 import { PillButton } from '../../ui/PillButton';

@@ -2,16 +2,11 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ControlDetails } from '../../components/flightDeck/ControlDetails';
-import {
-  AREA_TITLES,
-  getContextRect,
-  isReadableWhole,
-  MAX_PIXELS_PER_MM,
-} from '../../components/flightDeck/deckAreas';
+import { getContextRect, isReadableWhole, MAX_PIXELS_PER_MM } from '../../components/flightDeck/deckAreas';
 import { DeckLocator } from '../../components/flightDeck/DeckLocator';
 import { GuideView } from '../../components/guide/GuideView';
 import { getPlacementRects, getPrimaryRect } from '../../domain/flightDeck/flightDeck';
-import type { ControlPositions, Panel } from '../../domain/flightDeck/panel';
+import { AREA_TITLES, type ControlPositions, type Panel } from '../../domain/flightDeck/panel';
 import { DeckOverviewDrawing } from '../../instruments/panels/DeckOverviewDrawing';
 import { PanelDrawing } from '../../instruments/panels/PanelDrawing';
 import type { ScreenProps } from '../../navigation/routes';

@@ -1,4 +1,4 @@
-import { createRandom } from './random';
+import { createRandom } from '../../domain/random/createRandom';
 
 /** The map repeats after this many cells in each direction. It is a power of two. */
 export const FIELD_MAP_SIZE = 64;

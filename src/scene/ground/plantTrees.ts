@@ -1,9 +1,9 @@
 import { getAirfield, getApproachLane } from './airfield';
 import { convertFromGrid } from './fieldGrid';
 import type { FieldMap } from './fieldMap';
-import { createRandom } from './random';
 import type { Airport } from '../../domain/airport/airport';
 import { getDistanceToRect } from '../../domain/geometry/rect';
+import { createRandom } from '../../domain/random/createRandom';
 import type { SceneQuality } from '../../domain/scene/sceneConfig';
 
 /** `variation` is a random number from 0 to 1, which selects the species and its colour. */

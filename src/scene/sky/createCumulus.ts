@@ -13,9 +13,9 @@ import type { ClearSky } from './clearSky';
 import { SKY_MAP_GLSL } from './skyMapGlsl';
 import { NOISE_GLSL } from './skyNoise';
 import { WEATHER_SETTINGS } from './skySettings';
+import { createRandom } from '../../domain/random/createRandom';
 import { ALPHA_BLENDING, createSceneMaterial } from '../core/createSceneMaterial';
 import type { PartContext } from '../core/scenePart';
-import { createRandom } from '../ground/random';
 
 const BASE_HEIGHT_KM = 1.5;
 const DISTANCE_RANGE_KM = { min: 5, max: 36 };

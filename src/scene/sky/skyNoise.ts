@@ -1,6 +1,6 @@
 import { DataTexture, LinearFilter, RepeatWrapping } from 'three';
 
-import { createRandom } from '../ground/random';
+import { createRandom } from '../../domain/random/createRandom';
 
 const SIZE_PX = 64;
 /** The texel offset between two layers of the noise. */

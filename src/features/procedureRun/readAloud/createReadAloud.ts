@@ -2,11 +2,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getQualifiedTitle } from '../../../domain/content/procedure';
 import { getItemResponse } from '../../../domain/flightData/formatFlightData';
-import { createSpokenTextConverter } from '../../../domain/speech/spokenText';
-import { selectVoice } from '../../../domain/speech/voice';
 import type { AppContext } from '../../../state/createAppContext';
 import type { RunController } from '../createRunController';
 import { READ_ALOUD_SCRIPTS, type Playback } from './readAloudScripts';
+import { speakText } from '../../../state/speakText';
 
 export interface ReadAloudState {
   isPlaying: boolean;
@@ -25,16 +24,16 @@ export interface ReadAloud {
 
 export function createReadAloud(
   { procedure, store: runStore }: RunController,
-  { services: { speech }, content, userDataStore, voiceStore, noticeStore }: AppContext,
+  context: AppContext,
 ): ReadAloud {
+  const { services, userDataStore, noticeStore } = context;
   const store = createStore((): ReadAloudState => ({ isPlaying: false, taskId: null }));
-  let convertToSpokenText: ((text: string) => string) | undefined;
   let cancelWait: (() => void) | undefined;
   /** Identifies the utterance in progress, so that the late result of an earlier one is ignored. */
   let activeUtterance: symbol | undefined;
 
   function stopUtterance(): void {
-    if (activeUtterance) speech.stop();
+    if (activeUtterance) services.speech.stop();
     activeUtterance = undefined;
   }
 
@@ -45,14 +44,6 @@ export function createReadAloud(
     store.setState({ isPlaying: false });
   }
 
-  async function speakText(text: string): Promise<'finished' | 'stopped'> {
-    const { speechRate, voiceId } = userDataStore.getState().settings;
-    const voice = selectVoice(voiceStore.getState().voices ?? [], voiceId);
-    if (!voice) throw new Error('No speech voice is installed');
-    convertToSpokenText ??= createSpokenTextConverter(content.loadPronunciations());
-    return speech.speak(convertToSpokenText(text), { rate: speechRate, voiceId: voice.id });
-  }
-
   const speak: Playback['speak'] = (text, task) =>
     new Promise((resolve) => {
       if (!store.getState().isPlaying) return;
@@ -61,7 +52,7 @@ export function createReadAloud(
       activeUtterance = utterance;
       store.setState({ taskId: task?.id ?? null });
 
-      void speakText(text)
+      void speakText(context, text)
         .catch(() => 'failed' as const)
         .then((result) => {
           if (utterance !== activeUtterance) return;

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AREA_TITLES, getContextRect, isReadableWhole } from '../../../components/flightDeck/deckAreas';
+import { getContextRect, isReadableWhole } from '../../../components/flightDeck/deckAreas';
 import { DeckLocator } from '../../../components/flightDeck/DeckLocator';
 import { useOpenContent } from '../../../components/useOpenContent';
 import { getInitialPositions } from '../../../content/procedureControls';
@@ -14,6 +14,7 @@ import {
   formatPositions,
 } from '../../../domain/flightDeck/controlPositions';
 import { getPlacementRects, getPrimaryRect } from '../../../domain/flightDeck/flightDeck';
+import { AREA_TITLES } from '../../../domain/flightDeck/panel';
 import { growRect } from '../../../domain/geometry/rect';
 import { PanelDrawing } from '../../../instruments/panels/PanelDrawing';
 import { StaticDrawing } from '../../../instruments/viewer/DrawingFrame';
