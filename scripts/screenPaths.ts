@@ -1,11 +1,5 @@
 // The presses that open each screen from Home. The end-to-end tests and the benchmark both follow them.
-import { View } from 'react-native';
 
-import type { Airport } from '../src/domain/airport/airport';
-import type { Backup } from '../src/domain/backup/backup';
-import type { Phase } from '../src/domain/content/manifest';
-import type { Load } from '../src/domain/mcdu/flight';
-import type { Voice } from '../src/domain/speech/voice';
 import type { RouteParams } from '../src/navigation/routes';
 
 /** The first option of a quiz question, whose label is not known in advance. */
@@ -101,7 +95,7 @@ export const SCREEN_PATHS: Record<Exclude<keyof RouteParams, 'DisclaimerGate' | 
   Settings: { steps: ['Settings'], expectedLabel: 'Theme' },
   Voice: { steps: ['Settings', /^Voice/], expectedLabel: /^British English/ },
   Disclaimer: { steps: ['Settings', /^Disclaimer/], expectedLabel: 'Back' },
-  Backup: { steps: ['Settings', /^Backup/], expectedLabel: /^Save a backup/, isHeavy: true },
+  Backup: { steps: ['Settings', /^Backup/], expectedLabel: 'Save backup', isHeavy: true },
   About: { steps: ['Settings', /^About this app/], expectedLabel: /^Licences/ },
   Sources: { steps: ['Settings', /^About this app/, /^Sources/], expectedLabel: 'Back' },
   Licences: { steps: ['Settings', /^About this app/, /^Licences/], expectedLabel: 'Back' },
