@@ -20,7 +20,7 @@ export const STORAGE_PROBLEM_TEXTS: Record<StorageProblem, StorageProblemTexts> 
     remedy: {
       icon: 'life-buoy',
       title: 'Recover to save again',
-      text: 'Everything that can still be read is copied to a new file, and the damaged one stays on this device. If you have a backup, restore it in Settings afterwards.',
+      text: 'What can still be read is copied to a new file, and the damaged one stays on this device. If you have a backup, restore it in Settings afterwards.',
     },
   },
   newer: {

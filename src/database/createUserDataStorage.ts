@@ -1,15 +1,19 @@
-import { loadDeferredData, loadReviewLogs } from './loadDeferredData';
+import { loadDeferredData, loadReviewLogs, salvageDeferredData } from './loadDeferredData';
 import { loadUserData, salvageUserData } from './loadUserData';
 import { openDatabase } from './openDatabase';
 import { saveUserData } from './saveUserData';
-import type { Database } from './schema';
+import type { Database, RowSource } from './schema';
 import { classifyStorageError, type StorageProblem } from './storageProblem';
 import type { ReviewLog } from '../domain/review/reviewLog';
 import { EMPTY_USER_DATA } from '../domain/userData/emptyUserData';
 import type { DeferredKey, UserData, UserDataSnapshot } from '../domain/userData/userData';
 import type { SqliteConnection } from '../services/services';
 
-/** While there is a `StorageProblem`, `save` writes nothing, and a part that cannot be read is empty. */
+const UNREADABLE_SOURCE: RowSource = {
+  getRows: () => Promise.reject(new Error('The database is not readable')),
+};
+
+/** While there is a `StorageProblem`, `save` writes nothing, and a table that cannot be read is empty. */
 export interface UserDataStorage {
   /** Opens the database and reads the launch data. A failure is reported as a problem. */
   load: () => Promise<UserData>;
@@ -40,16 +44,20 @@ export function createUserDataStorage(
     setProblem('damaged');
   }
 
+  function getSalvageSource(): RowSource {
+    return problem === 'damaged' && connection ? connection : UNREADABLE_SOURCE;
+  }
+
   async function read<Result>(
-    query: (source: SqliteConnection) => Promise<Result>,
-    getEmptyResult: () => Result,
+    load: (source: RowSource) => Promise<Result>,
+    salvage: (source: RowSource) => Promise<Result>,
   ): Promise<Result> {
     try {
-      if (connection && problem !== 'newer') return await query(connection);
+      if (database && !problem) return await load(database);
     } catch (error) {
       handleQueryError(error);
     }
-    return getEmptyResult();
+    return salvage(getSalvageSource());
   }
 
   return {
@@ -57,24 +65,21 @@ export function createUserDataStorage(
       try {
         connection = await openConnection();
         database = await openDatabase(connection);
-        return await loadUserData(connection);
+        return await loadUserData(database);
       } catch (error) {
         setProblem(classifyStorageError(error));
-        if (problem === 'unavailable') {
-          await connection?.close().catch(() => undefined);
-          connection = undefined;
-        }
-        return read(salvageUserData, () => EMPTY_USER_DATA);
+        if (problem === 'unavailable') await connection?.close().catch(() => undefined);
+        return salvageUserData(getSalvageSource());
       }
     },
 
     loadDeferred: (key) =>
-      read<Partial<UserData>>(
+      read(
         (source) => loadDeferredData(source, key),
-        () => ({ [key]: EMPTY_USER_DATA[key] }),
+        (source) => salvageDeferredData(source, key),
       ),
 
-    loadReviewLogs: () => read(loadReviewLogs, () => []),
+    loadReviewLogs: () => read(loadReviewLogs, (source) => loadReviewLogs(source).catch(() => [])),
 
     async save(previous, next, reviewLogs) {
       if (database && !problem)
@@ -83,6 +88,7 @@ export function createUserDataStorage(
 
     async replaceDatabase({ data, reviewLogs }) {
       await connection?.archive();
+      // If the open fails, a retry has nothing to archive.
       connection = undefined;
       connection = await openConnection();
       database = await openDatabase(connection);

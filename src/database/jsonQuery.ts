@@ -28,3 +28,16 @@ export async function readJson<Result>(
     Object.entries(row).map(([name, json]) => [name, JSON.parse(json ?? 'null')]),
   ) as Result;
 }
+
+/** Runs `queries` one at a time, so that a damaged table costs only its own value, which `emptyResult` supplies. */
+export async function salvageJson<Result extends object>(
+  source: RowSource,
+  queries: Record<keyof Result, string>,
+  emptyResult: Result,
+): Promise<Result> {
+  const result = { ...emptyResult };
+  for (const [name, query] of Object.entries<string>(queries)) {
+    Object.assign(result, await readJson(source, { [name]: query }).catch(() => undefined));
+  }
+  return result;
+}

@@ -1,8 +1,9 @@
-import { formatJsonBoolean, formatJsonObject, formatRecordQuery, readJson } from './jsonQuery';
+import { formatJsonBoolean, formatJsonObject, formatRecordQuery, readJson, salvageJson } from './jsonQuery';
 import type { RowSource } from './schema';
 import type { QuizData } from '../domain/quiz/quiz';
 import { ACTIVITY_DAY_COUNT, type ReviewData } from '../domain/review/reviewCard';
 import type { ReviewLog } from '../domain/review/reviewLog';
+import { EMPTY_USER_DATA } from '../domain/userData/emptyUserData';
 import type { DeferredKey, UserData } from '../domain/userData/userData';
 
 const REVIEW_QUERIES = {
@@ -42,6 +43,8 @@ const QUIZ_QUERIES = {
   ),
 };
 
+const DRAFT_QUERIES = { noteDrafts: formatRecordQuery('noteDrafts', 'key', 'json(value)') };
+
 export async function loadDeferredData(source: RowSource, key: DeferredKey): Promise<Partial<UserData>> {
   switch (key) {
     case 'review':
@@ -49,9 +52,20 @@ export async function loadDeferredData(source: RowSource, key: DeferredKey): Pro
     case 'quiz':
       return { quiz: await readJson<QuizData>(source, QUIZ_QUERIES) };
     case 'noteDrafts':
-      return readJson<Pick<UserData, 'noteDrafts'>>(source, {
-        noteDrafts: formatRecordQuery('noteDrafts', 'key', 'json(value)'),
-      });
+      return readJson<Pick<UserData, 'noteDrafts'>>(source, DRAFT_QUERIES);
+  }
+}
+
+/** Reads what it can of a damaged database. */
+export async function salvageDeferredData(source: RowSource, key: DeferredKey): Promise<Partial<UserData>> {
+  const { review, quiz, noteDrafts } = EMPTY_USER_DATA;
+  switch (key) {
+    case 'review':
+      return { review: await salvageJson(source, REVIEW_QUERIES, review) };
+    case 'quiz':
+      return { quiz: await salvageJson(source, QUIZ_QUERIES, quiz) };
+    case 'noteDrafts':
+      return salvageJson(source, DRAFT_QUERIES, { noteDrafts });
   }
 }
 

@@ -104,6 +104,12 @@ describe('replacing a damaged database', () => {
     expect({ data, reviewLogs }).toMatchObject({ data: readableData, reviewLogs: FULL_SNAPSHOT.reviewLogs });
   });
 
+  it('keeps the review cards when only their logs are damaged', async () => {
+    const database = createDamagedDatabase(2, 'reviewLogsByDay');
+    await (await openContext(database)).userDataStore.replaceDatabase();
+    expect((await readStoredSnapshot(database)).data.review.cards).toEqual(FULL_SNAPSHOT.data.review.cards);
+  });
+
   it('stores the changes that were held in memory', async () => {
     const database = createDamagedDatabase(2, 'checklistRuns');
     const { actions, userDataStore } = await openContext(database);

@@ -66,7 +66,7 @@ const captureAbout: Scenario = async (page, capture) => {
 };
 
 const captureStorageProblems: Scenario = async (page, capture) => {
-  await reloadWithSql(page, 'AS runs', `SELECT json('{')`);
+  await reloadWithSql(page, 'AS runs', 'SELECT * FROM missingTable');
   await getControl(page, 'Recover my data').waitFor();
   await capture('storage-damaged');
   await pressControls(page, 'Continue without saving', 'Accept');

@@ -23,7 +23,7 @@ export function BackupOutcome({ icon, title, message, action }: BackupOutcomePro
     </BottomBar>
   );
   return (
-    <Screen header={<ScreenHeader title="Backup" isCompact />} footer={footer}>
+    <Screen header={<ScreenHeader title="Backup" />} footer={footer}>
       <ScreenScrollView>
         <EmptyState icon={icon} title={title} message={message} />
       </ScreenScrollView>

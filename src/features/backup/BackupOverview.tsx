@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { PART_LABELS } from './backupTexts';
-import { CountGrid } from './CountGrid';
+import { StoredCounts } from './StoredCounts';
 import { InfoSections, type InfoSection } from '../../components/InfoSections';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useDeferredData } from '../../components/useDeferredData';
-import { useStorageProblem, useUserData } from '../../state/hooks';
+import { useStorageProblem } from '../../state/hooks';
 import { BottomBar } from '../../ui/BottomBar';
 import { Button } from '../../ui/Button';
 import { Callout } from '../../ui/Callout';
@@ -27,26 +25,6 @@ const SECTIONS: InfoSection[] = [
   },
 ];
 
-function StoredCounts(): ReactElement {
-  const data = useUserData((userData) => userData);
-  const recordsByPart = [
-    ['notes', data.notes],
-    ['bookmarks', data.bookmarks],
-    ['runs', data.runs],
-    ['practiceResults', data.practiceResults],
-    ['quizAttempts', useDeferredData('quiz')?.attempts],
-    ['reviewCards', useDeferredData('review')?.cards],
-  ] as const;
-  return (
-    <CountGrid
-      cells={recordsByPart.map(([part, records]) => ({
-        label: PART_LABELS[part].title,
-        count: records && Object.keys(records).length,
-      }))}
-    />
-  );
-}
-
 export function BackupOverview({
   onSave,
   onRestore,
@@ -66,7 +44,7 @@ export function BackupOverview({
           onPress={onRestore}
           style={layout.fill}
         />
-        <Button label="Save backup" icon="share" onPress={onSave} style={layout.fill} />
+        <Button label="Save backup" icon="share" onPress={onSave} style={{ flex: 1.4 }} />
       </View>
     </BottomBar>
   );

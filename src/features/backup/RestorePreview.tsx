@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PART_LABELS } from './backupTexts';
-import { CountGrid } from './CountGrid';
+import { CountFigure } from './CountFigure';
 import type { RestorePreviewStep } from './useBackupFlow';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { getTotalCounts, type BackupPart } from '../../domain/backup/mergeBackup';
@@ -12,7 +12,7 @@ import { formatNumber } from '../../domain/units/formatNumber';
 import { BottomBar } from '../../ui/BottomBar';
 import { Button } from '../../ui/Button';
 import { Callout } from '../../ui/Callout';
-import { ListCard } from '../../ui/Card';
+import { Card, ListCard } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { layout } from '../../ui/layout';
 import { Screen, ScreenScrollView } from '../../ui/Screen';
@@ -60,7 +60,7 @@ export function RestorePreview({ preview, onRestore, onClose }: RestorePreviewPr
       {hasChanges ? (
         <View style={layout.row}>
           <Button label="Cancel" variant="secondary" onPress={onClose} style={layout.fill} />
-          <Button label="Restore now" icon="check" onPress={onRestore} style={layout.fill} />
+          <Button label="Restore now" icon="check" onPress={onRestore} style={{ flex: 1.4 }} />
         </View>
       ) : (
         <Button label="Done" onPress={onClose} />
@@ -71,9 +71,12 @@ export function RestorePreview({ preview, onRestore, onClose }: RestorePreviewPr
   return (
     <Screen header={<ScreenHeader title="Restore" breadcrumb="Backup" />} footer={footer}>
       <ScreenScrollView>
-        <Text variant="caption" color="textSecondary">
-          {`${fileName}, saved ${formatDay(getCalendarDay(Date.parse(backup.createdAt)))}`}
-        </Text>
+        <View accessible>
+          <Text variant="bodyStrong">{`Saved ${formatDay(getCalendarDay(Date.parse(backup.createdAt)))}`}</Text>
+          <Text variant="caption" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
+            {fileName}
+          </Text>
+        </View>
         {!hasChanges && (
           <Callout
             icon="circle-check"
@@ -83,13 +86,11 @@ export function RestorePreview({ preview, onRestore, onClose }: RestorePreviewPr
             fill="successTint"
           />
         )}
-        <CountGrid
-          cells={[
-            { label: 'Added', count: added, color: 'success' },
-            { label: 'Updated', count: updated, color: 'accent' },
-            { label: 'Kept', count: kept },
-          ]}
-        />
+        <Card style={layout.wrappingRow}>
+          <CountFigure label="Added" count={added} color="success" style={styles.total} />
+          <CountFigure label="Updated" count={updated} color="accent" style={styles.total} />
+          <CountFigure label="Kept" count={kept} style={styles.total} />
+        </Card>
         <ListCard>
           {PARTS.filter((part) => formatCounts(summary[part]) !== '').map((part) => (
             <PartRow key={part} part={part} counts={summary[part]} />
@@ -114,5 +115,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  total: { flexGrow: 1 },
   texts: { flex: 1, justifyContent: 'space-between', rowGap: 0 },
 });

@@ -48,7 +48,7 @@ export function NoteEditor({ subject, header, draftText }: NoteEditorProps): Rea
   function requestDraftDiscard(): void {
     requestConfirmation({
       title: 'Discard this draft?',
-      message: savedText === '' ? 'What you typed is deleted.' : 'The note goes back to its saved text.',
+      message: savedText === '' ? 'What you typed will be deleted.' : 'The note goes back to its saved text.',
       cancelLabel: 'Keep editing',
       confirmLabel: 'Discard draft',
       onConfirm: () => changeInput(savedText),

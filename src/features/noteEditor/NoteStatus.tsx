@@ -15,13 +15,13 @@ export function NoteStatus({ length, isDraft }: { length: number; isDraft: boole
   const excessLength = length - MAX_NOTE_LENGTH;
   return (
     <View style={[layout.row, styles.row]}>
-      {isDraft && <DraftChip />}
       {excessLength > 0 ? (
         <Text variant="caption" color="warning" role="alert" style={layout.fill}>
           {`A note holds ${formatNumber(MAX_NOTE_LENGTH)} characters. Remove ${formatNumber(excessLength)} to save.`}
         </Text>
       ) : (
         <>
+          {isDraft && <DraftChip />}
           <Text variant="caption" color="textSecondary" style={layout.fill}>
             {isDraftKept && !isNarrow && 'Kept if you leave'}
           </Text>
