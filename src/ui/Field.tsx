@@ -3,6 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Text } from './Text';
 import { SPACING } from './tokens';
+import { useAnnouncement } from './useAnnouncement';
 
 interface FieldProps {
   label: string;
@@ -14,6 +15,7 @@ interface FieldProps {
 
 /** A control with its label above, and its error or hint below. */
 export function Field({ label, hint, error, style, children }: FieldProps): ReactElement {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View style={[{ gap: SPACING.sm }, style]}>
       <Text variant="bodyStrong">{label}</Text>
