@@ -9,7 +9,7 @@ export type PathStep = string | RegExp | typeof FIRST_OPTION;
 
 export interface ScreenPath {
   steps: PathStep[];
-  /** An accessibility label that appears when the screen has its content. */
+  /** An accessibility label or a text that appears when the screen has its content. */
   expectedLabel: string | RegExp;
   /** Set where the screen first draws a vector picture, builds a document or reads stored history. */
   isHeavy?: boolean;
@@ -83,7 +83,7 @@ export const SCREEN_PATHS: Record<Exclude<keyof RouteParams, 'DisclaimerGate' | 
       ...Array.from({ length: 4 }, () => [...QUIZ_STEPS, 'Done']).flat(),
       /^All [\d,]+ attempts/,
     ],
-    expectedLabel: 'Back',
+    expectedLabel: 'History',
     isHeavy: true,
   },
   Review: { steps: ['Review'], expectedLabel: 'Start review', isHeavy: true },
@@ -91,14 +91,14 @@ export const SCREEN_PATHS: Record<Exclude<keyof RouteParams, 'DisclaimerGate' | 
   Readiness: { steps: ['Review', /^Progress/], expectedLabel: /Readiness, /, isHeavy: true },
   SceneSetup: { steps: ['3D Cockpit'], expectedLabel: /^Airport map/, isHeavy: true },
   Taxi: { steps: ['3D Cockpit', 'Reduced', 'Start'], expectedLabel: 'Cancel', isHeavy: true },
-  Bookmarks: { steps: ['Bookmarks'], expectedLabel: 'Back' },
+  Bookmarks: { steps: ['Bookmarks'], expectedLabel: /^(Nothing saved yet|BOOKMARKED)$/ },
   Settings: { steps: ['Settings'], expectedLabel: 'Theme' },
-  Voice: { steps: ['Settings', /^Voice/], expectedLabel: /^British English/ },
-  Disclaimer: { steps: ['Settings', /^Disclaimer/], expectedLabel: 'Back' },
+  Voice: { steps: ['Settings', /^Voice/], expectedLabel: /United States/ },
+  Disclaimer: { steps: ['Settings', /^Disclaimer/], expectedLabel: 'For study and simulator use only' },
   Backup: { steps: ['Settings', /^Backup/], expectedLabel: 'Save backup', isHeavy: true },
   About: { steps: ['Settings', /^About this app/], expectedLabel: /^Licences/ },
-  Sources: { steps: ['Settings', /^About this app/, /^Sources/], expectedLabel: 'Back' },
-  Licences: { steps: ['Settings', /^About this app/, /^Licences/], expectedLabel: 'Back' },
+  Sources: { steps: ['Settings', /^About this app/, /^Sources/], expectedLabel: /^Jon Hurst/ },
+  Licences: { steps: ['Settings', /^About this app/, /^Licences/], expectedLabel: /^@babel/ },
   Upgrade: { steps: ['Settings', /^Upgrade to Pro/], expectedLabel: /^Restore$/, isHeavy: true },
   Controller: { steps: ['Settings', /^Controller,/], expectedLabel: 'Checklists', isHeavy: true },
 };

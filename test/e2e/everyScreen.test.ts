@@ -47,7 +47,8 @@ describe.each(Object.entries(PATHS))('the %s screen', (_, { steps, expectedLabel
     await page.goto(server.url);
     for (const step of ['Accept', ...steps])
       await (step === FIRST_OPTION ? chooseOption(page, 0) : pressControls(page, step));
-    await getControl(page, expectedLabel).waitFor();
+    const expectedText = page.getByText(expectedLabel, { exact: true }).filter({ visible: true });
+    await getControl(page, expectedLabel).or(expectedText).first().waitFor();
   }, 120_000);
 
   afterAll(() => page.context().close());
