@@ -46,14 +46,17 @@ export function StartupErrorScreen({ problem, onRetry, onContinue }: StartupErro
   return (
     <Screen footer={footer}>
       <ScreenScrollView>
-        <EmptyState icon="database" title={title} message={message} />
-        <InfoSections sections={[remedy, MEMORY_ONLY_SECTION]} />
+        <View style={styles.body}>
+          <EmptyState icon="database" title={title} message={message} />
+          <InfoSections sections={[remedy, MEMORY_ONLY_SECTION]} />
+        </View>
       </ScreenScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  body: { marginVertical: 'auto', gap: SPACING.md },
   buttons: { gap: SPACING.sm },
   buttonRow: { flexDirection: 'row', alignItems: 'flex-end' },
 });

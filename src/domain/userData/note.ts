@@ -13,5 +13,5 @@ export function getNoteLength(text: string): number {
 /** Blank input, or input that would save as `savedText`, is not worth keeping. */
 export function isDraftOf(input: string, savedText: string): boolean {
   const text = normalizeNoteText(input);
-  return text !== '' && text !== savedText;
+  return text !== '' && text !== normalizeNoteText(savedText);
 }
