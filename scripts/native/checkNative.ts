@@ -12,20 +12,29 @@ import { findConfigChangeErrors } from './checks/findConfigChangeErrors';
 import { findIosPermissionErrors } from './checks/findIosPermissionErrors';
 import { findPrivacyManifestErrors } from './checks/findPrivacyManifestErrors';
 import { findSyntaxErrors } from './checks/findSyntaxErrors';
+import { PROJECT_ROOT } from './expoCommand';
 import { exportBundle } from './exportBundle';
 import { generateNativeProjects } from './generateNativeProjects';
 import { readAndroidProject } from './readAndroidProject';
 import { readIosProject } from './readIosProject';
 import { readLocalModules } from './readLocalModules';
 import { runCheck } from './runCheck';
+import { findLicenceErrors } from '../licences/licenceFile';
 
 async function checkBundles(outputDirectory: string): Promise<boolean[]> {
+  const sourcePaths: string[] = [];
+
+  function checkBundle(platform: 'ios' | 'android'): string[] {
+    const bundle = exportBundle(platform, path.join(outputDirectory, platform));
+    sourcePaths.push(...bundle.sourcePaths);
+    return findBundleErrors(bundle);
+  }
+
   return [
-    await runCheck('iOS Hermes bundle has the store adapter and no fake or development code', () =>
-      findBundleErrors(exportBundle('ios', path.join(outputDirectory, 'ios'))),
-    ),
-    await runCheck('Android Hermes bundle has the store adapter and no fake or development code', () =>
-      findBundleErrors(exportBundle('android', path.join(outputDirectory, 'android'))),
+    await runCheck('iOS Hermes bundle builds without development code', () => checkBundle('ios')),
+    await runCheck('Android Hermes bundle builds without development code', () => checkBundle('android')),
+    await runCheck('The About screen lists the licence of every bundled package', () =>
+      findLicenceErrors(PROJECT_ROOT, sourcePaths),
     ),
   ];
 }
