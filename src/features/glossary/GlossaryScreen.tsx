@@ -7,13 +7,14 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import type { GlossaryTerm } from '../../domain/content/glossaryTerm';
 import { createTermFilter, getInitial, sortTerms } from '../../domain/glossary/filterTerms';
 import type { ScreenProps } from '../../navigation/routes';
-import { useAppContext } from '../../state/hooks';
+import { useAppContext, useResolvedContent } from '../../state/hooks';
 import { EmptyState } from '../../ui/EmptyState';
 import { layout } from '../../ui/layout';
 import { Screen, useScrollContentStyle } from '../../ui/Screen';
 import { SearchInput } from '../../ui/SearchInput';
 import { useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
+import { useChangeAnnouncement } from '../../ui/useChangeAnnouncement';
 
 /** Returns the letter for the first term under it, and an empty string for the others. */
 function getMarginInitial(term: GlossaryTerm, previousTerm: GlossaryTerm | undefined): string {
@@ -35,6 +36,8 @@ export function GlossaryScreen({ route: { params } }: ScreenProps<'Glossary'>): 
   const terms = useMemo(() => filterTerms(deferredQuery), [filterTerms, deferredQuery]);
   const isFiltered = terms !== allTerms;
   const rowHeight = getTermRowHeight(theme);
+  // The definition follows the whole list in a screen reader's order, so it is spoken on selection.
+  useChangeAnnouncement(useResolvedContent(selectedTerm?.definition ?? ''));
 
   const selectTerm = useCallback((term: GlossaryTerm) => {
     Keyboard.dismiss();

@@ -23,7 +23,7 @@ export function TermPanel({ term, onClose }: TermPanelProps): ReactElement {
   const insets = useSafeAreaInsets();
   const openContent = useOpenContent();
   return (
-    <View aria-live="polite" style={styles.panel}>
+    <View style={styles.panel}>
       <View style={[layout.column, styles.header]}>
         <Text variant="title" role="heading" style={layout.fill}>
           {term.term}

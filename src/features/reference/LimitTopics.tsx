@@ -44,14 +44,22 @@ function TopicTile({
   onPress,
 }: TopicTileProps): ReactElement {
   const styles = useTileStyles();
+  const caption = `${headline.label} ${headlineText}`;
   return (
-    <Touchable aria-label={`${title}, ${limits.length} limits`} onPress={onPress} style={styles.topicTile}>
+    <Touchable
+      aria-label={`${title}, ${limits.length} limits`}
+      accessibilityHint={caption}
+      onPress={onPress}
+      style={styles.topicTile}
+    >
       <Icon name={TOPIC_ICONS[id] ?? 'table'} size={22} color="accent" />
       <View style={layout.fill}>
         <Text variant="bodyStrong" style={styles.title}>
           {title}
         </Text>
-        <Text variant="caption" color="textSecondary">{`${headline.label} ${headlineText}`}</Text>
+        <Text variant="caption" color="textSecondary">
+          {caption}
+        </Text>
       </View>
     </Touchable>
   );

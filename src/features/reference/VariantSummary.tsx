@@ -8,6 +8,7 @@ import { Chip } from '../../ui/Chip';
 import { layout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
+import { useChangeAnnouncement } from '../../ui/useChangeAnnouncement';
 
 interface VariantSummaryProps {
   variant: AircraftVariant;
@@ -20,8 +21,9 @@ export function VariantSummary({
   table: { differentCount, unknownCount },
 }: VariantSummaryProps): ReactElement {
   const baselineName = VARIANT_LABELS[BASELINE_VARIANT].name;
+  useChangeAnnouncement(VARIANT_LABELS[variant].description);
   return (
-    <View accessible aria-live="polite" style={{ gap: SPACING.sm }}>
+    <View accessible style={{ gap: SPACING.sm }}>
       <Text variant="caption" color="textSecondary">
         {VARIANT_LABELS[variant].description}
       </Text>

@@ -15,6 +15,7 @@ import { ListRow } from '../../ui/ListRow';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
+import { useChangeAnnouncement } from '../../ui/useChangeAnnouncement';
 
 const SEVERITY_STYLES = {
   normal: { icon: 'circle-check', color: 'success' },
@@ -36,9 +37,10 @@ interface AssessmentSectionsProps {
 function Summary({ assessment }: { assessment: Assessment }): ReactElement {
   const { severity, headline, controlLaw, supplies, losses, advice } = useResolvedContent(assessment);
   const { icon, color } = SEVERITY_STYLES[severity];
+  useChangeAnnouncement(`${headline}. ${supplies.join(' ')}`);
   return (
     <Card>
-      <View accessible aria-live="polite" style={layout.wrappingRow}>
+      <View accessible style={layout.wrappingRow}>
         <View style={[layout.row, layout.shrink]}>
           <Icon name={icon} size={20} color={color} />
           <Text variant="heading" color={color} style={layout.shrink}>

@@ -5,10 +5,11 @@ import { ResultList } from './ResultList';
 import { Suggestions } from './Suggestions';
 import type { Search } from './useSearch';
 import { MAX_RESULT_COUNT, type SearchScope } from '../../domain/search/searchAll';
-import { formatNumber } from '../../domain/units/formatNumber';
+import { formatCount } from '../../domain/units/formatNumber';
 import { EmptyState } from '../../ui/EmptyState';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
+import { useChangeAnnouncement } from '../../ui/useChangeAnnouncement';
 
 interface SearchBodyProps {
   search: Search | undefined;
@@ -16,10 +17,6 @@ interface SearchBodyProps {
   scope: SearchScope;
   onQueryChange: (query: string) => void;
   onScopeReset: () => void;
-}
-
-function formatCount(count: number, noun: string): string {
-  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 function getCoverageText({ entryCount, noteCount }: Search): string {
@@ -37,7 +34,7 @@ function getCountText({ results, isIndexingNotes }: Search, query: string): stri
 
 function Footnote({ text }: { text: string }): ReactElement {
   return (
-    <Text variant="caption" color="textSecondary" aria-live="polite" style={styles.footnote}>
+    <Text variant="caption" color="textSecondary" style={styles.footnote}>
       {text}
     </Text>
   );
@@ -51,6 +48,7 @@ export function SearchBody({
   onQueryChange,
   onScopeReset,
 }: SearchBodyProps): ReactElement {
+  useChangeAnnouncement(query === '' || !search ? '' : getCountText(search, query));
   if (query === '' || !search) {
     return (
       <>

@@ -18,6 +18,7 @@ import { Screen } from '../../ui/Screen';
 import { SplitView } from '../../ui/SplitView';
 import { StepperButtons } from '../../ui/StepperButtons';
 import { Text } from '../../ui/Text';
+import { useChangeAnnouncement } from '../../ui/useChangeAnnouncement';
 
 const MIN_TABLET_HEIGHT = 1000;
 
@@ -39,6 +40,7 @@ export function StartHereScreen({ navigation }: ScreenProps<'StartHere'>): React
   const { title, scene, pictureLabel, text, links } = FLIGHT_LEGS[legIndex] ?? FLIGHT_LEGS[0];
   const { height } = useWindowDimensions();
   const isLastLeg = legIndex === FLIGHT_LEGS.length - 1;
+  useChangeAnnouncement(`${title}. ${text}`);
   const stepper = (
     <StepperButtons
       nextLabel={isLastLeg ? 'Finish' : 'Next'}
@@ -61,7 +63,7 @@ export function StartHereScreen({ navigation }: ScreenProps<'StartHere'>): React
             <ProgressBar doneCount={legIndex + 1} totalCount={FLIGHT_LEGS.length} />
           </View>
         </View>
-        <Text variant="title" role="heading" aria-live="polite">
+        <Text variant="title" role="heading">
           {title}
         </Text>
         <GlossaryText>{text}</GlossaryText>
