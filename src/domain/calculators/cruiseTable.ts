@@ -41,7 +41,7 @@ export function createCruiseForm(context: CalculatorContext): CalculatorForm<Cru
       weightKg: createGrossWeightField('Weight', 66000, context),
       costIndex: createWholeNumberField('Cost index', { min: 0, max: 999, unit: '' }, 30),
       isaDeviationC: createChoiceField(
-        'Temperature',
+        'ISA deviation',
         { '−10 °C': -10, ISA: 0, '+10 °C': 10, '+20 °C': 20 },
         'ISA',
       ),

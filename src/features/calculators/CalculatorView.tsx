@@ -7,15 +7,18 @@ import type { Calculator } from './calculator';
 import { FieldSections } from './FieldSections';
 import { ResultCard } from './ResultCard';
 import { useCalculation, type FieldTexts } from './useCalculation';
+import { VerdictSummary } from './VerdictSummary';
 import { BookmarkButton } from '../../components/BookmarkButton';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { getExampleTexts } from '../../domain/calculators/form/calculatorForm';
 import type { Tool } from '../../domain/content/tool';
+import { BottomBar } from '../../ui/BottomBar';
 import { IconButton } from '../../ui/IconButton';
 import { layout } from '../../ui/layout';
 import { Screen, ScreenScrollView } from '../../ui/Screen';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
+import { useChangeAnnouncement } from '../../ui/useChangeAnnouncement';
 
 /** From this window height the pinned drawing stays legible above the fields and the keyboard. */
 const MIN_PINNING_HEIGHT = 780;
@@ -36,6 +39,7 @@ export function CalculatorView<Input, Result>({
   const isPinned = (useWindowDimensions().height >= MIN_PINNING_HEIGHT && !isNarrow) || isLandscape;
   const { control, reset } = useForm<FieldTexts>({ defaultValues: getExampleTexts(calculator.form) });
   const { result, verdict, conflicts } = useCalculation(calculator, control);
+  useChangeAnnouncement(`${verdict.title}. ${verdict.detail}`);
   // The sections below the fields mount in a background render.
   const isFullyMounted = useDeferredValue(true, false);
   const details = useMemo(
@@ -55,10 +59,18 @@ export function CalculatorView<Input, Result>({
     );
     return <ScreenHeader isCompact title={tool.title} actions={actions} />;
   }, [reset, tool]);
-  const resultCard = <ResultCard calculator={calculator} result={result} verdict={verdict} />;
+  const resultCard = (
+    <ResultCard calculator={calculator} result={result} verdict={verdict} showsVerdict={isPinned} />
+  );
+  // Where the drawing scrolls away, the verdict alone stays in view, above the keyboard.
+  const footer = !isPinned && (
+    <BottomBar>
+      <VerdictSummary verdict={verdict} isCompact />
+    </BottomBar>
+  );
 
   return (
-    <Screen avoidsKeyboard header={header}>
+    <Screen avoidsKeyboard header={header} footer={footer}>
       <View style={styles.container}>
         {isPinned && (
           <View style={isLandscape ? styles.sidePane : [layout.column, styles.topPane]}>{resultCard}</View>

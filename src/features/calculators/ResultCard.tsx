@@ -3,22 +3,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import type { Calculator, Verdict } from './calculator';
+import { VerdictSummary } from './VerdictSummary';
 import type { Size } from '../../domain/geometry/rect';
 import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
-import { Icon } from '../../ui/Icon';
 import { layout } from '../../ui/layout';
 import { MeasuredView } from '../../ui/MeasuredView';
-import { Text } from '../../ui/Text';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 
-const STATUS_STYLES = {
-  neutral: { icon: undefined, color: 'accent' },
-  within: { icon: 'circle-check', color: 'success' },
-  exceeded: { icon: 'triangle-alert', color: 'warning' },
-  invalid: { icon: 'pencil', color: 'textSecondary' },
-} as const;
 const DRAWING_HEIGHTS = { phone: 216, tablet: 340 };
 const MIN_TABLET_WIDTH = 700;
 /** Where the keyboard leaves less than this, only the verdict is shown. */
@@ -28,17 +21,18 @@ interface ResultCardProps<Input, Result> {
   calculator: Calculator<Input, Result>;
   result: Result | undefined;
   verdict: Verdict;
+  showsVerdict: boolean;
 }
 
 function ResultCardView<Input, Result>({
   calculator,
   result,
   verdict,
+  showsVerdict,
 }: ResultCardProps<Input, Result>): ReactElement {
   const styles = useStyles();
   const { isLandscape, isNarrow } = useTheme();
   const height = DRAWING_HEIGHTS[useWindowDimensions().width >= MIN_TABLET_WIDTH ? 'tablet' : 'phone'];
-  const { icon, color } = STATUS_STYLES[verdict.status];
   const renderDrawing = (size: Size): ReactElement | undefined =>
     result && size.height >= MIN_DRAWING_HEIGHT ? (
       <View
@@ -58,18 +52,9 @@ function ResultCardView<Input, Result>({
         style={isLandscape ? layout.fill : { height, flexShrink: 1 }}
         renderContent={renderDrawing}
       />
-      <View accessible aria-live="polite" style={styles.verdict}>
-        <View style={layout.row}>
-          {icon && <Icon name={icon} size={20} color={color} />}
-          <Text variant="heading" color={color} style={layout.fill}>
-            {verdict.title}
-          </Text>
-          {!isNarrow && chip}
-        </View>
-        <Text variant="caption" color="textSecondary">
-          {verdict.detail}
-        </Text>
-        {isNarrow && <View style={layout.row}>{chip}</View>}
+      <View style={styles.verdict}>
+        {showsVerdict && <VerdictSummary verdict={verdict} accessory={!isNarrow && chip} />}
+        {(isNarrow || !showsVerdict) && <View style={layout.row}>{chip}</View>}
       </View>
     </Card>
   );

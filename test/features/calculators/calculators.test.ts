@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
+import { AccessibilityInfo, Dimensions } from 'react-native';
 
 import { CALCULATORS } from '../../../src/domain/content/tool';
 import { launchAtHome, press, typeText } from '../../fixtures/appDriver';
@@ -33,6 +34,16 @@ describe('a calculator', () => {
     expect(screen.getByText('VAPP 140 kt')).toBeOnTheScreen();
   });
 
+  it('announces the new result to a screen reader', async () => {
+    await openCalculator('speeds');
+    await typeText('Landing weight', '64,5');
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+        expect.stringMatching(/^VAPP 140/),
+      ),
+    );
+  });
+
   it('shows the range in place of a result for an entry outside it', async () => {
     await openCalculator('speeds');
     await typeText('Landing weight', '90');
@@ -65,5 +76,20 @@ describe('a calculator', () => {
     await openCalculator('speeds');
     await typeText('Landing weight', '150');
     expect(screen.getByText('4,495 lb above the maximum landing weight')).toBeOnTheScreen();
+  });
+});
+
+describe('a calculator on a small phone', () => {
+  const defaultWindow = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { ...defaultWindow, width: 375, height: 667 } }));
+  afterAll(() => Dimensions.set({ window: defaultWindow }));
+
+  it('keeps the result outside the scrolling fields', async () => {
+    await launchAtHome();
+    await openCalculator('speeds');
+    let scrollView = screen.getByLabelText('Landing weight');
+    while (scrollView.type !== 'RCTScrollView') scrollView = scrollView.parent;
+    expect(screen.getByText('VAPP 137 kt')).toBeOnTheScreen();
+    expect(within(scrollView).queryByText('VAPP 137 kt')).toBeNull();
   });
 });
