@@ -2,6 +2,7 @@ import MiniSearch from 'minisearch';
 
 import { getNameKey, MINI_SEARCH_OPTIONS, type ContentIndex, type IndexEntry } from './contentIndex';
 import { findWordMatches, type WordMatches } from './findWordMatches';
+import { rewriteQuestion } from './rewriteQuestion';
 import { getKeyWords, joinWords, splitWords } from './words';
 import type { ContentKind, ContentRef } from '../content/contentRef';
 
@@ -14,6 +15,8 @@ const REPETITION_FACTOR = 0.7;
 /** The matches beyond `maxCount` that can replace a repetition. */
 const RESERVE_COUNT = 30;
 const MAX_WORD_COUNT = 8;
+/** Without the keywords, whose synonyms are joined in ways that no text spells: "cati". */
+const WRITTEN_FIELDS = ['title', 'parent', 'text'];
 
 export interface ContentResult {
   contentRef: ContentRef;
@@ -82,7 +85,7 @@ export function createContentSearch({ entries, miniSearchJson }: ContentIndex): 
     const [first, second, ...otherWords] = words;
     if (first === undefined || second === undefined) return words;
     const compound = joinWords(first, second);
-    return compound && index.search(compound).length > 0
+    return compound && index.search(compound, { fields: WRITTEN_FIELDS }).length > 0
       ? joinCompounds([compound, ...otherWords])
       : [first, ...joinCompounds([second, ...otherWords])];
   }
@@ -114,7 +117,7 @@ export function createContentSearch({ entries, miniSearchJson }: ContentIndex): 
     entryCount: entries.length,
     isSpelledRight: (word) => getWordMatches(word).isSpelledRight,
     search(query, kinds, maxCount) {
-      const typedWords = splitWords(query);
+      const typedWords = splitWords(rewriteQuestion(query));
       const words = [...new Set(getKeyWords(joinCompounds(typedWords)))].slice(0, MAX_WORD_COUNT);
       const candidates = findCandidates(words);
       for (const { id } of index.search(getNameKey(getKeyWords(typedWords)))) {
