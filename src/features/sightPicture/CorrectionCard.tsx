@@ -21,7 +21,7 @@ export function CorrectionCard({ frame, children }: CorrectionCardProps): ReactE
     <Card style={{ gap: SPACING.sm }}>
       <View style={layout.row}>
         <Icon name={icon} color={color} />
-        <Text variant="heading" role="heading" aria-live="polite" style={layout.shrink}>
+        <Text variant="heading" role="heading" style={layout.shrink}>
           {frame.title}
         </Text>
       </View>

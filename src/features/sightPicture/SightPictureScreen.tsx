@@ -20,6 +20,7 @@ import { useAppContext, useResolvedContent } from '../../state/hooks';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
+import { useChangeAnnouncement } from '../../ui/useChangeAnnouncement';
 
 const VARIANT_OPTIONS = SIGHT_VARIANTS.map((value) => ({ value, label: SIGHT_VARIANT_LABELS[value] }));
 const PAGE_GAP = SPACING.sm;
@@ -39,6 +40,7 @@ export function SightPictureScreen({ route: { params } }: ScreenProps<'SightPict
   const position = positions[positionIndex];
   const frame = position?.frames.find(({ id }) => id === variant);
   if (!position || !frame) throw new Error(`No "${variant}" frame at positionIndex ${positionIndex}`);
+  useChangeAnnouncement(`${position.title}: ${frame.title}`);
 
   function showPosition(index: number): void {
     setPositionIndex(index);
@@ -64,11 +66,14 @@ export function SightPictureScreen({ route: { params } }: ScreenProps<'SightPict
       )}
     />
   );
-  const bookmarkButton = (
-    <BookmarkButton
-      contentRef={{ kind: 'sight', id: position.id, itemId: null }}
-      contentTitle={position.title}
-    />
+  const headerActions = (
+    <>
+      {isShort && <PracticeEntries />}
+      <BookmarkButton
+        contentRef={{ kind: 'sight', id: position.id, itemId: null }}
+        contentTitle={position.title}
+      />
+    </>
   );
 
   const aidToggles = <AidToggles aids={aids} onChange={setAids} />;
@@ -77,7 +82,7 @@ export function SightPictureScreen({ route: { params } }: ScreenProps<'SightPict
   // A short window has room for little but the correction, so everything else follows it.
   return (
     <SightLayout
-      header={<ScreenHeader title="Sight picture" isCompact actions={bookmarkButton} />}
+      header={<ScreenHeader title="Sight picture" isCompact actions={headerActions} />}
       renderPicture={renderCarousel}
       toolbar={<PositionTabs positions={positions} selectedIndex={positionIndex} onSelect={showPosition} />}
       actions={
@@ -93,7 +98,6 @@ export function SightPictureScreen({ route: { params } }: ScreenProps<'SightPict
       <FrameFacts position={position} variant={variant}>
         {isShort && pathSummary}
       </FrameFacts>
-      {isShort && <PracticeEntries />}
     </SightLayout>
   );
 }

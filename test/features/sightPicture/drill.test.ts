@@ -30,6 +30,12 @@ describe('the sight picture drill', () => {
     expect(screen.queryAllByTestId('sight-aids')).not.toHaveLength(0);
   });
 
+  it('keeps Next in view, disabled until the frame is answered', async () => {
+    await startDrill();
+    await press('High', 'Next');
+    expect(screen.getByLabelText('Next')).toBeDisabled();
+  });
+
   it('names the chosen and the true variant after a wrong answer', async () => {
     await startDrill();
     await press(WRONG_FIRST_ANSWER);

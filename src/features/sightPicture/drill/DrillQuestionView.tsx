@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { DrillOptions } from './DrillOptions';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SightFramePicture } from '../../../components/sight/SightFramePicture';
 import { SIGHT_VARIANT_LABELS, type SightVariant } from '../../../domain/content/sightPosition';
@@ -17,10 +18,9 @@ import { layout } from '../../../ui/layout';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/tokens';
+import { useChangeAnnouncement } from '../../../ui/useChangeAnnouncement';
 import { CorrectionCard } from '../CorrectionCard';
 import { SightLayout } from '../SightLayout';
-
-const ANSWER_ORDER: SightVariant[] = ['high', 'on-profile', 'low'];
 
 interface DrillQuestionViewProps {
   question: DrillQuestion;
@@ -30,32 +30,26 @@ interface DrillQuestionViewProps {
   onNext: () => void;
 }
 
-function Prompt({ position }: DrillQuestion): ReactElement {
-  return (
-    <>
-      <Text variant="title" role="heading">{`${position.title}: high, on profile or low?`}</Text>
-      <Text color="textSecondary">
-        {position.id === 'flare'
-          ? 'An early flare leaves you high, and a late one low. Look at the horizon and the spread of the runway edges.'
-          : 'Look at how far the aiming point is below the horizon, then at the shape of the runway.'}
-      </Text>
-    </>
-  );
+function getHint({ position }: DrillQuestion): string {
+  return position.id === 'flare'
+    ? 'An early flare leaves you high, and a late one low. Look at the horizon and the spread of the runway edges.'
+    : 'Look at how far the aiming point is below the horizon, then at the shape of the runway.';
+}
+
+function getVerdictText(answer: DrillAnswer): string {
+  return isAnswerCorrect(answer)
+    ? 'Correct'
+    : `Not quite: you chose ${SIGHT_VARIANT_LABELS[answer.chosenVariant]}`;
 }
 
 function Feedback({ answer }: { answer: DrillAnswer }): ReactElement {
   return (
     <>
-      <View accessible role="alert" style={layout.row}>
+      <View accessible style={layout.row}>
         {isAnswerCorrect(answer) ? (
-          <Chip icon="check" label="Correct" color="success" fill="successTint" />
+          <Chip icon="check" label={getVerdictText(answer)} color="success" fill="successTint" />
         ) : (
-          <Chip
-            icon="x"
-            label={`Not quite: you chose ${SIGHT_VARIANT_LABELS[answer.chosenVariant]}`}
-            color="warning"
-            fill="warningTint"
-          />
+          <Chip icon="x" label={getVerdictText(answer)} color="warning" fill="warningTint" />
         )}
       </View>
       <CorrectionCard frame={answer.frame} />
@@ -71,21 +65,8 @@ export function DrillQuestionView({
   onNext,
 }: DrillQuestionViewProps): ReactElement {
   const isLast = questionIndex === DRILL_QUESTION_COUNT - 1;
-  const actions = answer ? (
-    <Button label={isLast ? 'See result' : 'Next'} icon="arrow-right" onPress={onNext} />
-  ) : (
-    <View style={layout.row}>
-      {ANSWER_ORDER.map((variant) => (
-        <Button
-          key={variant}
-          label={SIGHT_VARIANT_LABELS[variant]}
-          variant="secondary"
-          onPress={() => onAnswer(variant)}
-          style={{ flexGrow: 1 }}
-        />
-      ))}
-    </View>
-  );
+  const prompt = `${question.position.title}: high, on profile or low?`;
+  useChangeAnnouncement(answer ? `${getVerdictText(answer)}. ${answer.frame.title}` : prompt);
   return (
     <SightLayout
       header={
@@ -103,10 +84,28 @@ export function DrillQuestionView({
           <ProgressBar doneCount={questionIndex + (answer ? 1 : 0)} totalCount={DRILL_QUESTION_COUNT} />
         </View>
       }
-      actions={actions}
+      // Next never shares its position with an answer, so a double tap cannot press both.
+      actions={
+        <Button
+          label={isLast ? 'See result' : 'Next'}
+          icon="arrow-right"
+          disabled={!answer}
+          onPress={onNext}
+        />
+      }
       textKey={`${questionIndex} ${answer?.chosenVariant}`}
     >
-      {answer ? <Feedback answer={answer} /> : <Prompt {...question} />}
+      {answer ? (
+        <Feedback answer={answer} />
+      ) : (
+        <>
+          <Text variant="title" role="heading">
+            {prompt}
+          </Text>
+          <DrillOptions onAnswer={onAnswer} />
+          <Text color="textSecondary">{getHint(question)}</Text>
+        </>
+      )}
     </SightLayout>
   );
 }

@@ -6,9 +6,10 @@ import { getLatestResults } from '../../../domain/practice/practiceResult';
 import { DRILL_QUESTION_COUNT, DRILL_REF, formatDrillScore } from '../../../domain/sightPicture/drill';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { Icon, type IconName } from '../../../ui/Icon';
+import { IconButton } from '../../../ui/IconButton';
 import { layout } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
-import { createStylesHook } from '../../../ui/theme';
+import { createStylesHook, useTheme } from '../../../ui/theme';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
 
@@ -16,17 +17,21 @@ interface EntryProps {
   icon: IconName;
   title: string;
   description: string;
+  /** Replaces the title and the description in a short window. */
+  caption: string;
   route: 'SightLive' | 'SightDrill';
 }
 
-function Entry({ icon, title, description, route }: EntryProps): ReactElement {
+function Entry({ icon, title, description, caption, route }: EntryProps): ReactElement {
   const navigation = useAppNavigation();
+  const styles = useStyles();
+  const { isShort } = useTheme();
+  const label = `${title}, ${description}`;
+  const openRoute = (): void => navigation.navigate(route);
+  if (isShort)
+    return <IconButton icon={icon} label={label} caption={caption} color="accent" onPress={openRoute} />;
   return (
-    <Touchable
-      aria-label={`${title}, ${description}`}
-      onPress={() => navigation.navigate(route)}
-      style={useStyles().entry}
-    >
+    <Touchable aria-label={label} onPress={openRoute} style={styles.entry}>
       <Icon name={icon} color="accent" />
       <View style={layout.shrink}>
         <Text variant="control">{title}</Text>
@@ -38,6 +43,7 @@ function Entry({ icon, title, description, route }: EntryProps): ReactElement {
   );
 }
 
+/** In a short window the entries are small enough for the header. */
 export function PracticeEntries(): ReactElement {
   const lastResult = getLatestResults(Object.values(useFocusedUserData('practiceResults'))).get(DRILL_REF.id);
   const drillDescription = lastResult
@@ -45,8 +51,14 @@ export function PracticeEntries(): ReactElement {
     : `Judge ${DRILL_QUESTION_COUNT} frames`;
   return (
     <View style={layout.row}>
-      <Entry icon="plane-landing" title="Live view" description="Any weather" route="SightLive" />
-      <Entry icon="target" title="Drill" description={drillDescription} route="SightDrill" />
+      <Entry
+        icon="plane-landing"
+        title="Live view"
+        description="Any weather"
+        caption="Live"
+        route="SightLive"
+      />
+      <Entry icon="target" title="Drill" description={drillDescription} caption="Drill" route="SightDrill" />
     </View>
   );
 }
