@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useOverlayRegistration } from './openOverlays';
 import { useReducedMotion, useTheme } from './theme';
 
 interface OverlayProps {
@@ -13,6 +14,7 @@ interface OverlayProps {
 /** A modal layer over a scrim. Android back and a tap on the scrim call `onDismiss`. */
 export function Overlay({ label, onDismiss, style, children }: OverlayProps): ReactElement {
   const { colors } = useTheme();
+  useOverlayRegistration();
   return (
     <Modal
       transparent

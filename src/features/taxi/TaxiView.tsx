@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { TaxiSession } from './createTaxiSession';
 import { HudButton } from './hud/HudButton';
@@ -15,6 +16,7 @@ import type { Point, Size } from '../../domain/geometry/rect';
 import { VISIBILITIES_M } from '../../domain/scene/sceneConfig';
 import type { SceneRenderer } from '../../scene/sceneRenderer';
 import { useAppContext, useResolvedContent, useSetting } from '../../state/hooks';
+import { useIsOverlayOpen } from '../../ui/openOverlays';
 
 const TAP_TOLERANCE_MM = 12;
 
@@ -48,9 +50,11 @@ export function TaxiView({ session, size, phrase, onError }: TaxiViewProps): Rea
     [timeOfDay, weather],
   );
   const isForeground = useIsForeground();
+  const isOverlayOpen = useIsOverlayOpen();
   const [loading, setLoading] = useState<{ fraction: number; renderer?: SceneRenderer }>({ fraction: 0 });
   const [control, setControl] = useState<Control>();
-  useTaxiController(session);
+  const isLoading = !loading.renderer;
+  useTaxiController(session, isLoading);
 
   function describeControl({ x, y }: Point): void {
     const deckPoint = loading.renderer?.findDeckPoint({ x: x / size.width, y: y / size.height });
@@ -65,19 +69,23 @@ export function TaxiView({ session, size, phrase, onError }: TaxiViewProps): Rea
         size={size}
         quality={quality}
         conditions={conditions}
-        isRunning={isForeground}
+        isRunning={isForeground && !isOverlayOpen}
         getFrame={session.advanceFrame}
         onProgress={(fraction) => setLoading({ fraction })}
         onReady={(renderer) => setLoading({ fraction: 1, renderer })}
         onError={onError}
       />
-      <LookAround session={session} onTap={describeControl} />
-      <TaxiHud
-        session={session}
-        size={size}
-        controlMessage={control && <ControlMessage control={control} onClose={() => setControl(undefined)} />}
-      />
-      {!loading.renderer && <SceneLoading fraction={loading.fraction} phrase={phrase} />}
+      <View aria-hidden={isLoading} style={StyleSheet.absoluteFill}>
+        <LookAround session={session} onTap={describeControl} />
+        <TaxiHud
+          session={session}
+          size={size}
+          controlMessage={
+            control && <ControlMessage control={control} onClose={() => setControl(undefined)} />
+          }
+        />
+      </View>
+      {isLoading && <SceneLoading fraction={loading.fraction} phrase={phrase} />}
     </>
   );
 }

@@ -15,8 +15,8 @@ const ACTION_HANDLERS: Record<TaxiAction, (session: TaxiSession) => void> = {
   switchView: (session) => session.switchView(),
 };
 
-/** Drives `session` from a controller. An axis changes no React state. */
-export function useTaxiController(session: TaxiSession): void {
+/** Drives `session` from a controller. An axis changes no React state. Buttons are ignored while `isLoading`. */
+export function useTaxiController(session: TaxiSession, isLoading: boolean): void {
   const { controller } = useAppContext().services;
   const isPro = useIsPro();
 
@@ -24,7 +24,7 @@ export function useTaxiController(session: TaxiSession): void {
     const command = getTaxiCommand(input);
     if (command?.type === 'control') session.moveControl(command.name, command.value);
     if (command?.type === 'viewRate') session.setViewRate(command.name, command.value);
-    if (command?.type === 'action') ACTION_HANDLERS[command.action](session);
+    if (command?.type === 'action' && !isLoading) ACTION_HANDLERS[command.action](session);
   });
 
   // Also listens in the background, where a controller goes to sleep.

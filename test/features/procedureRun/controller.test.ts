@@ -45,6 +45,21 @@ describe('a controller with Pro', () => {
     expect(screen.getByRole('heading', { name: 'After start' })).toBeOnTheScreen();
   });
 
+  it.each(['Reset', 'Run options'])('ticks nothing behind the overlay that %s opens', async (label) => {
+    const app = await openWithPro();
+    await press('Check', label);
+    await pressButtons(app, 'a');
+    await press(/^(Cancel|Close)$/);
+    expect(getTickedChallenges()).toEqual(['Alpha']);
+  });
+
+  it('works again after a sheet is closed', async () => {
+    const app = await openWithPro();
+    await press('Run options', 'Close');
+    await pressButtons(app, 'a');
+    expect(getTickedChallenges()).toEqual(['Alpha']);
+  });
+
   it('is not captured while the run is under another screen', async () => {
     const app = await openWithPro();
     await press(/^Add .*note.*Alpha/i);

@@ -9,7 +9,7 @@ import {
   pressButtons,
   setControllerConnected,
 } from '../../fixtures/proDriver';
-import { startScene, stepSlider } from '../../fixtures/sceneDriver';
+import { createGlContext, openScene, startScene, stepSlider } from '../../fixtures/sceneDriver';
 
 async function startWithPro(startLabel = 'Threshold 09') {
   const scene = await startScene([startLabel], { controller: createConnectedController() });
@@ -31,6 +31,15 @@ describe('a controller with Pro', () => {
     await moveAxis(scene, 'leftStickX', -1);
     await scene.runFrames(1);
     expect(scene.getFrame().aircraft.tiller).toBe(-1);
+  });
+
+  it('cannot release the parking brake while the scene loads', async () => {
+    const scene = await openScene(['Threshold 09'], { controller: createConnectedController() });
+    await grantPro(scene);
+    await pressButtons(scene, 'b');
+    await createGlContext();
+    await scene.runFrames(2);
+    expect(screen.getByLabelText('Release the parking brake')).toBeOnTheScreen();
   });
 
   it('stops the aircraft with the left trigger', async () => {
