@@ -11,7 +11,7 @@ export type RouteParams = {
   /** From a run, the chosen procedure replaces the list, so that one Back returns to that run. */
   AbnormalList: { isOpenedFromRun: boolean } | undefined;
   /** `itemId` is the step to scroll to, instead of the current one. */
-  ProcedureRun: { procedureId: string; itemId?: string };
+  ProcedureRun: { procedureId: string; itemId?: string; isContinuation?: boolean };
   FlightData: undefined;
   InstrumentList: undefined;
   PanelGuide: { panelId: string; controlId?: string };

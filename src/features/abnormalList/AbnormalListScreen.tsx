@@ -77,7 +77,8 @@ export function AbnormalListScreen({ navigation, route }: ScreenProps<'AbnormalL
         <ScreenHeader
           title="Abnormal"
           breadcrumb={isOpenedFromRun ? 'Back to your run' : 'Home'}
-          actions={<RecallModeButton />}
+          // A second tap on the run's warning triangle would land on this button and hide the responses.
+          actions={!isOpenedFromRun && <RecallModeButton />}
         />
       }
     >

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { checkCurrentItem } from './checkCurrentItem';
 import { isResponseHidden } from './createRunController';
 import { useIsSpoken, useItemResponse, useRun, useRunView } from './runContext';
 import { RunIntro } from './RunIntro';
@@ -19,7 +20,7 @@ import { Touchable } from '../../ui/Touchable';
 
 function GlanceItem({ item }: { item: ItemStep }): ReactElement {
   const styles = useStyles();
-  const { pressItem } = useRun();
+  const run = useRun();
   const response = useItemResponse(item);
   const isHidden = useRunView((view) => isResponseHidden(view, item.id));
   const isSpoken = useIsSpoken(item);
@@ -30,7 +31,7 @@ function GlanceItem({ item }: { item: ItemStep }): ReactElement {
         role="checkbox"
         aria-checked={false}
         aria-label={`${item.challenge}, ${isHidden ? 'response hidden' : response}`}
-        onPress={() => pressItem(item)}
+        onPress={() => checkCurrentItem(run)}
         style={styles.callout}
       >
         <Text variant="glance" style={styles.largeText}>

@@ -19,10 +19,14 @@ function RunBody({ initialStepId }: { initialStepId?: string }): ReactElement {
   return glanceTask ? <GlanceView task={glanceTask} /> : <StepList initialStepId={initialStepId} />;
 }
 
-function ProcedureRun({ procedureId, itemId }: RouteParams['ProcedureRun']): ReactElement {
+function ProcedureRun({
+  procedureId,
+  itemId,
+  isContinuation = false,
+}: RouteParams['ProcedureRun']): ReactElement {
   return (
     <RunContext value={useRunSession(procedureId)}>
-      <Screen header={<RunHeader />} footer={<RunFooter />}>
+      <Screen header={<RunHeader />} footer={<RunFooter isContinuation={isContinuation} />}>
         <RunBody initialStepId={itemId} />
       </Screen>
     </RunContext>

@@ -30,7 +30,9 @@ function NormalIntro({ procedure }: { procedure: NormalProcedure }): ReactElemen
             { value: phase.checklistId, label: 'Checklist' },
           ]}
           value={procedure.id}
-          onChange={(procedureId) => navigation.setParams({ procedureId, itemId: undefined })}
+          onChange={(procedureId) =>
+            navigation.setParams({ procedureId, itemId: undefined, isContinuation: false })
+          }
         />
       )}
       <Text variant="caption" color="textSecondary">

@@ -1,8 +1,10 @@
+import { AccessibilityInfo } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import * as run from '../../domain/checklist/run';
 import { getRunState, type RunState } from '../../domain/checklist/runState';
-import type { ItemStep, Procedure, TaskStep } from '../../domain/content/procedure';
+import { getTaskLabel, type ItemStep, type Procedure, type TaskStep } from '../../domain/content/procedure';
+import { getItemResponse } from '../../domain/flightData/formatFlightData';
 import type { UserData } from '../../domain/userData/userData';
 import type { AppContext } from '../../state/createAppContext';
 
@@ -26,6 +28,8 @@ export interface RunController {
   skipCurrentTask: () => void;
   returnToTask: (taskId: string) => void;
   startTimer: (task: TaskStep) => void;
+  /** Has the screen reader speak the current task, with its response unless that is hidden. */
+  announceCurrentTask: () => void;
 }
 
 const INITIAL_TRANSIENT_STATE = { revealedItemIds: [], timerEndTimesMs: {} };
@@ -83,10 +87,24 @@ export function createRunController(
     if (isPreviousTaskDone && currentTask && !skippedTasks.includes(currentTask)) startTimer(currentTask);
   }
 
+  function describeCurrentTask(): string {
+    const view = store.getState();
+    const task = view.currentTask;
+    if (!task) return 'Complete';
+    if (task.type === 'condition' || isResponseHidden(view, task.id)) return getTaskLabel(task);
+    const { flightData, settings } = userDataStore.getState();
+    return `${task.challenge}, ${getItemResponse(task, flightData, settings.weightUnit)}`;
+  }
+
+  function announceCurrentTask(): void {
+    AccessibilityInfo.announceForAccessibility(describeCurrentTask());
+  }
+
   return {
     procedure,
     store,
     startTimer,
+    announceCurrentTask,
     connect() {
       synchronize();
       return userDataStore.subscribe(synchronize);
@@ -96,11 +114,15 @@ export function createRunController(
       if (isResponseHidden(view, id)) store.setState({ revealedItemIds: [...view.revealedItemIds, id] });
       else updateProgress((progress) => run.setItemTicked(progress, id, !view.doneTaskIds.has(id)));
     },
-    selectBranch: (conditionId, branchId) =>
-      updateProgress((progress) => run.setBranchSelection(progress, conditionId, branchId)),
+    selectBranch(conditionId, branchId) {
+      updateProgress((progress) => run.setBranchSelection(progress, conditionId, branchId));
+      announceCurrentTask();
+    },
     skipCurrentTask() {
       const { currentTask } = store.getState();
-      if (currentTask) updateProgress((progress) => run.skipStep(progress, currentTask.id));
+      if (!currentTask) return;
+      updateProgress((progress) => run.skipStep(progress, currentTask.id));
+      announceCurrentTask();
     },
     returnToTask: (taskId) => updateProgress((progress) => run.unskipStep(progress, taskId)),
   };

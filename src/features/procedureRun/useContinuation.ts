@@ -25,7 +25,7 @@ export function useContinuation(): Continuation {
     const isOpenedFromTarget =
       previousParams && 'procedureId' in previousParams && previousParams.procedureId === procedureId;
     if (isOpenedFromTarget) navigation.goBack();
-    else navigation.replace('ProcedureRun', { procedureId });
+    else navigation.replace('ProcedureRun', { procedureId, isContinuation: true });
   }
 
   const phaseIndex = findPhaseIndex(content.phases, procedure.id);

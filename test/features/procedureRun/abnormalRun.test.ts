@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { contentManifest } from '../../../src/content/manifest.generated';
-import { getTickedChallenges, press, pressCheck, relaunchApp } from '../../fixtures/appDriver';
+import {
+  flushAsyncWork,
+  getTickedChallenges,
+  press,
+  pressCheck,
+  relaunchApp,
+} from '../../fixtures/appDriver';
 import { openAbnormalWith } from '../../fixtures/runDriver';
 import { createCondition, createItem } from '../../fixtures/testContent';
 
@@ -115,5 +122,18 @@ describe('recall mode', () => {
     await openInRecallMode();
     await press('Reveal', 'Check', 'Reset', 'Reset run');
     expect(screen.getByLabelText('Alpha, response hidden')).toBeOnTheScreen();
+  });
+});
+
+describe('an abnormal procedure in a short window', () => {
+  const initialWindow = Dimensions.get('window');
+  beforeEach(() => Dimensions.set({ window: { ...initialWindow, height: 568 } }));
+  afterEach(() => flushAsyncWork(() => Dimensions.set({ window: initialWindow })));
+
+  it('names its first item beside Check until the run starts', async () => {
+    await openAbnormalWith();
+    expect(screen.getByText('First: Alpha')).toBeOnTheScreen();
+    await pressCheck(1);
+    expect(screen.queryByText(/^First:/)).not.toBeOnTheScreen();
   });
 });

@@ -1,17 +1,19 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as fc from 'fast-check';
 
 import {
   flushAsyncWork,
   getItemRow,
   getTickedChallenges,
+  launchAtHome,
+  openNormal,
   press,
   pressCheck,
   relaunchApp,
   typeText,
 } from '../../fixtures/appDriver';
 import { CHECKLIST_ID, openChecklistWith, THREE_ITEMS } from '../../fixtures/runDriver';
-import { createItem } from '../../fixtures/testContent';
+import { createItem, replaceSteps } from '../../fixtures/testContent';
 import { getStoredTickedIds } from '../../fixtures/testDatabase';
 
 describe('ticking items', () => {
@@ -54,6 +56,27 @@ describe('ticking items', () => {
     jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
     await pressCheck(1);
     expect(screen.getByLabelText('Next phase')).toBeDisabled();
+    jest.useRealTimers();
+  });
+
+  it('ignores a surplus tap on the primary button of a screen that closes over the run', async () => {
+    await openChecklistWith();
+    jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
+    await press('Add note on Alpha');
+    await flushAsyncWork(() => jest.advanceTimersByTime(1000));
+    await typeText('Note', 'Text');
+    await press('Save');
+    expect(screen.getByLabelText('Check')).toBeDisabled();
+    jest.useRealTimers();
+  });
+
+  it('ignores a surplus tap on Next phase, which the next Check replaces', async () => {
+    await openChecklistWith();
+    await pressCheck(3);
+    await waitFor(() => expect(screen.getByLabelText('Next phase')).toBeEnabled());
+    jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
+    await press('Next phase');
+    expect(screen.getByLabelText('Check')).toBeDisabled();
     jest.useRealTimers();
   });
 });
@@ -142,11 +165,42 @@ describe('the wake lock', () => {
 });
 
 describe('an abnormal procedure opened from a run', () => {
+  async function openApuFireFromRun() {
+    await press('Abnormal procedures');
+    await typeText('Search procedures', 'APU fire');
+    await press(/^APU fire,/);
+  }
+
+  async function openOneItemAbnormalFromRun() {
+    await launchAtHome({ manifest: replaceSteps('apu-fire', [createItem('alpha')]) });
+    await openNormal('Before start checklist');
+    await openApuFireFromRun();
+  }
+
   it('returns to the same item with one Back', async () => {
     await openChecklistWith();
     await press('Check', 'Abnormal procedures');
     await typeText('Search procedures', 'RTO');
     await press(/^Rejected takeoff,/, 'Check', 'Back');
     expect(screen.getByText('Why bravo.')).toBeOnTheScreen();
+  });
+
+  it('has no Recall button in the position of the warning triangle', async () => {
+    await openChecklistWith();
+    await press('Abnormal procedures');
+    expect(screen.queryByLabelText('Recall off')).not.toBeOnTheScreen();
+  });
+
+  it('offers Resume run when it is completed', async () => {
+    await openOneItemAbnormalFromRun();
+    await press('Check', 'Resume run');
+    expect(screen.getByRole('heading', { name: 'Before start' })).toBeOnTheScreen();
+  });
+
+  it('offers Run again when it opens complete', async () => {
+    await openOneItemAbnormalFromRun();
+    await press('Check', 'Back');
+    await openApuFireFromRun();
+    expect(screen.getByLabelText('Run again')).toBeOnTheScreen();
   });
 });

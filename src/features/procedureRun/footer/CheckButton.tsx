@@ -18,10 +18,11 @@ function selectAction(view: RunView): keyof typeof APPEARANCES {
   return isResponseHidden(view, view.currentTask.id) ? 'reveal' : 'check';
 }
 
-export function CheckButton(): ReactElement {
+export function CheckButton({ disabled }: { disabled: boolean }): ReactElement {
   const run = useRun();
   return (
     <Button
+      disabled={disabled}
       {...APPEARANCES[useRunView(selectAction)]}
       onPress={() => checkCurrentItem(run)}
       style={layout.fill}

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { useNewFlight } from '../../../components/useNewFlight';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
@@ -8,23 +8,24 @@ import { layout } from '../../../ui/layout';
 import { useRun } from '../runContext';
 import { useContinuation } from '../useContinuation';
 
-/** This button replaces Check, so it ignores the surplus taps of a rapid series. */
-const ACTIVATION_DELAY_MS = 400;
+interface ContinueButtonProps {
+  disabled: boolean;
+  /** False for a run that was already complete when its screen opened. */
+  isJustCompleted: boolean;
+}
 
-export function ContinueButton({ isDelayed }: { isDelayed: boolean }): ReactElement {
+export function ContinueButton({ disabled, isJustCompleted }: ContinueButtonProps): ReactElement {
   const { procedure, resetRun } = useRun();
   const { content } = useAppContext();
   const navigation = useAppNavigation();
   const { nextProcedureId, continueWith } = useContinuation();
   const { requestNewFlight, newFlightDialog } = useNewFlight(() => navigation.popToTop());
-  const [isDisabled, setIsDisabled] = useState(isDelayed);
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setIsDisabled(false), ACTIVATION_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, []);
 
   function getAction(): Pick<ButtonProps, 'label' | 'icon' | 'onPress'> {
+    const isOpenedFromRun = navigation.getState().routes.at(-2)?.name === 'ProcedureRun';
+    if (procedure.type === 'abnormal' && isOpenedFromRun && isJustCompleted) {
+      return { label: 'Resume run', icon: 'undo-2', onPress: () => navigation.goBack() };
+    }
     if (procedure.type === 'abnormal' || procedure.type === 'supplementary') {
       return { label: 'Run again', icon: 'rotate-ccw', onPress: resetRun };
     }
@@ -40,7 +41,7 @@ export function ContinueButton({ isDelayed }: { isDelayed: boolean }): ReactElem
 
   return (
     <>
-      <Button {...getAction()} variant="success" disabled={isDisabled} style={layout.fill} />
+      <Button {...getAction()} variant="success" disabled={disabled} style={layout.fill} />
       {newFlightDialog}
     </>
   );

@@ -1,7 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 
+import { FirstItemPreview } from './FirstItemPreview';
 import { SHORT_DISCLAIMER } from '../../../components/disclaimerText';
 import { SPEECH_UNAVAILABLE_MESSAGE } from '../../../components/ReadAloudSettings';
 import { useVoices } from '../../../state/hooks';
@@ -16,6 +18,7 @@ import { ContinueButton } from './ContinueButton';
 import { ControllerBar } from './ControllerBar';
 import { RunOptionsSheet } from './RunOptionsSheet';
 import { ShortcutStrip } from './ShortcutStrip';
+import { useActivationDelay } from './useActivationDelay';
 
 function PlayButton({ disabled, style }: { disabled: boolean; style: ViewStyle }): ReactElement {
   const { store, play, pause } = useRun().readAloud;
@@ -42,12 +45,20 @@ function PlayButton({ disabled, style }: { disabled: boolean; style: ViewStyle }
   );
 }
 
-export function RunFooter(): ReactElement {
+/** `isContinuation` is true if the primary button of the previous run opened this one. */
+export function RunFooter({ isContinuation }: { isContinuation: boolean }): ReactElement {
   const { procedure, store, skipCurrentTask } = useRun();
-  const { isNarrow } = useTheme();
+  const { isNarrow, isShort } = useTheme();
   const voices = useVoices();
   const isComplete = useRunView((view) => view.status === 'complete');
-  const [isInitiallyComplete] = useState(store.getState().status === 'complete');
+  const [initialProgress] = useState(store.getState().progress);
+  const isJustCompleted = useRunView(
+    (view) => view.status === 'complete' && view.progress !== initialProgress,
+  );
+  const isFocused = useIsFocused();
+  // The primary button can appear under a finger that is still tapping: in place of its counterpart, or of the
+  // primary button of another screen. It ignores those surplus taps.
+  const isWaiting = useActivationDelay(`${isComplete} ${isFocused}`, isContinuation);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isSpeechUnavailable = voices?.length === 0;
   const buttonStyle = { width: isNarrow ? 50 : 56 };
@@ -60,6 +71,7 @@ export function RunFooter(): ReactElement {
     <BottomBar>
       <ControllerBar />
       <ShortcutStrip />
+      {isShort && procedure.type === 'abnormal' && <FirstItemPreview />}
       <View style={styles.buttons}>
         {/* Disabled until the engine has listed its voices: speech queued earlier cannot be stopped. */}
         {!isSpeechUnavailable && <PlayButton disabled={!voices || isComplete} style={buttonStyle} />}
@@ -72,7 +84,7 @@ export function RunFooter(): ReactElement {
           style={buttonStyle}
         />
         {isComplete ? (
-          <ContinueButton isDelayed={!isInitiallyComplete} />
+          <ContinueButton isJustCompleted={isJustCompleted} disabled={isWaiting} />
         ) : (
           <>
             <IconButton
@@ -83,7 +95,7 @@ export function RunFooter(): ReactElement {
               onPress={skipCurrentTask}
               style={buttonStyle}
             />
-            <CheckButton />
+            <CheckButton disabled={isWaiting} />
           </>
         )}
       </View>

@@ -40,7 +40,7 @@ interface PanelSheetProps {
 function ActionView({ action, item, onClose }: PanelSheetProps & { action: ControlAction }): ReactElement {
   const { content } = useAppContext();
   const { procedure, store } = useRun();
-  const { isShort } = useTheme();
+  const { isShort, isNarrow } = useTheme();
   const openContent = useOpenContent();
   const deck = content.getFlightDeck();
   const { panel, control, rect } = deck.getControl(action.controlId);
@@ -91,7 +91,7 @@ function ActionView({ action, item, onClose }: PanelSheetProps & { action: Contr
         <DeckLocator
           panelRects={getPlacementRects(deck.panels)}
           markedRects={[getPrimaryRect(panel)]}
-          size={96}
+          size={isNarrow ? 64 : 96}
         />
       </View>
       <Text color="textSecondary">{meaning}</Text>
