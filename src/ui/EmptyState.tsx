@@ -6,6 +6,7 @@ import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { layout } from './layout';
 import { Text } from './Text';
+import { useTheme } from './theme';
 import { SPACING } from './tokens';
 
 interface EmptyStateProps {
@@ -17,9 +18,11 @@ interface EmptyStateProps {
 
 /** Fills a screen that has no content or has failed, and says what to do next. */
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
+  const { isShort, isLandscape } = useTheme();
+  const isCompact = isShort && isLandscape;
   return (
-    <View style={styles.container}>
-      <IconBadge icon={icon} color="accent" fill="accentTint" size={72} isRound />
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
+      <IconBadge icon={icon} color="accent" fill="accentTint" size={isCompact ? 48 : 72} isRound />
       <Text variant="title" role="heading" style={layout.centeredText}>
         {title}
       </Text>
@@ -39,6 +42,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.xl,
   },
+  compactContainer: { gap: SPACING.sm, paddingVertical: 0 },
   message: { maxWidth: 320, textAlign: 'center' },
   action: { marginTop: SPACING.sm, paddingHorizontal: SPACING.xl },
 });

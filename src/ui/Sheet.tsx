@@ -15,7 +15,7 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet that is shown for as long as it is mounted. */
+/** A bottom sheet that is shown for as long as it is mounted. A new `title` scrolls it back to its top. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -32,7 +32,10 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           </Text>
           <IconButton icon="x" label="Close" onPress={onClose} />
         </View>
-        <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
+        <ScrollView
+          key={title}
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+        >
           {children}
         </ScrollView>
       </View>

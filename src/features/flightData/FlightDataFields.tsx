@@ -55,7 +55,7 @@ export function ValueField({
         <TextInput
           ref={ref}
           aria-label={label}
-          variant="readout"
+          variant="bodyStrong"
           inputMode="numeric"
           returnKeyType="done"
           autoCorrect={false}

@@ -14,12 +14,13 @@ import { Touchable } from '../../ui/Touchable';
 
 const DeckThumbnail = memo(function DeckThumbnail(): ReactElement {
   const { panels, bounds } = useAppContext().content.getFlightDeck();
+  const { isNarrow } = useTheme();
   return (
     <StaticDrawing
       label="The unfolded flight deck"
       rect={expandRect(bounds, 80)}
       render={() => <DeckOverviewDrawing panels={panels} />}
-      style={styles.thumbnail}
+      style={isNarrow ? styles.narrowThumbnail : styles.thumbnail}
     />
   );
 });
@@ -29,15 +30,17 @@ export function DeckMapCard({ onPress }: { onPress: () => void }): ReactElement 
   return (
     <Touchable aria-label="Flight deck map" onPress={onPress} style={[useCardStyles().card, styles.card]}>
       <View style={styles.texts}>
-        <Text variant="title">Flight deck map</Text>
+        <Text variant={isNarrow ? 'bodyStrong' : 'title'}>Flight deck map</Text>
         <Text variant="caption" color="textSecondary">
           Zoom from the whole deck to a single switch.
         </Text>
-        <View style={styles.arrow}>
-          <IconBadge icon="arrow-right" color="onFill" fill="accent" size={40} isRound />
-        </View>
+        {!isNarrow && (
+          <View style={styles.arrow}>
+            <IconBadge icon="arrow-right" color="onFill" fill="accent" size={40} isRound />
+          </View>
+        )}
       </View>
-      {!isNarrow && <DeckThumbnail />}
+      <DeckThumbnail />
     </Touchable>
   );
 }
@@ -47,4 +50,5 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: SPACING.xs },
   arrow: { marginTop: 'auto', paddingTop: SPACING.sm },
   thumbnail: { width: 128, height: 164 },
+  narrowThumbnail: { width: 80, height: 104, alignSelf: 'center' },
 });

@@ -7,17 +7,34 @@ import { useDeckNavigation } from '../../components/flightDeck/useDeckNavigation
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useOpenContent } from '../../components/useOpenContent';
 import { AREA_TITLES, type ControlPositions } from '../../domain/flightDeck/panel';
+import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { layout } from '../../ui/layout';
 import { PillButton } from '../../ui/PillButton';
 import { Screen } from '../../ui/Screen';
 import { SplitView } from '../../ui/SplitView';
 import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+import { useAnnouncement } from '../../ui/useAnnouncement';
+
+const HINT = 'Tap or pinch to zoom in, then tap a control.';
+
+/** In landscape the hint has a pane of its own to fill. */
+function DeckHint(): ReactElement {
+  return useTheme().isLandscape ? (
+    <EmptyState icon="pointer" title="Find a control" message={HINT} />
+  ) : (
+    <Text variant="caption" color="textSecondary" style={layout.centeredText}>
+      {HINT}
+    </Text>
+  );
+}
 
 export function DeckMapScreen(): ReactElement {
   const openContent = useOpenContent();
   const [positions, setPositions] = useState<ControlPositions>({});
   const { selection, setSelection, focusRect, setFocusRect, areaChips, pickerButton } = useDeckNavigation();
+  useAnnouncement(selection?.control.name);
 
   const drawing = (
     <DeckView
@@ -69,9 +86,7 @@ export function DeckMapScreen(): ReactElement {
             />
           </>
         ) : (
-          <Text variant="caption" color="textSecondary" style={layout.centeredText}>
-            Tap or pinch to zoom in, then tap a control.
-          </Text>
+          <DeckHint />
         )}
       </SplitView>
     </Screen>
