@@ -7,6 +7,7 @@ import { useAppContext } from '../../state/hooks';
 import { ListCard } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 
 interface ControlPickerProps {
   onSelect: (located: LocatedControl) => void;
@@ -18,6 +19,8 @@ export function ControlPicker({ onSelect, onClose }: ControlPickerProps): ReactE
   const deck = useAppContext().content.getFlightDeck();
   const [area, setArea] = useState<DeckArea>();
   const [panel, setPanel] = useState<Panel>();
+  const title = panel?.title ?? (area ? AREA_TITLES[area] : 'Choose a control');
+  useAnnouncement(title);
 
   function getRows(): { title: string; onPress: () => void }[] {
     if (panel)
@@ -34,7 +37,7 @@ export function ControlPicker({ onSelect, onClose }: ControlPickerProps): ReactE
   }
 
   return (
-    <Sheet title={panel?.title ?? (area ? AREA_TITLES[area] : 'Choose a control')} onClose={onClose}>
+    <Sheet title={title} onClose={onClose}>
       <ListCard>
         {area && (
           <ListRow

@@ -14,6 +14,7 @@ import { SplitView } from '../../ui/SplitView';
 import { StepperButtons } from '../../ui/StepperButtons';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { BookmarkButton } from '../BookmarkButton';
 import { GlossaryText } from '../glossary/GlossaryText';
 import { ScreenHeader } from '../ScreenHeader';
@@ -50,6 +51,7 @@ export function GuideView(props: GuideViewProps): ReactElement {
   const selectedCallout = callouts[selectedIndex];
   const [focusRect, setFocusRect] = useState(selectedCallout && getFocusRect?.(selectedCallout.target));
   const [isListView, setIsListView] = useState(false);
+  useAnnouncement(selectedCallout && `${selectedCallout.title}. ${selectedCallout.text}`);
 
   /** An index outside the callouts returns to the introduction. */
   function showCallout(index: number): void {
@@ -123,7 +125,7 @@ export function GuideView(props: GuideViewProps): ReactElement {
         >
           {selectedCallout ? (
             <>
-              <View accessible aria-live="polite" style={styles.heading}>
+              <View style={styles.heading}>
                 <Text variant="label" color="accent">{`${selectedIndex + 1} OF ${callouts.length}`}</Text>
                 <Text variant="title" role="heading">
                   {selectedCallout.title}

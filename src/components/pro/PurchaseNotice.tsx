@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
+import { type ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { PURCHASE_MESSAGES, type PurchaseMessage, type PurchaseStatus } from './purchaseMessages';
 import { Icon } from '../../ui/Icon';
@@ -7,6 +7,7 @@ import { layout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { RADIUS, SPACING, type ColorToken } from '../../ui/tokens';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 
 const TONE_COLORS: Record<PurchaseMessage['tone'], { color: ColorToken; fill: ColorToken }> = {
   neutral: { color: 'text', fill: 'surfaceRaised' },
@@ -26,7 +27,7 @@ export function PurchaseNotice({ status, storeMessage }: PurchaseNoticeProps): R
   const { color, fill } = TONE_COLORS[tone];
   const text = status === 'unknown' && storeMessage ? storeMessage : defaultText;
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(`${title}. ${text}`), [title, text]);
+  useAnnouncement(`${title}. ${text}`);
 
   return (
     <View accessible role="alert" style={[styles.notice, { backgroundColor: colors[fill] }]}>

@@ -17,6 +17,7 @@ import { layout } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { Screen, ScreenScrollView } from '../../ui/Screen';
 import { SectionTitle } from '../../ui/SectionTitle';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 
 interface DebriefProps {
   procedure: Procedure;
@@ -29,6 +30,7 @@ export function Debrief({ procedure, practice, durationMs, onRestart }: DebriefP
   const deck = useAppContext().content.getFlightDeck();
   const openContent = useOpenContent();
   const { errors } = practice;
+  useAnnouncement(`Complete. Errors: ${errors.length}`);
 
   const footer = (
     <BottomBar>

@@ -12,6 +12,7 @@ import { layout } from '../../ui/layout';
 import { Readout } from '../../ui/Readout';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 
 interface PracticePromptProps {
   procedure: Procedure;
@@ -24,6 +25,7 @@ interface PracticePromptProps {
 function ErrorCallout({ error }: { error: PracticeError }): ReactElement {
   const deck = useAppContext().content.getFlightDeck();
   const { title, cause, correction } = useResolvedContent(describeError(deck, error));
+  useAnnouncement(`${title}. ${correction}`);
   return error.kind === 'hint' ? (
     <Callout icon="lightbulb" title={title} text={correction} color="accent" fill="accentTint" />
   ) : (
@@ -59,6 +61,22 @@ export function PracticePrompt({
   const { currentTask, pendingActions, scanPath } = practice;
   const lastControlId = scanPath.at(-1);
   const assumption = procedure.type === 'abnormal' ? procedure.panelAssumption : undefined;
+  const testQuestion = lastControlId ? 'What comes next?' : 'What comes first?';
+  // ErrorCallout announces an error.
+  useAnnouncement(error ? undefined : describePrompt());
+
+  function describePrompt(): string | undefined {
+    if (currentTask?.type === 'condition') return currentTask.question;
+    if (isRevealed) return formatPendingActions();
+    return lastControlId
+      ? `${deck.getControl(lastControlId).control.name} is right. ${testQuestion}`
+      : testQuestion;
+  }
+
+  function formatPendingActions(): string {
+    const isChoice = currentTask?.type === 'item' && currentTask.isChoice;
+    return pendingActions.map((action) => formatAction(deck, action)).join(isChoice ? ' or ' : ' · ');
+  }
 
   function renderTask(): ReactElement | undefined {
     if (!currentTask) return undefined;
@@ -67,7 +85,7 @@ export function PracticePrompt({
       return (
         <>
           {lastControlId && <LastAction controlId={lastControlId} />}
-          <Text variant="heading">{lastControlId ? 'What comes next?' : 'What comes first?'}</Text>
+          <Text variant="heading">{testQuestion}</Text>
         </>
       );
     }
@@ -77,13 +95,7 @@ export function PracticePrompt({
           <Text variant="heading">{currentTask.challenge}</Text>
           <Readout text={currentTask.response.toUpperCase()} color="accent" style={layout.shrink} />
         </View>
-        {currentTask.controls.length > 1 && (
-          <Text variant="caption">
-            {pendingActions
-              .map((action) => formatAction(deck, action))
-              .join(currentTask.isChoice ? ' or ' : ' · ')}
-          </Text>
-        )}
+        {currentTask.controls.length > 1 && <Text variant="caption">{formatPendingActions()}</Text>}
         <Text variant="caption" color="textSecondary">
           {currentTask.explanation}
         </Text>
@@ -92,7 +104,7 @@ export function PracticePrompt({
   }
 
   return (
-    <View aria-live="polite" style={styles.prompt}>
+    <View style={styles.prompt}>
       {error && <ErrorCallout error={error} />}
       {renderTask()}
       {assumption && (

@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -7,6 +8,7 @@ import { useCompanion } from './useCompanion';
 import { McduPanel, type McduCompanion } from '../../components/mcdu/McduPanel';
 import { FLIGHT_PHASES, type FlightPhase } from '../../domain/mcdu/flight';
 import { clearScratchpad } from '../../domain/mcdu/scratchpad';
+import { getRowText, type McduScreen } from '../../domain/mcdu/screen';
 import type { McduState } from '../../domain/mcdu/state';
 import type { KeyHandlers } from '../../instruments/mcdu/Key';
 import { useAppContext } from '../../state/hooks';
@@ -26,6 +28,12 @@ const PHASE_LABELS: Record<FlightPhase, string> = {
 const PHASE_OPTIONS = FLIGHT_PHASES.map((phase) => ({ value: phase, label: PHASE_LABELS[phase] }));
 const NO_KEYS = [] as const;
 
+/** Returns the scratchpad, or the page title while the scratchpad is empty. */
+function describeKeyResult(screen: McduScreen): string {
+  const scratchpadText = getRowText(screen.at(-1) ?? []).trim();
+  return scratchpadText || getRowText(screen[0] ?? []).trim();
+}
+
 /** Subscribes to the state itself, so that a key press does not re-render the rest of the screen. */
 function LivePanel({
   store,
@@ -39,7 +47,9 @@ function LivePanel({
     (): KeyHandlers => ({
       onPress(key) {
         playHaptic('tick');
-        store.setState((state) => content.getMcdu().reduceMcdu(state, key));
+        const { reduceMcdu, renderMcduScreen } = content.getMcdu();
+        store.setState((state) => reduceMcdu(state, key));
+        AccessibilityInfo.announceForAccessibility(describeKeyResult(renderMcduScreen(store.getState())));
       },
       onClear: () => store.setState(clearScratchpad),
     }),

@@ -11,13 +11,19 @@ import { Text } from '../../ui/Text';
 import { createStylesHook } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 
-export function StepCard({ step: { title, explanation, keys } }: { step: WalkthroughStep }): ReactElement {
+interface StepCardProps {
+  step: WalkthroughStep;
+  /** The carousel also mounts the neighbours of the current card, outside the screen. */
+  isCurrent: boolean;
+}
+
+export function StepCard({ step: { title, explanation, keys }, isCurrent }: StepCardProps): ReactElement {
   const styles = useStyles();
   const keyTexts = keys.map((token) =>
     typeof token === 'string' ? `press ${getKeyLegend(token)}` : `type ${token.type}`,
   );
   return (
-    <ScrollView contentContainerStyle={[layout.column, styles.card]}>
+    <ScrollView aria-hidden={!isCurrent} contentContainerStyle={[layout.column, styles.card]}>
       <Text variant="heading" role="heading">
         {title}
       </Text>

@@ -10,6 +10,7 @@ import { ListRow } from '../../ui/ListRow';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 
 interface TryItResultProps {
   walkthrough: Walkthrough;
@@ -26,6 +27,7 @@ export function TryItResult({
 }: TryItResultProps): ReactElement {
   const openContent = useOpenContent();
   const missedSteps = steps.filter((_, index) => errorStepIndexes.includes(index));
+  useAnnouncement(`Complete. Errors: ${errorStepIndexes.length}`);
   return (
     <View style={styles.result}>
       <ScrollView contentContainerStyle={styles.content}>

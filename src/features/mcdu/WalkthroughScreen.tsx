@@ -22,6 +22,7 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { createStylesHook } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 
 /** Leaves a vertical drag to the step's scrolling text. */
 const SWIPE_THRESHOLD_PX = 12;
@@ -44,6 +45,7 @@ export function WalkthroughScreen({
   const { companion, companionButtons } = useCompanion(false);
   const carousel = useRef<CarouselRef>(null);
   const isLastStep = stepIndex === steps.length - 1;
+  useAnnouncement(`Step ${stepIndex + 1} of ${steps.length}. ${steps[stepIndex]?.title}`);
   const openTryIt = (): void => navigation.navigate('McduTryIt', { walkthroughId: id });
 
   function showStep(index: number): void {
@@ -87,7 +89,7 @@ export function WalkthroughScreen({
                   gesture.activeOffsetX([-SWIPE_THRESHOLD_PX, SWIPE_THRESHOLD_PX])
                 }
                 onSnapToItem={setStepIndex}
-                renderItem={({ item }) => <StepCard step={item} />}
+                renderItem={({ item, index }) => <StepCard step={item} isCurrent={index === stepIndex} />}
               />
             )}
           />

@@ -17,6 +17,7 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SplitView } from '../../ui/SplitView';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 
 const MAPPING_OPTIONS = [
   { value: 'taxi', label: 'Taxi' },
@@ -25,8 +26,9 @@ const MAPPING_OPTIONS = [
 
 function ConnectionStatus({ name }: { name: string | undefined }): ReactElement {
   const color = name ? 'success' : 'textSecondary';
+  useAnnouncement(name ? `${name} connected` : 'No controller connected');
   return (
-    <View accessible aria-live="polite" style={[layout.row, styles.status]}>
+    <View accessible style={[layout.row, styles.status]}>
       <Icon name={name ? 'circle-check' : 'unplug'} size={18} color={color} />
       <Text variant="control" color={color} numberOfLines={1} style={layout.shrink}>
         {name ?? 'No controller connected'}

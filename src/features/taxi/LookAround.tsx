@@ -11,7 +11,22 @@ import {
 
 import type { TaxiSession } from './createTaxiSession';
 import type { Point } from '../../domain/geometry/rect';
+import type { SceneView } from '../../domain/scene/sceneFrame';
 import { dragView, zoomView } from '../../domain/scene/sceneView';
+
+const LOOK_STEP_PX = 150;
+const ZOOM_STEP = 1.4;
+
+/** The drag and the pinch, for a screen reader or switch access. */
+const VIEW_ACTIONS: Record<string, (view: SceneView) => SceneView> = {
+  'Look left': (view) => dragView(view, { x: LOOK_STEP_PX, y: 0 }),
+  'Look right': (view) => dragView(view, { x: -LOOK_STEP_PX, y: 0 }),
+  'Look up': (view) => dragView(view, { x: 0, y: LOOK_STEP_PX }),
+  'Look down': (view) => dragView(view, { x: 0, y: -LOOK_STEP_PX }),
+  'Zoom in': (view) => zoomView(view, ZOOM_STEP),
+  'Zoom out': (view) => zoomView(view, 1 / ZOOM_STEP),
+};
+const ACCESSIBILITY_ACTIONS = Object.keys(VIEW_ACTIONS).map((name) => ({ name, label: name }));
 
 interface LookAroundProps {
   session: TaxiSession;
@@ -43,6 +58,11 @@ export function LookAround({ session: { updateView }, onTap }: LookAroundProps):
         accessible
         role="img"
         aria-label="3D view of the airport"
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) => {
+          const changeView = VIEW_ACTIONS[nativeEvent.actionName];
+          if (changeView) updateView(changeView);
+        }}
         collapsable={false}
         style={StyleSheet.absoluteFill}
       />

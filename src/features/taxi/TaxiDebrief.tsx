@@ -12,6 +12,7 @@ import { Screen } from '../../ui/Screen';
 import { SplitView } from '../../ui/SplitView';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 
 interface TaxiDebriefProps {
   title: string;
@@ -24,6 +25,8 @@ export function TaxiDebrief({
   debrief: { items, isPassed, durationS, routePoints, trackPoints },
   onRestart,
 }: TaxiDebriefProps): ReactElement {
+  const heading = `${isPassed ? 'A clean taxi' : 'Debrief'} · ${formatDuration(durationS)}`;
+  useAnnouncement(heading);
   return (
     <Screen header={<ScreenHeader title={title} isCompact />}>
       <SplitView
@@ -40,7 +43,7 @@ export function TaxiDebrief({
         actions={<DebriefButtons onRestart={onRestart} />}
       >
         <Text variant="title" color={isPassed ? 'success' : 'text'} role="heading">
-          {`${isPassed ? 'A clean taxi' : 'Debrief'} · ${formatDuration(durationS)}`}
+          {heading}
         </Text>
         {items.map((item) => (
           <View

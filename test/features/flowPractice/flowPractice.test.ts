@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { contentManifest } from '../../../src/content/manifest.generated';
 import { createFlightDeck } from '../../../src/domain/flightDeck/flightDeck';
 import { getCenter } from '../../../src/domain/geometry/rect';
+import { getLastAnnouncement } from '../../fixtures/announcements';
 import { launchAtHome, press, relaunchApp } from '../../fixtures/appDriver';
 import { layOutDrawings, tapDrawingAt } from '../../fixtures/drawingDriver';
 import { createCondition, createItem, replaceSteps } from '../../fixtures/testContent';
@@ -42,6 +43,15 @@ describe('flow practice', () => {
     expect(
       screen.getByText(/^Next is APU MASTER SW: ON, on the APU panel\. That was APU START\./),
     ).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['a right action', 'APU MASTER SW', 'APU MASTER SW is right. What comes next?'],
+    ['a wrong action', 'APU START', 'Next is APU MASTER SW: ON'],
+  ])('announces the result of %s', async (_name, controlName, expectedText) => {
+    await startPractice('Test');
+    await operate(controlName, 'ON');
+    expect(getLastAnnouncement()).toContain(expectedText);
   });
 
   it('explains a wrong position', async () => {

@@ -7,6 +7,7 @@ import {
   REAL_KEYPAD,
   RIGHT_LINE_KEYS,
 } from '../../../src/instruments/mcdu/keyLayouts';
+import { getLastAnnouncement } from '../../fixtures/announcements';
 import { launchAtHome, press } from '../../fixtures/appDriver';
 import { layOutDrawings } from '../../fixtures/drawingDriver';
 import { getMcduText, pressMcduKeys } from '../../fixtures/mcduDriver';
@@ -22,6 +23,15 @@ describe('free practice', () => {
     await openFreePractice();
     await pressMcduKeys({ type: 'QQQQ/ZZZZ' }, 'R1');
     expect(getMcduText()).toMatch(/NOT IN DATABASE$/);
+  });
+
+  it.each([
+    ['the scratchpad', { type: 'AB' }, 'AB'],
+    ['the title of a new page', 'RAD_NAV', 'RADIO NAV'],
+  ])('announces %s', async (_name, token, expectedText) => {
+    await openFreePractice();
+    await pressMcduKeys(token);
+    expect(getLastAnnouncement()).toBe(expectedText);
   });
 
   it('empties the scratchpad when CLR is held', async () => {

@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { isHiddenFromAccessibility, screen, waitFor } from '@testing-library/react-native';
 
 import { contentManifest } from '../../../src/content/manifest.generated';
+import { getLastAnnouncement } from '../../fixtures/announcements';
 import { launchAtHome, press, relaunchApp } from '../../fixtures/appDriver';
 import { layOutDrawings } from '../../fixtures/drawingDriver';
 import { getMcduText, pressMcduKeys } from '../../fixtures/mcduDriver';
@@ -58,6 +59,13 @@ describe('a walkthrough', () => {
     expect(getMcduText()).toContain('RADIO NAV');
   });
 
+  it('hides the neighbouring step from the screen reader', async () => {
+    await openWalkthrough();
+    expect(
+      isHiddenFromAccessibility(screen.getByText('Why the page.', { includeHiddenElements: true })),
+    ).toBe(true);
+  });
+
   it('replays the step from the page before it', async () => {
     await openWalkthrough();
     await press('Replay this step');
@@ -80,6 +88,12 @@ describe('Try it', () => {
     await pressMcduKeys('R1');
     expect(screen.getByRole('alert')).toHaveTextContent('Wrong key: 1R is beside FROM/TO. Press 3L.');
     expect(getMcduText()).toBe(textBefore);
+  });
+
+  it('announces a wrong key', async () => {
+    await openTryIt();
+    await pressMcduKeys({ type: 'AB1' }, 'R1');
+    expect(getLastAnnouncement()).toMatch(/^Wrong key: 1R/);
   });
 
   it('highlights the next key only on request', async () => {

@@ -9,7 +9,7 @@ import { contentManifest } from '../../../src/content/manifest.generated';
 import { createFlightDeck } from '../../../src/domain/flightDeck/flightDeck';
 import { getCenter } from '../../../src/domain/geometry/rect';
 import { flushAsyncWork, press } from '../../fixtures/appDriver';
-import { resizeScene, startScene, stepSlider } from '../../fixtures/sceneDriver';
+import { createGlContext, openScene, resizeScene, startScene, stepSlider } from '../../fixtures/sceneDriver';
 
 async function startRolling(startLabel) {
   const scene = await startScene([startLabel]);
@@ -31,6 +31,11 @@ async function tapControl({ builds }, controlId) {
 }
 
 describe('the taxi controls', () => {
+  it('are hidden from the screen reader while the scene loads', async () => {
+    await openScene();
+    expect(screen.queryByLabelText('Brake')).not.toBeOnTheScreen();
+  });
+
   it('raise the ground speed readout with thrust', async () => {
     const { runSeconds } = await startRolling('Threshold 09');
     await runSeconds(15);
@@ -103,6 +108,16 @@ describe('the taxi advisories', () => {
 });
 
 describe('the view', () => {
+  it('turns with a screen reader action instead of a drag', async () => {
+    const { runFrames, getFrame } = await startScene(['Threshold 09']);
+    const initialYawDeg = getFrame().view.yawDeg;
+    await fireEvent(screen.getByLabelText('3D view of the airport'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'Look right' },
+    });
+    await runFrames(1);
+    expect(getFrame().view.yawDeg).toBeGreaterThan(initialYawDeg);
+  });
+
   it('turns with a drag', async () => {
     const { runFrames, getFrame } = await startScene();
     await act(async () =>
@@ -160,6 +175,8 @@ describe('a clearance', () => {
     await runSeconds(5);
     await press('End and see the debrief', 'Again');
     await resizeScene({ width: 844, height: 390 });
+    await createGlContext();
+    await runSeconds(0.1);
     expect(screen.getByLabelText('Ground speed 0 knots')).toBeOnTheScreen();
   });
 });

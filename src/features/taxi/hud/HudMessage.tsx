@@ -1,11 +1,12 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { HUD_PLATE } from './hudStyles';
 import { Icon, type IconName } from '../../../ui/Icon';
 import { layout } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { SPACING, type ColorToken } from '../../../ui/tokens';
+import { useAnnouncement } from '../../../ui/useAnnouncement';
 
 interface HudMessageProps {
   icon: IconName;
@@ -17,7 +18,7 @@ interface HudMessageProps {
 }
 
 export function HudMessage({ icon, color, title, text, children }: HudMessageProps): ReactElement {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(text ? `${title}. ${text}` : title);
   return (
     <View style={styles.message}>
       <View accessible role="alert" style={styles.texts}>

@@ -8,6 +8,7 @@ import { formatQuantity } from '../../../domain/units/formatNumber';
 import { layout } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../../ui/tokens';
+import { useAnnouncement } from '../../../ui/useAnnouncement';
 import type { TaxiSession } from '../createTaxiSession';
 
 export function StatusPlate({ session: { hudStore } }: { session: TaxiSession }): ReactElement {
@@ -15,6 +16,8 @@ export function StatusPlate({ session: { hudStore } }: { session: TaxiSession })
   const locationLabel = useStore(hudStore, ({ status }) => status.locationLabel);
   const instruction = useStore(hudStore, ({ status }) => status.instruction);
   const distanceM = useStore(hudStore, ({ status }) => status.instructionDistanceM);
+  const headline = instruction ?? locationLabel;
+  useAnnouncement(headline);
 
   return (
     <View style={styles.plate}>
@@ -27,8 +30,8 @@ export function StatusPlate({ session: { hudStore } }: { session: TaxiSession })
         </Text>
       </View>
       <View style={layout.shrink}>
-        <Text variant="control" aria-live="polite" numberOfLines={2}>
-          {instruction ?? locationLabel}
+        <Text variant="control" numberOfLines={2}>
+          {headline}
         </Text>
         {instruction && (
           <Text variant="footnote" color="textSecondary">
