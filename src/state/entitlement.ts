@@ -29,16 +29,20 @@ async function recheckEntitlement({
  */
 export function monitorEntitlement(context: AppContext): () => void {
   const { services, userDataStore, actions } = context;
-  const recheck = (): void => void recheckEntitlement(context).catch(() => undefined);
+  const unlockPro = (): void => void actions.saveEntitlement({ pro: true, source: 'store' });
 
-  const unsubscribeFromPurchases = services.billing.subscribeToPurchases(
-    () => void actions.saveEntitlement({ pro: true, source: 'store' }),
-  );
-  // Google Play sends no event for a payment that completes while the app is in the background.
+  async function unlockIfOwned(): Promise<void> {
+    const { owned } = await services.billing.getPurchases();
+    if (owned && !selectIsPro(userDataStore.getState())) unlockPro();
+  }
+
+  const unsubscribeFromPurchases = services.billing.subscribeToPurchases(unlockPro);
+  // Google Play sends no event for a payment that completes while the app is in the background. With Pro, the
+  // call retries a failed acknowledgement, because the process can outlive Google's limit of 3 days.
   const unsubscribeFromActivity = services.lifecycle.subscribeToActivity((isActive) => {
-    if (isActive && !selectIsPro(userDataStore.getState())) recheck();
+    if (isActive) unlockIfOwned().catch(() => undefined);
   });
-  recheck();
+  recheckEntitlement(context).catch(() => undefined);
 
   return () => {
     unsubscribeFromPurchases();

@@ -70,6 +70,13 @@ describe('after the first check', () => {
     expect(context.getEntitlement().pro).toBe(true);
   });
 
+  it('a return to the foreground reads the purchases of a Pro user, which finishes an unfinished one', async () => {
+    const context = await startMonitor(createBillingContext({ account: 'owned' }));
+    const getPurchases = jest.spyOn(context.billing, 'getPurchases');
+    context.services.lifecycle.moveToForeground();
+    expect(getPurchases).toHaveBeenCalledTimes(1);
+  });
+
   it('a stopped monitor ignores purchases', async () => {
     const { billing, getEntitlement, stopMonitoring } = await startMonitor(createBillingContext());
     stopMonitoring();

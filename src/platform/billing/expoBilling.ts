@@ -20,7 +20,7 @@ function isProPurchase(purchase: Purchase): boolean {
   return purchase.productId === PRO_PRODUCT_ID;
 }
 
-/** Google refunds a purchase that is unfinished after 3 days. Each launch retries a failure. */
+/** Google refunds a purchase that is unfinished after 3 days. Each `getPurchases` retries a failure. */
 function finishPurchase(purchase: Purchase): void {
   if ('isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid) return;
   finishTransaction({ purchase, isConsumable: false }).catch(() => undefined);
