@@ -35,43 +35,47 @@ function QuizRun({
   const [furthestIndex, setFurthestIndex] = useState(() => findOpenIndex(questions, session));
   /** In an exam, the option that Next will submit. */
   const [draft, setDraft] = useState<{ questionId: string; option: string }>();
-  const remainingSeconds = useExamClock(session, finish);
+  const remainingSeconds = useExamClock(session, () => void finish());
   const isExam = remainingSeconds !== null;
+  const isExpired = remainingSeconds === 0;
 
   // An answer that could not be saved is asked again.
   const index = Math.min(furthestIndex, findOpenIndex(questions, session));
   const question = questions[index];
   if (!question) return null;
-  const isLast = index === questions.length - 1;
+  const isLast = isExpired || index === questions.length - 1;
   const draftOption = draft?.questionId === question.id ? draft.option : undefined;
   const selectedOption = session.answers[question.id]?.option ?? draftOption;
 
-  function submitDraft(): void {
-    if (question && draftOption !== undefined)
-      void actions.answerQuestion(question, draftOption, remainingSeconds);
+  /** Resolves to false if the answer could not be saved. */
+  async function submitDraft(): Promise<boolean> {
+    if (!question || draftOption === undefined) return true;
+    return actions.answerQuestion(question, draftOption, remainingSeconds);
   }
 
-  function finish(): void {
-    submitDraft();
-    void actions.finishQuiz(questions.map(({ id }) => id)).then((isSaved) => {
-      if (!isSaved || !navigation.isFocused()) return;
-      playHaptic('complete');
-      navigation.replace('QuizResult', { attemptId: session.id });
-    });
+  async function finish(): Promise<void> {
+    // A user who left during the save can resume this quiz, or has started another.
+    if (!(await submitDraft()) || !navigation.isFocused()) return;
+    const isSaved = await actions.finishQuiz(questions.map(({ id }) => id));
+    if (!isSaved || !navigation.isFocused()) return;
+    playHaptic('complete');
+    navigation.replace('QuizResult', { attemptId: session.id });
   }
 
   function goToNext(): void {
-    submitDraft();
+    void submitDraft();
     setFurthestIndex(index + 1);
   }
 
   const select = (option: string): void => {
+    if (isExpired) return;
     if (isExam) return setDraft({ questionId: question.id, option });
     playHaptic(option === question.answer ? 'tick' : 'alert');
     void actions.answerQuestion(question, option, null);
   };
 
-  const resultColors = Object.values(session.answers).map(({ isCorrect }): ColorToken => {
+  const answers = questions.flatMap(({ id }) => session.answers[id] ?? []);
+  const resultColors = answers.map(({ isCorrect }): ColorToken => {
     if (isExam) return 'accent';
     return isCorrect ? 'success' : 'warning';
   });
@@ -103,8 +107,8 @@ function QuizRun({
       actions={
         <Button
           label={isLast ? 'See results' : 'Next'}
-          disabled={selectedOption === undefined}
-          onPress={isLast ? finish : goToNext}
+          disabled={selectedOption === undefined && !isExpired}
+          onPress={isLast ? () => void finish() : goToNext}
         />
       }
     />

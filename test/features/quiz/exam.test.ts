@@ -48,4 +48,33 @@ describe('exam mode', () => {
     await press('Quiz', /^Resume: /);
     expect(screen.getByLabelText('Time left 2:30')).toBeOnTheScreen();
   });
+
+  it('stays on the last question when its answer could not be saved', async () => {
+    const { database } = await startExam();
+    await answerQuestions([true, true]);
+    await answerQuestion(true);
+    database.failNextStatement(/"quizSession"/);
+    await press('See results', 'See results');
+    expect(screen.getByLabelText(/^100%, 3 of 3 correct/)).toBeOnTheScreen();
+  });
+
+  it('takes no further answer after the time has run out and the result could not be saved', async () => {
+    const { database } = await startExam();
+    database.failNextStatement(/"quizAttempts"/);
+    await advanceSeconds(180);
+    await answerQuestion(true);
+    await press('See results');
+    expect(screen.getByLabelText(/^0%, 0 of 3 correct/)).toBeOnTheScreen();
+  });
+
+  it('keeps the last answer when the user leaves during its save', async () => {
+    const { database } = await startExam();
+    await answerQuestions([true, true]);
+    await answerQuestion(true);
+    const unblock = database.blockStatements();
+    await press('See results', 'Back');
+    await flushAsyncWork(unblock);
+    await press(/^Resume: /, 'See results');
+    expect(screen.getByLabelText(/^100%, 3 of 3 correct/)).toBeOnTheScreen();
+  });
 });

@@ -68,6 +68,15 @@ describe('the quiz', () => {
     expect(screen.getByLabelText(/^100%, 1 of 1 correct/)).toBeOnTheScreen();
   });
 
+  it('leaves the answers to removed questions out of the progress bar', async () => {
+    const app = await startShortQuiz();
+    await answerQuestions([true, true]);
+    await answerQuestion(true);
+    await relaunchApp(app, createStudyManifest({ systems: 1 }));
+    await press('Quiz', /^Resume: /);
+    expect(screen.getByLabelText('1 of 1 done')).toBeOnTheScreen();
+  });
+
   it('asks before a new quiz replaces one that has answers', async () => {
     await startShortQuiz();
     await answerQuestions([true]);
