@@ -1,5 +1,5 @@
 import { isRunningInExpoGo } from 'expo';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { browserFiles } from './browserFiles';
 import { browserGraphics } from './browserGraphics';
@@ -16,6 +16,8 @@ export function createDevServices(fakes: Pick<Services, 'billing' | 'controller'
   if (Platform.OS === 'web') {
     // Safari has no idle callbacks.
     window.requestIdleCallback ??= (callback) => window.setTimeout(callback);
+    // react-native-web does not implement it.
+    AccessibilityInfo.sendAccessibilityEvent = () => undefined;
     return {
       ...services,
       openSqliteConnection: openBrowserConnection,

@@ -1,6 +1,7 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { ScreenReaderFocus } from './ScreenReaderFocus';
 import { getContentTitle } from '../../content/getContentTitle';
 import { parseContentLink } from '../../domain/content/contentRef';
 import { useAppContext, useResolvedContent } from '../../state/hooks';
@@ -28,11 +29,12 @@ interface FeedbackProps {
 
 function Verdict({ isCorrect }: { isCorrect: boolean }): ReactElement {
   const text = isCorrect ? 'Correct' : 'Not quite';
-  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
   return (
-    <Text variant="heading" color={isCorrect ? 'success' : 'warning'}>
-      {text}
-    </Text>
+    <ScreenReaderFocus label={text}>
+      <Text variant="heading" color={isCorrect ? 'success' : 'warning'}>
+        {text}
+      </Text>
+    </ScreenReaderFocus>
   );
 }
 

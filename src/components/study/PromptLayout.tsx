@@ -1,5 +1,12 @@
-import { useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import {
+  useImperativeHandle,
+  useRef,
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
 
 import { BottomBar } from '../../ui/BottomBar';
 import { layout } from '../../ui/layout';
@@ -8,7 +15,13 @@ import { Screen } from '../../ui/Screen';
 import { useReducedMotion, useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 
+export interface PromptLayoutHandle {
+  /** `frame` is in the coordinates of the scrolling content. */
+  scrollIntoView: (frame: LayoutRectangle) => void;
+}
+
 interface PromptLayoutProps {
+  ref?: Ref<PromptLayoutHandle>;
   /** The header and the progress bar. */
   header: ReactNode;
   /** Beside the text in landscape, otherwise above it. */
@@ -22,6 +35,7 @@ interface PromptLayoutProps {
 
 /** The screen of one question or review card. */
 export function PromptLayout({
+  ref,
   header,
   picture,
   feedback,
@@ -34,15 +48,13 @@ export function PromptLayout({
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const viewportHeightRef = useRef(0);
 
-  function revealFeedback({
-    nativeEvent: {
-      layout: { y, height },
-    },
-  }: LayoutChangeEvent): void {
+  function scrollIntoView({ y, height }: LayoutRectangle): void {
     const offsetToFit = y + height + SPACING.lg - viewportHeightRef.current;
     if (offsetToFit > 0)
       scrollViewRef.current?.scrollTo({ y: Math.min(offsetToFit, y - SPACING.sm), animated: isAnimated });
   }
+
+  useImperativeHandle(ref, () => ({ scrollIntoView }));
 
   return (
     <Screen header={header} footer={<BottomBar>{actions}</BottomBar>} avoidsKeyboard={avoidsKeyboard}>
@@ -64,7 +76,9 @@ export function PromptLayout({
         >
           {!isLandscape && picture && <View style={styles.picture}>{picture}</View>}
           {children}
-          {feedback && <View onLayout={revealFeedback}>{feedback}</View>}
+          {feedback && (
+            <View onLayout={({ nativeEvent }) => scrollIntoView(nativeEvent.layout)}>{feedback}</View>
+          )}
         </ScrollView>
       </View>
     </Screen>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { ScreenReaderFocus } from './ScreenReaderFocus';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
 
@@ -15,18 +15,13 @@ interface PromptTextProps {
 
 export function PromptText({ eyebrow, text, hasPicture }: PromptTextProps): ReactElement {
   return (
-    <View style={{ gap: SPACING.xs }}>
+    <ScreenReaderFocus label={eyebrow ? `${eyebrow}: ${text}` : text} style={{ gap: SPACING.xs }}>
       {eyebrow && (
         <Text variant="label" color="accent">
           {eyebrow.toUpperCase()}
         </Text>
       )}
-      <Text
-        variant={hasPicture || text.length > MAX_LARGE_PROMPT_LENGTH ? 'heading' : 'title'}
-        role="heading"
-      >
-        {text}
-      </Text>
-    </View>
+      <Text variant={hasPicture || text.length > MAX_LARGE_PROMPT_LENGTH ? 'heading' : 'title'}>{text}</Text>
+    </ScreenReaderFocus>
   );
 }

@@ -14,6 +14,7 @@ import { layout } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { useChangeAnnouncement } from '../../ui/useChangeAnnouncement';
 
 const DEFAULT_DAYS_TO_EXAM = 28;
 const MAX_DAYS_TO_EXAM = 365;
@@ -36,6 +37,7 @@ export function ExamDateRow({ remainingItemCount }: { remainingItemCount: number
   const storedDay = useSetting('examDay');
   const examDay = storedDay !== null && storedDay >= today ? storedDay : undefined;
   const [draftDay, setDraftDay] = useState<CalendarDay>();
+  useChangeAnnouncement(draftDay === undefined ? '' : formatDay(draftDay));
 
   function save(day: CalendarDay | null): void {
     void actions.updateSettings({ examDay: day });
@@ -57,7 +59,7 @@ export function ExamDateRow({ remainingItemCount }: { remainingItemCount: number
       {draftDay !== undefined && (
         <Sheet title="Exam date" onClose={() => setDraftDay(undefined)}>
           <Card>
-            <View accessible aria-live="polite">
+            <View accessible>
               <Text variant="title" style={layout.centeredText}>
                 {formatDay(draftDay)}
               </Text>

@@ -40,7 +40,7 @@ function Round({
   const [index, setIndex] = useState(0);
   const item = round.items[index];
   useWakeLock();
-  if (!item) return <RoundSummary round={round} onContinue={onContinue} />;
+  if (!item) return <RoundSummary round={round} isOral={isOral} onContinue={onContinue} />;
 
   return (
     <ReviewCardView

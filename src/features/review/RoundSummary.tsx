@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { ActionRow } from './ActionRow';
 import { MissedItems } from './MissedItems';
 import { useReviewQueue } from './useReviewQueue';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScoreCard } from '../../components/study/ScoreCard';
 import { calculateScorePercent, PASS_PERCENT } from '../../domain/quiz/quiz';
+import { isOralItem } from '../../domain/review/recallPrompt';
 import { getRoundScore, type ReviewRound } from '../../domain/review/reviewRound';
 import { formatCount } from '../../domain/units/formatNumber';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -17,27 +18,34 @@ import { Screen, ScreenScrollView } from '../../ui/Screen';
 
 interface RoundSummaryProps {
   round: ReviewRound;
+  isOral: boolean;
   onContinue: () => void;
 }
 
-export function RoundSummary({ round, onContinue }: RoundSummaryProps): ReactElement {
+function describeRemaining(remainingCount: number, canContinue: boolean): string {
+  if (remainingCount === 0) return 'Nothing more is due today.';
+  return `${formatCount(remainingCount, 'card')} left for today${canContinue ? '' : ', none for oral mode'}.`;
+}
+
+export function RoundSummary({ round, isOral, onContinue }: RoundSummaryProps): ReactElement {
   const navigation = useAppNavigation();
   const { dueItems, newItems } = useReviewQueue(useUserData((data) => data.review?.cards) ?? {});
-  const remainingCount = dueItems.length + newItems.length;
+  const remainingItems = [...dueItems, ...newItems];
+  const canContinue = isOral ? remainingItems.some(isOralItem) : remainingItems.length > 0;
   const score = getRoundScore(round);
   const percent = calculateScorePercent(score);
 
   const footer = (
     <BottomBar>
-      <View style={layout.row}>
+      <ActionRow>
         <Button label="Done" variant="secondary" onPress={() => navigation.goBack()} style={layout.fill} />
         <Button
-          label={remainingCount > 0 ? 'Continue' : 'Study more'}
+          label={canContinue ? 'Continue' : 'Study more'}
           icon="play"
           onPress={onContinue}
           style={layout.fill}
         />
-      </View>
+      </ActionRow>
     </BottomBar>
   );
   return (
@@ -47,11 +55,7 @@ export function RoundSummary({ round, onContinue }: RoundSummaryProps): ReactEle
           percent={percent}
           color={percent >= PASS_PERCENT ? 'success' : 'accent'}
           title={`${score.correct} of ${score.total} known`}
-          detail={
-            remainingCount > 0
-              ? `${formatCount(remainingCount, 'card')} left for today.`
-              : 'Nothing more is due today.'
-          }
+          detail={describeRemaining(remainingItems.length, canContinue)}
         />
         <MissedItems round={round} />
       </ScreenScrollView>

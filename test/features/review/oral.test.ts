@@ -3,12 +3,15 @@ import { screen } from '@testing-library/react-native';
 import { flushAsyncWork, launchAtHome, press } from '../../fixtures/appDriver';
 import { createFakeSpeechService } from '../../fixtures/fakeServices';
 import { createBareManifest } from '../../fixtures/studyContent';
-import { advanceSeconds, installFakeIntervals } from '../../fixtures/studyDriver';
+import { advanceSeconds, installFakeIntervals, pressActions } from '../../fixtures/studyDriver';
 
 async function startOral(speech = createFakeSpeechService()) {
-  await launchAtHome({ manifest: createBareManifest({ limitIds: ['vmo'], panelId: 'apu' }), speech });
+  const { services } = await launchAtHome({
+    manifest: createBareManifest({ limitIds: ['vmo'], panelId: 'apu' }),
+    speech,
+  });
   await press('Review', /^Oral mode/);
-  return speech;
+  return services;
 }
 
 describe('oral mode', () => {
@@ -20,13 +23,13 @@ describe('oral mode', () => {
   });
 
   it('does not start waiting before the question has been spoken', async () => {
-    const speech = await startOral();
+    const { speech } = await startOral();
     await advanceSeconds(60);
     expect(speech.getSpokenTexts()).toEqual([expect.stringMatching(/^Maximum operating speed/)]);
   });
 
   it('speaks the answer after the wait', async () => {
-    const speech = await startOral();
+    const { speech } = await startOral();
     await flushAsyncWork(speech.finishUtterance);
     await advanceSeconds(8);
     expect(speech.getSpokenTexts()[1]).toBe('350 knots');
@@ -34,7 +37,7 @@ describe('oral mode', () => {
   });
 
   it('stops speaking when the user leaves', async () => {
-    const speech = await startOral();
+    const { speech } = await startOral();
     await press('Back');
     expect(speech.isSpeaking()).toBe(false);
   });
@@ -43,5 +46,26 @@ describe('oral mode', () => {
     await startOral(createFakeSpeechService([]));
     await advanceSeconds(8);
     expect(screen.getByText('350 kt')).toBeOnTheScreen();
+  });
+
+  it('repeats a question that the background interrupted', async () => {
+    const { speech, lifecycle } = await startOral();
+    await flushAsyncWork(lifecycle.moveToBackground);
+    await flushAsyncWork(lifecycle.moveToForeground);
+    expect(speech.getSpokenTexts()).toEqual(Array(2).fill(expect.stringMatching(/^Maximum operating speed/)));
+  });
+
+  it('stops speaking when the user follows the link', async () => {
+    const { speech } = await startOral();
+    await pressActions('Show answer');
+    await press(/^Read: /);
+    expect(speech.isSpeaking()).toBe(false);
+  });
+
+  it('does not offer to continue with cards that it cannot ask', async () => {
+    await startOral();
+    await pressActions('Show answer', 'Knew it');
+    expect(screen.getByLabelText(/2 cards left for today, none for oral mode/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Continue')).toBeNull();
   });
 });

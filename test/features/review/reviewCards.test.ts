@@ -1,8 +1,15 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
+import { contentManifest } from '../../../src/content/manifest.generated';
 import { launchAtHome, press, typeText } from '../../fixtures/appDriver';
 import { createBareManifest } from '../../fixtures/studyContent';
-import { advanceSeconds, answerQuestions, installFakeIntervals } from '../../fixtures/studyDriver';
+import {
+  advanceSeconds,
+  answerQuestions,
+  installFakeIntervals,
+  pressActions,
+} from '../../fixtures/studyDriver';
 
 /** Starts a review of the items that `options` names. Returns a function that reads the stored grades. */
 async function startReview(options) {
@@ -19,10 +26,21 @@ describe('a review round', () => {
     expect(screen.getByLabelText(/^50%, 1 of 2 known, 1 card left/)).toBeOnTheScreen();
   });
 
+  it('leaves a card in the queue when its grade could not be saved', async () => {
+    const { database } = await launchAtHome({
+      manifest: createBareManifest({ questionCounts: { systems: 1 } }),
+    });
+    await press('Review', 'Start review');
+    database.failNextStatement(/into "reviewCards"/);
+    await answerQuestions([true]);
+    expect(screen.getByText('Not saved')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/1 card left for today/)).toBeOnTheScreen();
+  });
+
   it('offers extra study when nothing is left for today', async () => {
     await startReview({ questionCounts: { systems: 1 } });
     await answerQuestions([true]);
-    await press('Done');
+    await pressActions('Done');
     expect(screen.getByText('Done for today')).toBeOnTheScreen();
     await press('Study more');
     expect(screen.getByText('Prompt of systems-0?')).toBeOnTheScreen();
@@ -36,14 +54,14 @@ describe('a limit card', () => {
   ])('grades "%s" for VFE in CONF 2 as %s', async (text, expectedGrade) => {
     const getGrades = await startReview({ limitIds: ['vfe-2'] });
     await typeText('Your figure', text);
-    await press('Check');
+    await pressActions('Check');
     expect(getGrades()).toEqual([expectedGrade]);
   });
 
   it('refuses text without a number and grades nothing', async () => {
     const getGrades = await startReview({ limitIds: ['vfe-2'] });
     await typeText('Your figure', 'fast');
-    await press('Check');
+    await pressActions('Check');
     expect(screen.getByText(/^Type a number/)).toBeOnTheScreen();
     expect(getGrades()).toEqual([]);
   });
@@ -55,22 +73,30 @@ describe('a memory drill', () => {
 
   it('reveals one item at a time', async () => {
     await startReview(options);
-    await press('Reveal');
+    await pressActions('Reveal');
     expect(screen.getByLabelText('Thrust levers, TOGA')).toBeOnTheScreen();
     expect(screen.queryByText('Pitch')).toBeNull();
+  });
+
+  it('scrolls a revealed item into view', async () => {
+    await startReview(options);
+    await pressActions('Reveal');
+    const item = screen.getByLabelText('Thrust levers, TOGA');
+    await fireEvent(item, 'layout', { nativeEvent: { layout: { y: 2000, height: 24 } } });
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalled();
   });
 
   it('stops its timer at the last item', async () => {
     await startReview(options);
     await advanceSeconds(7);
-    await press('Show all');
+    await pressActions('Show all');
     await advanceSeconds(5);
     expect(screen.getByLabelText('Time 0:07')).toBeOnTheScreen();
   });
 
   it("stores the user's own grade", async () => {
     const getGrades = await startReview(options);
-    await press('Show all', 'Shaky');
+    await pressActions('Show all', 'Shaky');
     expect(getGrades()).toEqual(['hard']);
   });
 });
@@ -86,8 +112,23 @@ describe('a control card', () => {
     const chosenName = APU_CONTROL_NAMES.find(
       (name) => (screen.queryByText(name) !== null) === isAskedControl,
     );
-    await press('Choose a control from a list', 'Overhead', 'APU', chosenName, 'Check');
+    await press('Choose a control from a list', 'Overhead', 'APU', chosenName);
+    await pressActions('Check');
     expect(getGrades()).toEqual([expectedGrade]);
+  });
+
+  it('describes the control, because some names fit two', async () => {
+    await startReview({ panelId: 'cockpit-door' });
+    const { controls } = contentManifest.loadPanels().find(({ id }) => id === 'cockpit-door');
+    const { description } = controls.find(({ name }) => screen.queryByText(name));
+    expect(screen.getByText(description)).toBeOnTheScreen();
+  });
+
+  it('reports no choice after "Show me"', async () => {
+    await startReview({ panelId: 'apu' });
+    await press('Choose a control from a list', 'Overhead', 'APU', 'APU START');
+    await pressActions('Show me');
+    expect(screen.queryByText(/You chose/)).toBeNull();
   });
 });
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '../../../ui/Button';
 import { layout } from '../../../ui/layout';
+import { ActionRow } from '../ActionRow';
 
 interface CheckButtonsProps {
   onGiveUp: () => void;
@@ -12,7 +12,7 @@ interface CheckButtonsProps {
 
 export function CheckButtons({ onGiveUp, onCheck }: CheckButtonsProps): ReactElement {
   return (
-    <View style={layout.row}>
+    <ActionRow>
       <Button label="Show me" variant="secondary" onPress={onGiveUp} style={layout.fill} />
       <Button
         label="Check"
@@ -21,6 +21,6 @@ export function CheckButtons({ onGiveUp, onCheck }: CheckButtonsProps): ReactEle
         onPress={() => onCheck?.()}
         style={layout.fill}
       />
-    </View>
+    </ActionRow>
   );
 }

@@ -2,17 +2,18 @@ import { useState, type ReactElement } from 'react';
 
 import type { CardProps } from './cardProps';
 import { CheckButtons } from './CheckButtons';
+import { NextButton } from './NextButton';
 import { getContextRect } from '../../../components/flightDeck/deckAreas';
 import { DeckView } from '../../../components/flightDeck/DeckView';
 import { useDeckNavigation } from '../../../components/flightDeck/useDeckNavigation';
 import { Feedback } from '../../../components/study/Feedback';
 import { PromptText } from '../../../components/study/PromptText';
 import { OVERLAY_COLORS } from '../../../instruments/viewer/Highlight';
-import { useAppContext } from '../../../state/hooks';
-import { Button } from '../../../ui/Button';
+import { useAppContext, useResolvedContent } from '../../../state/hooks';
 import { Screen } from '../../../ui/Screen';
 import { SplitView } from '../../../ui/SplitView';
 import { Text } from '../../../ui/Text';
+import { useChangeAnnouncement } from '../../../ui/useChangeAnnouncement';
 
 export function ControlCard({
   item: { panel, control, link },
@@ -22,13 +23,23 @@ export function ControlCard({
 }: CardProps<'control'>): ReactElement {
   const { rect } = useAppContext().content.getFlightDeck().getControl(control.id);
   const { selection, setSelection, focusRect, setFocusRect, areaChips, pickerButton } = useDeckNavigation();
+  const description = useResolvedContent(control.description);
   const [isCorrect, setIsCorrect] = useState<boolean>();
   const isAnswered = isCorrect !== undefined;
+  const hint = selection
+    ? 'A control is selected. Check it, or choose another.'
+    : 'Tap to zoom in, then tap the control.';
+  useChangeAnnouncement(isAnswered ? '' : hint);
 
   function grade(isControlRight: boolean): void {
     setIsCorrect(isControlRight);
     if (!isControlRight) setFocusRect(getContextRect(rect));
     onGrade(isControlRight ? 'good' : 'again');
+  }
+
+  function giveUp(): void {
+    setSelection(undefined);
+    grade(false);
   }
 
   const selectionColor = isAnswered
@@ -44,7 +55,6 @@ export function ControlCard({
     <Screen header={renderHeader(!isAnswered && pickerButton)}>
       <SplitView
         toolbar={areaChips}
-        drawingSize={isAnswered ? 'medium' : 'large'}
         textKey={String(isAnswered)}
         drawing={
           <DeckView
@@ -57,10 +67,10 @@ export function ControlCard({
         }
         actions={
           isAnswered ? (
-            <Button label="Next" onPress={onNext} />
+            <NextButton onPress={onNext} />
           ) : (
             <CheckButtons
-              onGiveUp={() => grade(false)}
+              onGiveUp={giveUp}
               onCheck={selection && (() => grade(selection.control.id === control.id))}
             />
           )
@@ -69,16 +79,16 @@ export function ControlCard({
         {isAnswered ? (
           <Feedback
             isCorrect={isCorrect}
-            explanation={`${choiceText}${control.name} is on the ${panel.title} panel. ${control.description}`}
+            explanation={`${choiceText}${control.name} is on the ${panel.title} panel. ${description}`}
             link={link}
           />
         ) : (
           <>
             <PromptText eyebrow="Find it on the flight deck" text={control.name} />
-            <Text variant="caption" color="textSecondary" aria-live="polite">
-              {selection
-                ? 'A control is selected. Check it, or choose another.'
-                : 'Tap to zoom in, then tap the control.'}
+            {/* A name alone can fit two controls, such as COCKPIT DOOR VIDEO. */}
+            <Text>{description}</Text>
+            <Text variant="caption" color="textSecondary">
+              {hint}
             </Text>
           </>
         )}

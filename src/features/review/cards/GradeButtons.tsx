@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { ActionRow } from '../ActionRow';
 import type { CardProps } from './cardProps';
 import { Button } from '../../../ui/Button';
 import { layout } from '../../../ui/layout';
@@ -14,7 +14,7 @@ const GRADE_BUTTONS = [
 /** The user's own grade, which also moves to the next card. */
 export function GradeButtons({ onGrade, onNext }: Pick<CardProps, 'onGrade' | 'onNext'>): ReactElement {
   return (
-    <View style={layout.row}>
+    <ActionRow>
       {GRADE_BUTTONS.map(({ grade, ...button }) => (
         <Button
           key={grade}
@@ -26,6 +26,6 @@ export function GradeButtons({ onGrade, onNext }: Pick<CardProps, 'onGrade' | 'o
           style={layout.fill}
         />
       ))}
-    </View>
+    </ActionRow>
   );
 }

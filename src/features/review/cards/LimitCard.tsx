@@ -3,13 +3,13 @@ import { Keyboard, Platform } from 'react-native';
 
 import type { CardProps } from './cardProps';
 import { CheckButtons } from './CheckButtons';
+import { NextButton } from './NextButton';
 import { Feedback } from '../../../components/study/Feedback';
 import { PromptLayout } from '../../../components/study/PromptLayout';
 import { PromptText } from '../../../components/study/PromptText';
 import { formatLimit } from '../../../domain/content/limit';
 import { isFigureCorrect, parseFigure } from '../../../domain/review/checkFigure';
 import { useSetting } from '../../../state/hooks';
-import { Button } from '../../../ui/Button';
 import { Field } from '../../../ui/Field';
 import { Readout } from '../../../ui/Readout';
 import { Text } from '../../../ui/Text';
@@ -51,7 +51,7 @@ export function LimitCard({
     </Feedback>
   );
   const actions = isAnswered ? (
-    <Button label="Next" onPress={onNext} />
+    <NextButton onPress={onNext} />
   ) : (
     <CheckButtons onGiveUp={() => grade(false)} onCheck={check} />
   );

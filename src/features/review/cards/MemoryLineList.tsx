@@ -1,24 +1,32 @@
-import { Fragment, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Fragment, useRef, type ReactElement } from 'react';
+import { View, type LayoutChangeEvent, type LayoutRectangle } from 'react-native';
 
 import type { MemoryLine } from '../../../domain/review/memoryDrill';
+import { Card } from '../../../ui/Card';
 import { layout } from '../../../ui/layout';
 import { Readout } from '../../../ui/Readout';
 import { Text } from '../../../ui/Text';
 import { createStylesHook } from '../../../ui/theme';
 import { RADIUS, SPACING } from '../../../ui/tokens';
 
-/** `lines` are shown, followed by `hiddenCount` placeholders. */
-export function MemoryLineList({
-  lines,
-  hiddenCount,
-}: {
+interface MemoryLineListProps {
   lines: MemoryLine[];
+  /** The number of placeholders that follow `lines`. */
   hiddenCount: number;
-}): ReactElement {
+  /** Receives the frame of the last of `lines`, in the coordinates of the list's parent. */
+  onLastLineLayout: (frame: LayoutRectangle) => void;
+}
+
+export function MemoryLineList({ lines, hiddenCount, onLastLineLayout }: MemoryLineListProps): ReactElement {
   const styles = useStyles();
+  const listYRef = useRef(0);
+
+  function handleLastLineLayout({ nativeEvent: { layout: frame } }: LayoutChangeEvent): void {
+    onLastLineLayout({ ...frame, y: listYRef.current + frame.y });
+  }
+
   return (
-    <View style={styles.list}>
+    <Card style={styles.list} onLayout={({ nativeEvent }) => void (listYRef.current = nativeEvent.layout.y)}>
       {lines.map(({ item, branchLabel }, index) => (
         <Fragment key={item.id}>
           {branchLabel !== lines[index - 1]?.branchLabel && (
@@ -26,7 +34,12 @@ export function MemoryLineList({
               {(branchLabel ?? 'In every case').toUpperCase()}
             </Text>
           )}
-          <View accessible aria-label={`${item.challenge}, ${item.response}`} style={styles.line}>
+          <View
+            accessible
+            aria-label={`${item.challenge}, ${item.response}`}
+            onLayout={index === lines.length - 1 ? handleLastLineLayout : undefined}
+            style={styles.line}
+          >
             <Text variant="bodyStrong" style={layout.shrink}>
               {item.challenge}
             </Text>
@@ -37,7 +50,7 @@ export function MemoryLineList({
       {Array.from({ length: hiddenCount }, (_, index) => (
         <View key={index} style={styles.placeholder} />
       ))}
-    </View>
+    </Card>
   );
 }
 

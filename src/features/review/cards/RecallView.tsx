@@ -8,11 +8,15 @@ import { McduPicture } from '../../../components/study/pictures/McduPicture';
 import { PanelPicture } from '../../../components/study/pictures/PanelPicture';
 import { PromptLayout } from '../../../components/study/PromptLayout';
 import { PromptText } from '../../../components/study/PromptText';
+import { ScreenReaderFocus } from '../../../components/study/ScreenReaderFocus';
 import type { RecallItem } from '../../../domain/review/recallPrompt';
 import type { StudyItem } from '../../../domain/review/studyItem';
 import { useAppContext } from '../../../state/hooks';
 import { Button } from '../../../ui/Button';
+import { layout } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
+import { SPACING } from '../../../ui/tokens';
+import { ActionRow } from '../ActionRow';
 
 interface RecallViewProps extends Omit<CardProps, 'item' | 'seed'> {
   item: RecallItem;
@@ -43,16 +47,17 @@ export function RecallView({
   const { context, question, answerLines, explanation } = useRecallPrompt(item);
   const feedback = isRevealed && (
     <Feedback explanation={explanation} link={item.link}>
-      {answerLines.map((line, index) => (
-        <Text
-          key={index}
-          variant={answerLines.length > 1 ? 'bodyStrong' : 'heading'}
-          color={line.endsWith(':') ? 'textSecondary' : 'success'}
-          aria-live="polite"
-        >
-          {line}
-        </Text>
-      ))}
+      <ScreenReaderFocus label={answerLines.join('. ')} style={{ gap: SPACING.sm }}>
+        {answerLines.map((line, index) => (
+          <Text
+            key={index}
+            variant={answerLines.length > 1 ? 'bodyStrong' : 'heading'}
+            color={line.endsWith(':') ? 'textSecondary' : 'success'}
+          >
+            {line}
+          </Text>
+        ))}
+      </ScreenReaderFocus>
       {item.type === 'procedureStep' && <RecallPicture item={item} />}
     </Feedback>
   );
@@ -69,7 +74,9 @@ export function RecallView({
         isRevealed ? (
           <GradeButtons onGrade={onGrade} onNext={onNext} />
         ) : (
-          <Button label="Show answer" icon="eye" onPress={onReveal} />
+          <ActionRow>
+            <Button label="Show answer" icon="eye" onPress={onReveal} style={layout.fill} />
+          </ActionRow>
         )
       }
     >
