@@ -6,7 +6,7 @@ export type LegLink = { title: string; description: string } & (
   | { route: 'SceneSetup' | 'QuizSetup' | 'PracticeList'; icon: IconName }
 );
 
-export interface FlightLeg {
+interface FlightLeg {
   title: string;
   scene: Scene;
   /** The text alternative of the scene. */

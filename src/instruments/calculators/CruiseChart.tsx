@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import { createAxis } from './axis';
 import { ChartAxes, createChart } from './chart';
-import { ChartDot, ChartLabel, ChartPath } from './marks';
 import type { CruisePoint, CruiseTable } from '../../domain/calculators/cruiseTable';
 import type { Point, Size } from '../../domain/geometry/rect';
 import { formatFlightLevel } from '../../domain/mcdu/page/formatValue';
 import { convertFromKg, type WeightUnit } from '../../domain/units/weight';
+import { ChartDot, ChartLabel, ChartPath } from '../charts/marks';
 import { createLinePath, createRectPath } from '../paths';
 
 const FUEL_RANGE_KG = { min: 320, max: 820 };

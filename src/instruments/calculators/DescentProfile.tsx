@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { createAxis } from './axis';
 import { ChartAxes, createChart } from './chart';
-import { ChartDot, ChartLabel, ChartPath } from './marks';
 import type { Descent } from '../../domain/calculators/descent';
 import type { Size } from '../../domain/geometry/rect';
 import { formatQuantity } from '../../domain/units/formatNumber';
+import { ChartDot, ChartLabel, ChartPath } from '../charts/marks';
 import { createLinePath, createPolygonPath } from '../paths';
 
 export function DescentProfile({ descent, size }: { descent: Descent; size: Size }): ReactElement {

@@ -2,12 +2,12 @@ import { Fragment, type ReactElement } from 'react';
 
 import { createAxis } from './axis';
 import { ChartAxes, createChart } from './chart';
-import { ChartDot, ChartLabel, ChartPath } from './marks';
 import { LOADING_PHASES } from '../../domain/calculators/loading/envelopes';
 import type { Loadsheet } from '../../domain/calculators/loading/loadsheet';
 import type { BalancePoint } from '../../domain/calculators/loading/stations';
 import type { Point, Size } from '../../domain/geometry/rect';
 import { convertToThousands, type WeightUnit } from '../../domain/units/weight';
+import { ChartDot, ChartLabel, ChartPath } from '../charts/marks';
 import { createLinePath, createPolygonPath, createRectPath } from '../paths';
 
 /** The landing point lies between the other two, so its label goes on the other side. */

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { ChartLabel, ChartPath } from './marks';
 import type { RunwayWind } from '../../domain/calculators/runwayWind';
 import { getPolarPoint } from '../../domain/geometry/polar';
 import type { Point, Size } from '../../domain/geometry/rect';
 import type { ColorToken } from '../../ui/tokens';
+import { ChartLabel, ChartPath } from '../charts/marks';
 import {
   createCirclePath,
   createLinePath,

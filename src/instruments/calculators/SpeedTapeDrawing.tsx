@@ -2,9 +2,9 @@ import { Fragment, type ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 
 import { createAxis, getAxisFraction } from './axis';
-import { ChartLabel, ChartPath } from './marks';
 import type { ApproachSpeeds } from '../../domain/calculators/approachSpeeds';
 import type { Size } from '../../domain/geometry/rect';
+import { ChartLabel, ChartPath } from '../charts/marks';
 import { DISPLAY_COLORS, type DisplayColor } from '../displays/displayDrawing';
 import { DisplayText } from '../displays/DisplayText';
 import { Stroke } from '../displays/ecam/indicators/Stroke';

@@ -2,10 +2,10 @@ import { Fragment, type ReactElement } from 'react';
 
 import { createAxis } from './axis';
 import { ChartAxes, createChart } from './chart';
-import { ChartDot, ChartLabel, ChartPath } from './marks';
 import type { TakeoffRow, TakeoffTable } from '../../domain/calculators/takeoffTable';
 import type { Point, Size } from '../../domain/geometry/rect';
 import { convertToThousands, type WeightUnit } from '../../domain/units/weight';
+import { ChartDot, ChartLabel, ChartPath } from '../charts/marks';
 import { createLinePath } from '../paths';
 
 /** In descending order of speed. */

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { getAxisFraction, type Axis } from './axis';
-import { ChartLabel, ChartPath } from './marks';
 import type { Point, Rect, Size } from '../../domain/geometry/rect';
 import { formatNumber } from '../../domain/units/formatNumber';
+import { ChartLabel, ChartPath } from '../charts/marks';
 import { createLinePath } from '../paths';
 
 const MARGINS = { left: 30, right: 14, top: 20, bottom: 32 };

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 
-import { ChartFrame, ChartLabel } from './ChartFrame';
+import { ChartFrame, CaptionedValue } from './ChartFrame';
 import { getPolarPoint } from '../../domain/geometry/polar';
 import type { KnownFigure } from '../../domain/limits/limitFigure';
 import { useTheme } from '../../ui/theme';
@@ -78,7 +78,7 @@ export function BankAngles({ neutralStick, alphaProtection, fullStick }: BankAng
         {marks.map(({ figure, caption, labelOffsetY }) => {
           const { x, y } = getPolarPoint(center, RADIUS + 2 * ARC_WIDTH, figure.value);
           return (
-            <ChartLabel
+            <CaptionedValue
               key={caption}
               position={{ x: x + 4, y: y + labelOffsetY }}
               anchor="start"

@@ -1,12 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { Text } from 'react-native-svg';
+import Svg from 'react-native-svg';
 
+import { ChartLabel } from './marks';
 import type { Point } from '../../domain/geometry/rect';
 import { MeasuredView } from '../../ui/MeasuredView';
-import { useTheme } from '../../ui/theme';
-import { FONTS } from '../../ui/tokens';
-import { CAP_HEIGHT } from '../panels/text';
 
 const CAPTION_SIZE = 12;
 const VALUE_SIZE = 14;
@@ -37,7 +35,7 @@ export function ChartFrame({ alternativeText, height, renderContent }: ChartFram
   );
 }
 
-interface ChartLabelProps {
+interface CaptionedValueProps {
   /** The label is centred vertically on it. */
   position: Point;
   anchor: 'start' | 'middle' | 'end';
@@ -46,35 +44,24 @@ interface ChartLabelProps {
 }
 
 /** A figure over its caption. */
-export function ChartLabel({
+export function CaptionedValue({
   position: { x, y },
   anchor,
   valueText,
   caption,
-}: ChartLabelProps): ReactElement {
-  const { colors } = useTheme();
+}: CaptionedValueProps): ReactElement {
   return (
     <>
-      <Text
+      <ChartLabel
         x={x}
-        y={y - LINE_OFFSET + (CAP_HEIGHT * VALUE_SIZE) / 2}
-        textAnchor={anchor}
-        fontFamily={FONTS.bold}
-        fontSize={VALUE_SIZE}
-        fill={colors.text}
-      >
-        {valueText}
-      </Text>
-      <Text
-        x={x}
-        y={y + LINE_OFFSET + (CAP_HEIGHT * CAPTION_SIZE) / 2}
-        textAnchor={anchor}
-        fontFamily={FONTS.regular}
-        fontSize={CAPTION_SIZE}
-        fill={colors.textSecondary}
-      >
-        {caption}
-      </Text>
+        y={y - LINE_OFFSET}
+        text={valueText}
+        anchor={anchor}
+        size={VALUE_SIZE}
+        color="text"
+        isStrong
+      />
+      <ChartLabel x={x} y={y + LINE_OFFSET} text={caption} anchor={anchor} size={CAPTION_SIZE} />
     </>
   );
 }

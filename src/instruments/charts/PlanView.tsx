@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import { createAircraftPlanPath } from './aircraftPlan';
-import { BASELINE_DASHES, ChartFrame, ChartLabel } from './ChartFrame';
+import { BASELINE_DASHES, ChartFrame, CaptionedValue } from './ChartFrame';
 import type { Point } from '../../domain/geometry/rect';
 import type { KnownFigure } from '../../domain/limits/limitFigure';
 import { useTheme } from '../../ui/theme';
@@ -71,13 +71,13 @@ export function PlanView({ length, span }: PlanViewProps): ReactElement {
           />
         )}
         <Path d={dimensionPath} fill="none" stroke={colors.outline} />
-        <ChartLabel
+        <CaptionedValue
           position={{ x: centerX, y: lengthY + 24 }}
           anchor="middle"
           valueText={length.text}
           caption="Length"
         />
-        <ChartLabel
+        <CaptionedValue
           position={{ x: spanX + 8, y: CENTER_Y }}
           anchor="start"
           valueText={span.text}

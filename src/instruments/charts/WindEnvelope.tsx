@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import { createAircraftPlanPath } from './aircraftPlan';
-import { BASELINE_DASHES, ChartFrame, ChartLabel } from './ChartFrame';
+import { BASELINE_DASHES, ChartFrame, CaptionedValue } from './ChartFrame';
 import {
   layOutWindEnvelope,
   RUNWAY_BOTTOM,
@@ -82,25 +82,25 @@ export function WindEnvelope({ headwind, tailwind, crosswind }: WindEnvelopeProp
         />
         <Path d={createEdgePath(envelope)} stroke={colors.accent} strokeWidth={2.5} strokeLinecap="round" />
         <Path d={aircraftPath} fill={colors.text} />
-        <ChartLabel
+        <CaptionedValue
           position={{ x, y: RUNWAY_TOP - 20 }}
           anchor="middle"
           valueText={headwindText}
           caption="Headwind"
         />
-        <ChartLabel
+        <CaptionedValue
           position={{ x, y: RUNWAY_BOTTOM + 20 }}
           anchor="middle"
           valueText={tailwind.text}
           caption="Tailwind"
         />
-        <ChartLabel
+        <CaptionedValue
           position={{ x: x - sideOffset, y }}
           anchor="end"
           valueText={crosswind.text}
           caption="Cross"
         />
-        <ChartLabel
+        <CaptionedValue
           position={{ x: x + sideOffset, y }}
           anchor="start"
           valueText={crosswind.text}

@@ -3,7 +3,7 @@ import { createPolygonPath } from '../paths';
 
 type PlanPoint = [aftM: number, rightM: number];
 
-export interface AircraftSize {
+interface AircraftSize {
   lengthM: number;
   spanM: number;
 }

@@ -11,7 +11,7 @@ const MAX_CROSSWIND_KT = 38;
 const MAX_DP_PER_KT = 2.7;
 
 /** A null component leaves that side of the envelope open. */
-export interface WindLimitsKt {
+interface WindLimitsKt {
   headwindKt: number | null;
   tailwindKt: number | null;
   crosswindKt: number;

@@ -6,7 +6,7 @@ import { useTheme } from '../../ui/theme';
 import { FONTS, type ColorToken } from '../../ui/tokens';
 import { CAP_HEIGHT } from '../panels/text';
 
-// The marks of the calculators' drawings. Their colours assume a `surface` background.
+// The marks of the limit and calculator charts. Their colours assume a `surface` background.
 
 interface ChartLabelProps extends Point {
   text: string;
