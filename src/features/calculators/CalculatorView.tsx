@@ -39,7 +39,8 @@ export function CalculatorView<Input, Result>({
   const isPinned = (useWindowDimensions().height >= MIN_PINNING_HEIGHT && !isNarrow) || isLandscape;
   const { control, reset } = useForm<FieldTexts>({ defaultValues: getExampleTexts(calculator.form) });
   const { result, verdict, conflicts } = useCalculation(calculator, control);
-  useChangeAnnouncement(`${verdict.title}. ${verdict.detail}`);
+  // An invalid field announces its own error.
+  useChangeAnnouncement(verdict.status === 'invalid' ? '' : `${verdict.title}. ${verdict.detail}`);
   // The sections below the fields mount in a background render.
   const isFullyMounted = useDeferredValue(true, false);
   const details = useMemo(
