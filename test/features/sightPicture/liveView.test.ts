@@ -79,6 +79,13 @@ describe('the live view', () => {
     expect(screen.getByLabelText('Fly again')).toBeOnTheScreen();
   });
 
+  it('does not call the path on profile once it is on the runway', async () => {
+    const { runSeconds } = await startLiveView(FROM_CAT_II_GUIDE);
+    await press('Play');
+    await runSeconds(11);
+    expect(screen.getByLabelText('Height offset')).toHaveAccessibilityValue({ text: 'On the runway' });
+  });
+
   it('offers the frames when the scene cannot load', async () => {
     const graphics = createFakeGraphicsService({
       loadImage: () => Promise.reject(new Error('Simulated failure')),

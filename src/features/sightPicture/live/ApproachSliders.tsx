@@ -7,6 +7,7 @@ import { formatDistance, formatHeightOffset } from '../../../domain/sightPicture
 import {
   getLiveState,
   getProgress,
+  hasLanded,
   setOffset,
   setProgress,
   type LiveApproach,
@@ -38,7 +39,7 @@ export function ApproachSliders({
       />
       <Slider
         label="Height offset"
-        valueText={formatHeightOffset(state)}
+        valueText={hasLanded(approach) ? 'On the runway' : formatHeightOffset(state)}
         value={(approach.offset + 1) / 2}
         markValue={0.5}
         onDrag={(value) => applyDrag((current) => setOffsetValue(current, value))}

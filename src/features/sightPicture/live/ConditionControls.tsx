@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { TIME_OPTIONS, WEATHER_OPTIONS } from '../../../components/scene/conditionOptions';
 import type { TimeOfDay, Weather } from '../../../domain/scene/sceneConfig';
 import type { LowVisibilityMinimum } from '../../../domain/sightPicture/lowVisibility';
+import { Field } from '../../../ui/Field';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 
 /** Fog is always that of a minimum. */
@@ -28,19 +29,23 @@ export function ConditionControls({
   const minimumOptions = minimums.map((minimum) => ({ value: minimum, label: minimum.label }));
   return (
     <>
-      <SegmentedControl label="Time" options={TIME_OPTIONS} value={timeOfDay} onChange={onTimeChange} />
-      <SegmentedControl<LiveWeather>
-        label="Weather"
-        options={VISUAL_WEATHER_OPTIONS}
-        value={weather}
-        onChange={onWeatherChange}
-      />
-      <SegmentedControl<LiveWeather>
-        label="Fog at the minimum"
-        options={minimumOptions}
-        value={weather}
-        onChange={onWeatherChange}
-      />
+      <Field label="Time of day">
+        <SegmentedControl label="Time" options={TIME_OPTIONS} value={timeOfDay} onChange={onTimeChange} />
+      </Field>
+      <Field label="Weather" hint="Each CAT puts you at its minimum, in fog.">
+        <SegmentedControl<LiveWeather>
+          label="Weather"
+          options={VISUAL_WEATHER_OPTIONS}
+          value={weather}
+          onChange={onWeatherChange}
+        />
+        <SegmentedControl<LiveWeather>
+          label="Fog at the minimum"
+          options={minimumOptions}
+          value={weather}
+          onChange={onWeatherChange}
+        />
+      </Field>
     </>
   );
 }

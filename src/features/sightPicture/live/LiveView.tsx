@@ -16,6 +16,7 @@ import { createFogConditions, listLowVisibilityMinimums } from '../../../domain/
 import { useAppContext, useVoices } from '../../../state/hooks';
 import { IconButton } from '../../../ui/IconButton';
 import { Text } from '../../../ui/Text';
+import { useTheme } from '../../../ui/theme';
 import { SightLayout } from '../SightLayout';
 
 interface LiveViewProps {
@@ -32,6 +33,7 @@ function createConditions(timeOfDay: TimeOfDay, weather: LiveWeather): SceneCond
 
 export function LiveView({ approachId, onError }: LiveViewProps): ReactElement {
   const { content } = useAppContext();
+  const { isNarrow } = useTheme();
   const [minimums] = useState(() => listLowVisibilityMinimums(content.getApproaches()));
   const [weather, setWeather] = useState<LiveWeather>(
     minimums.find((minimum) => minimum.approachId === approachId) ?? 'clear',
@@ -52,6 +54,8 @@ export function LiveView({ approachId, onError }: LiveViewProps): ReactElement {
       session.applyAction((approach) => moveToMinimum(approach, nextWeather));
   }
 
+  // In a narrow window the figures wrap as they change, which would move a slider below them in mid-drag.
+  const sliders = <ApproachSliders session={session} />;
   const muteButton = hasVoice && (
     <IconButton
       icon={isMuted ? 'volume-x' : 'volume-2'}
@@ -70,12 +74,13 @@ export function LiveView({ approachId, onError }: LiveViewProps): ReactElement {
       )}
       actions={<PlaybackButtons session={session} />}
     >
+      {isNarrow && sliders}
       <LiveInstruments
         session={session}
         conditions={conditions}
         decisionHeightFt={minimum?.decisionHeightFt}
       />
-      <ApproachSliders session={session} />
+      {!isNarrow && sliders}
       {minimum && <VisualSegmentNote session={session} minimum={minimum} />}
       <ConditionControls
         minimums={minimums}
