@@ -33,7 +33,7 @@ export function PositionTabs({ positions, selectedIndex, onSelect }: PositionTab
       onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
       onContentSizeChange={setContentWidth}
       style={[layout.column, styles.scrollView]}
-      contentContainerStyle={styles.row}
+      contentContainerStyle={styles.content}
     >
       <View role="tablist" aria-label="Position" style={styles.row}>
         {positions.map(({ id, title }, index) => {
@@ -62,8 +62,9 @@ export function PositionTabs({ positions, selectedIndex, onSelect }: PositionTab
   );
 }
 
-const useStyles = createStylesHook(({ colors, isNarrow }) => ({
+const useStyles = createStylesHook(({ colors, isLandscape, isNarrow }) => ({
   scrollView: { flexGrow: 0, flexShrink: 0, paddingHorizontal: 0 },
+  content: { flexGrow: 1, paddingHorizontal: isLandscape ? SPACING.sm : 0 },
   row: { flexGrow: 1, flexDirection: 'row' },
   tab: {
     flexGrow: 1,
