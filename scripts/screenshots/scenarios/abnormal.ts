@@ -21,7 +21,8 @@ export const captureAbnormalList: Scenario = async (page, capture) => {
 };
 
 export const captureAbnormalRun: Scenario = async (page, capture) => {
-  await pressControls(page, 'Abnormal');
+  await pressControls(page, 'Normal', /^Climb checklist/, 'Abnormal procedures');
+  await capture('abnormal-list-from-run');
   await fillFields(page, { 'Search procedures': 'eng fire' });
   await pressControls(page, /^Engine fire in flight/);
   await capture('abnormal-warning');
