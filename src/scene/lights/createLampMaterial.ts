@@ -7,7 +7,7 @@ import type { PartContext } from '../core/scenePart';
 /** Airfield lighting is on by day below this visibility. */
 const DAYTIME_LIGHTING_VISIBILITY_M = 5000;
 /** Against daylight the lamps run brighter than at night, which is level 1. */
-const DAYTIME_LIGHTING_LEVEL = 2.5;
+const DAYTIME_LIGHTING_LEVEL = 4;
 const HALO_SCALES: Record<SceneQuality, number> = { full: 1, reduced: 0.65 };
 
 const VARYINGS_GLSL = /* glsl */ `

@@ -64,5 +64,5 @@ export const WEATHER_SETTINGS: Record<Weather, WeatherSettings> = {
   clear: { mieCoefficient: 0.008, isOvercast: false, cumulusCount: 64 },
   haze: { mieCoefficient: 0.035, isOvercast: false, cumulusCount: 40 },
   overcast: { mieCoefficient: 0.005, isOvercast: true, cumulusCount: 0 },
-  lowVis: { mieCoefficient: 0.005, isOvercast: true, overcastBrightness: 0.55, cumulusCount: 0 },
+  lowVis: { mieCoefficient: 0.005, isOvercast: true, overcastBrightness: 0.36, cumulusCount: 0 },
 };
