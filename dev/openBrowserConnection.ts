@@ -19,7 +19,7 @@ async function archiveDatabase(database: SQLiteDatabase): Promise<void> {
 
 export async function openBrowserConnection(): Promise<SqliteConnection> {
   const database = await openDatabaseAsync(DATABASE_FILE_NAME);
-  // The synchronous API needs a cross-origin isolated page. kysely-expo calls it once, for a PRAGMA.
+  // The synchronous API needs a cross-origin isolated page. It is called only for PRAGMAs.
   // If the connection is broken, the first query reports it.
   database.execSync = (statement) => void database.execAsync(statement).catch(() => undefined);
   return { ...createExpoConnection(database), archive: () => archiveDatabase(database) };

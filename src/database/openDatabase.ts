@@ -32,7 +32,7 @@ async function assertIntegrity(connection: SqliteConnection): Promise<void> {
   if (row?.quick_check !== 'ok') throw new Error(`Database is malformed: ${row?.quick_check}`);
 }
 
-/** Configures durability and applies the pending migrations, unless the database is newer or damaged. */
+/** Applies the pending migrations, unless the database is newer or damaged. */
 export async function openDatabase(connection: SqliteConnection, migrations = MIGRATIONS): Promise<Database> {
   const [versionRow] = await connection.getRows<{ user_version: number }>('PRAGMA user_version');
   const schemaVersion = versionRow?.user_version ?? 0;
@@ -43,8 +43,8 @@ export async function openDatabase(connection: SqliteConnection, migrations = MI
   }
   if (schemaVersion > 0 && schemaVersion < migrations.length) await assertIntegrity(connection);
 
-  await connection.getRows('PRAGMA journal_mode = WAL');
-  await connection.getRows('PRAGMA synchronous = FULL');
+  // The file keeps this mode, so later launches save the query.
+  if (schemaVersion === 0) await connection.getRows('PRAGMA journal_mode = WAL');
   const database = createDatabase(connection);
   for (const [index, migration] of migrations.entries()) {
     if (index >= schemaVersion) await applyMigration(database.getKysely(), migration, index + 1);

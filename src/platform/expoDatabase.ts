@@ -9,8 +9,12 @@ export const DATABASE_FILE_NAME = 'user-data.db';
 export function createExpoConnection(database: SQLiteDatabase): SqliteConnection {
   return {
     getRows: (statement) => database.getAllAsync(statement, []),
-    // autoAffinityConversion must stay off: it converts text values, such as notes, to other types.
-    createDialect: () => new ExpoDialect({ database }),
+    createDialect() {
+      // Every write goes through the dialect, so a launch that only reads saves this call.
+      database.execSync('PRAGMA synchronous = FULL');
+      // autoAffinityConversion must stay off: it converts text values, such as notes, to other types.
+      return new ExpoDialect({ database });
+    },
     close: () => database.closeAsync(),
     archive: () => archiveDatabase(database),
   };

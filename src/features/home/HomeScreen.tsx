@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FlightDataCard } from './FlightDataCard';
+import { FlightDataTile } from './FlightDataTile';
 import { CompactTile, Tile, type TileContent } from './HomeTiles';
 import { ResumeCard } from './ResumeCard';
 import { ReviewTile } from './ReviewTile';
@@ -43,8 +43,6 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
           {TILES.map(({ route, ...tile }) => (
             <Tile key={route} {...tile} onPress={() => navigation.navigate(route)} />
           ))}
-        </View>
-        <View style={styles.tiles}>
           <ReviewTile />
           <CompactTile
             icon="compass"
@@ -52,10 +50,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
             detail="A guided flight"
             onPress={() => navigation.navigate('StartHere')}
           />
-        </View>
-        <SceneTile onPress={() => navigation.navigate('SceneSetup')} />
-        <FlightDataCard />
-        <View style={styles.tiles}>
+          <SceneTile onPress={() => navigation.navigate('SceneSetup')} />
+          <FlightDataTile />
           <CompactTile icon="bookmark" title="Bookmarks" onPress={() => navigation.navigate('Bookmarks')} />
           <CompactTile icon="settings" title="Settings" onPress={() => navigation.navigate('Settings')} />
         </View>

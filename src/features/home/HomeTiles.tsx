@@ -30,6 +30,7 @@ export function Tile({ icon, color, title, onPress }: TileProps): ReactElement {
 interface CompactTileProps extends Omit<TileProps, 'color'> {
   detail?: string;
   color?: ColorToken;
+  isWide?: boolean;
 }
 
 export function CompactTile({
@@ -37,14 +38,16 @@ export function CompactTile({
   title,
   detail,
   color = 'textSecondary',
+  isWide,
   onPress,
 }: CompactTileProps): ReactElement {
+  const styles = useStyles();
   return (
     <Touchable
       aria-label={title}
       accessibilityHint={detail}
       onPress={onPress}
-      style={useStyles().compactTile}
+      style={isWide ? styles.wideTile : styles.compactTile}
     >
       <Icon name={icon} size={20} color={color} />
       <Text variant="bodyStrong" style={layout.shrink}>
@@ -64,6 +67,7 @@ const useStyles = createStylesHook(({ colors, typography, isNarrow }) => {
     gap: SPACING.md,
     padding: SPACING.lg,
   } as const;
+  const wideTile = { ...row, flexBasis: '100%' } as const;
   // The longest title is about seven font sizes wide, so larger text gets fewer columns.
   const column = {
     ...surface,
@@ -74,8 +78,9 @@ const useStyles = createStylesHook(({ colors, typography, isNarrow }) => {
     paddingRight: 0,
   } as const;
   return {
-    tile: isNarrow ? { ...row, flexBasis: '100%' } : column,
+    wideTile,
+    tile: isNarrow ? wideTile : column,
     title: { letterSpacing: -0.3 },
-    compactTile: { ...row, flexBasis: isNarrow ? '100%' : '40%' },
+    compactTile: isNarrow ? wideTile : { ...row, flexBasis: '40%' },
   };
 });

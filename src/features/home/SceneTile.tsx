@@ -23,6 +23,7 @@ export function SceneTile({ onPress }: { onPress: () => void }): ReactElement {
 // The picture is dark in both themes.
 const styles = StyleSheet.create({
   tile: {
+    flexBasis: '100%',
     minHeight: 112,
     justifyContent: 'flex-end',
     overflow: 'hidden',
