@@ -43,7 +43,7 @@ function readPackage(
   return { name, licence: license, paragraphs: texts.flatMap(splitIntoParagraphs) };
 }
 
-/** Lists each package that has a file among `sourcePaths`. Fonts are among them, as asset modules. */
+/** Lists each package that has a file among `sourcePaths`. */
 export function createLicenceCatalog(projectRoot: string, sourcePaths: string[]): LicenceCatalog {
   const directories = new Set(
     sourcePaths.flatMap((sourcePath) => PACKAGE_DIRECTORY_PATTERN.exec(sourcePath)?.[0] ?? []),

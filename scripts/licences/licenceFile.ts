@@ -2,11 +2,12 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { createLicenceCatalog } from './createLicenceCatalog';
+import { FONT_PATHS } from '../../plugins/withEmbeddedFonts';
 
 export const LICENCE_FILE_PATH = 'src/features/about/licences.generated.json';
 
 function formatLicenceFile(projectRoot: string, sourcePaths: string[]): string {
-  return `${JSON.stringify(createLicenceCatalog(projectRoot, sourcePaths))}\n`;
+  return `${JSON.stringify(createLicenceCatalog(projectRoot, [...sourcePaths, ...Object.values(FONT_PATHS)]))}\n`;
 }
 
 export function writeLicenceFile(projectRoot: string, sourcePaths: string[]): void {

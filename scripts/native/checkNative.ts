@@ -20,6 +20,7 @@ import { readIosProject } from './readIosProject';
 import { readLocalModules } from './readLocalModules';
 import { runCheck } from './runCheck';
 import { findLicenceErrors } from '../licences/licenceFile';
+import { findFontErrors } from './checks/findFontErrors';
 
 async function checkBundles(outputDirectory: string): Promise<boolean[]> {
   const sourcePaths: string[] = [];
@@ -57,6 +58,9 @@ async function checkNativeProjects(prebuildDirectory: string): Promise<boolean[]
     ),
     await runCheck('A controller connection does not recreate the Android activity', () =>
       findConfigChangeErrors(android.mainManifest),
+    ),
+    await runCheck('Both projects embed every font', () =>
+      findFontErrors(ios.infoPlist, android.mainApplication),
     ),
     await runCheck('iOS release usage descriptions are on the allowlist', () =>
       findIosPermissionErrors(ios.infoPlist, ios.xcodeProject),

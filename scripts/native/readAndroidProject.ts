@@ -13,6 +13,8 @@ export interface AndroidProject {
   mainManifest: AndroidManifest;
   releaseManifest: AndroidManifest | undefined;
   libraryManifests: AndroidManifest[];
+  /** The text of MainApplication.kt. */
+  mainApplication: string;
   /** The resource that the main manifest's `android:dataExtractionRules` refers to. */
   dataExtractionRules: DataExtractionRules | undefined;
 }
@@ -49,6 +51,9 @@ export async function readAndroidProject(prebuildDirectory: string): Promise<And
     mainManifest,
     releaseManifest,
     libraryManifests: libraryManifests.flat(),
+    mainApplication: globSync(path.join(appDirectory, 'src/main/**/MainApplication.kt'))
+      .map((filePath) => readFileSync(filePath, 'utf8'))
+      .join(''),
     dataExtractionRules: await readDataExtractionRules(appDirectory, mainManifest),
   };
 }

@@ -3,21 +3,22 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { writeDeckFeatures } from './cockpit/writeDeckFeatures';
+import { FONT_PATHS } from '../../plugins/withEmbeddedFonts';
 import { DISPLAY_ATLAS_SIZE } from '../../src/scene/cockpit/displayAtlas';
 import { PANEL_ATLAS_SIZE } from '../../src/scene/cockpit/panelAtlas';
+import { FONTS } from '../../src/ui/tokens';
 import { launchChromium } from '../chromium';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../assets/scene');
-const FONT_MODULES = ['inter/600SemiBold/Inter_600SemiBold', 'b612-mono/400Regular/B612Mono_400Regular'];
 const ATLASES = [
   { textureId: 'cockpit-panels', viewport: PANEL_ATLAS_SIZE, deviceScaleFactor: 1 },
   { textureId: 'cockpit-lights', viewport: PANEL_ATLAS_SIZE, deviceScaleFactor: 0.75 },
   { textureId: 'cockpit-displays', viewport: DISPLAY_ATLAS_SIZE, deviceScaleFactor: 1 },
 ];
 
-function createFontFace(fontModule: string): string {
-  const fontData = readFileSync(require.resolve(`@expo-google-fonts/${fontModule}.ttf`), 'base64');
-  return `@font-face { font-family: ${path.basename(fontModule)}; src: url(data:font/ttf;base64,${fontData}) }`;
+function createFontFace(fontFamily: string): string {
+  const fontData = readFileSync(FONT_PATHS[fontFamily] ?? '', 'base64');
+  return `@font-face { font-family: ${fontFamily}; src: url(data:font/ttf;base64,${fontData}) }`;
 }
 
 function bundleAtlasPage(): string {
@@ -35,7 +36,7 @@ function bundleAtlasPage(): string {
 export async function bakeCockpit(): Promise<void> {
   await writeDeckFeatures();
   const script = bundleAtlasPage();
-  const style = `${FONT_MODULES.map(createFontFace).join('')} body { margin: 0 }`;
+  const style = `${[FONTS.semibold, FONTS.mono].map(createFontFace).join('')} body { margin: 0 }`;
   const browser = await launchChromium();
   try {
     for (const { textureId, ...pageOptions } of ATLASES) {

@@ -21,11 +21,6 @@ interface AppProps {
   manifest?: ContentManifest;
 }
 
-async function startApp(services: Services, manifest: ContentManifest): Promise<AppContext> {
-  const [context] = await Promise.all([createAppContext(services, manifest), services.display.loadFonts()]);
-  return context;
-}
-
 /** Explains a storage problem of the launch before the app opens. A later one does not interrupt the user. */
 function StorageGate({ onRetry }: { onRetry: () => void }): ReactElement {
   const problem = useStorageProblem();
@@ -59,19 +54,19 @@ function StorageGate({ onRetry }: { onRetry: () => void }): ReactElement {
 export function App({ services, manifest = contentManifest }: AppProps): ReactElement | null {
   const [context, setContext] = useState<AppContext>();
 
-  useEffect(() => void startApp(services, manifest).then(setContext), [services, manifest]);
+  useEffect(() => void createAppContext(services, manifest).then(setContext), [services, manifest]);
 
   useEffect(() => {
     if (context) services.display.hideSplashScreen();
   }, [context, services]);
 
-  // The splash screen covers the app until the database and fonts are ready.
+  // The splash screen covers the app until the database is ready.
   if (!context) return null;
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <AppReactContext value={context}>
-        <StorageGate onRetry={() => startApp(services, manifest).then(setContext)} />
+        <StorageGate onRetry={() => createAppContext(services, manifest).then(setContext)} />
       </AppReactContext>
     </SafeAreaProvider>
   );

@@ -16,6 +16,7 @@ import type { Question, QuestionTopic } from '../domain/content/question';
 import type { SightPosition } from '../domain/content/sightPosition';
 import { CALCULATORS, SCHEMATICS } from '../domain/content/tool';
 import type { Walkthrough } from '../domain/content/walkthrough';
+import { createLazyGetter } from '../domain/createLazyGetter';
 import { createFlightDeck, type FlightDeck } from '../domain/flightDeck/flightDeck';
 import type { Panel } from '../domain/flightDeck/panel';
 import { createAbbreviationSplitter, type AbbreviationSplitter } from '../domain/glossary/abbreviations';
@@ -56,11 +57,6 @@ export interface ContentLibrary extends ManifestLists {
   hasContent: (contentRef: ContentRef) => boolean;
   /** Replaces the limit references in a text or JSON value. */
   resolveLimits: <Content>(content: Content, weightUnit: WeightUnit) => Content;
-}
-
-function createLazyGetter<Value>(createValue: () => Value): () => Value {
-  let value: Value | undefined;
-  return () => (value ??= createValue());
 }
 
 function sortByOrder<Entry extends { order: number }>(entries: Entry[]): Entry[] {

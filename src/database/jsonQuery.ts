@@ -17,16 +17,26 @@ export function formatRecordQuery(source: string, key: string, value: string): s
   return `SELECT json_group_object(${key}, ${value}) FROM ${source}`;
 }
 
-/** Runs `queries` as one statement and parses the JSON value of each. A query without a row gives null. */
+type JsonTexts = Record<string, string | null>;
+
+/** Runs `queries` as one statement, and returns the JSON text of each. A query without a row gives null. */
+export async function readJsonTexts(source: RowSource, queries: Record<string, string>): Promise<JsonTexts> {
+  const columns = Object.entries(queries).map(([name, query]) => `(${query}) AS ${name}`);
+  const [row = {}] = await source.getRows<JsonTexts>(`SELECT ${columns.join(', ')}`);
+  return row;
+}
+
+export function parseJsonTexts<Result>(texts: JsonTexts): Result {
+  return Object.fromEntries(
+    Object.entries(texts).map(([name, json]) => [name, JSON.parse(json ?? 'null')]),
+  ) as Result;
+}
+
 export async function readJson<Result>(
   source: RowSource,
   queries: Record<keyof Result, string>,
 ): Promise<Result> {
-  const columns = Object.entries<string>(queries).map(([name, query]) => `(${query}) AS ${name}`);
-  const [row = {}] = await source.getRows<Record<string, string | null>>(`SELECT ${columns.join(', ')}`);
-  return Object.fromEntries(
-    Object.entries(row).map(([name, json]) => [name, JSON.parse(json ?? 'null')]),
-  ) as Result;
+  return parseJsonTexts(await readJsonTexts(source, queries));
 }
 
 /** Runs `queries` one at a time, so that a damaged table costs only its own value, which `emptyResult` supplies. */

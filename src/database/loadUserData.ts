@@ -1,5 +1,13 @@
-import { formatJsonBoolean, formatJsonObject, formatRecordQuery, readJson, salvageJson } from './jsonQuery';
+import {
+  formatJsonBoolean,
+  formatJsonObject,
+  formatRecordQuery,
+  parseJsonTexts,
+  readJsonTexts,
+  salvageJson,
+} from './jsonQuery';
 import type { RowSource } from './schema';
+import { createLazyGetter } from '../domain/createLazyGetter';
 import { EMPTY_USER_DATA } from '../domain/userData/emptyUserData';
 import { parseSettings } from '../domain/userData/settings';
 import type { DeferredKey, UserData } from '../domain/userData/userData';
@@ -57,7 +65,16 @@ function convertToUserData(storedData: StoredData): UserData {
 
 /** Reads everything but the deferred parts. */
 export async function loadUserData(source: RowSource): Promise<UserData> {
-  return convertToUserData(await readJson<StoredData>(source, LAUNCH_QUERIES));
+  const { bookmarks, notes, practiceResults, ...homeTexts } = await readJsonTexts(source, LAUNCH_QUERIES);
+  const userData = convertToUserData(parseJsonTexts(homeTexts));
+  // Home shows none of these three, so each is parsed at its first use and startup does not grow with it.
+  for (const [name, json] of Object.entries({ bookmarks, notes, practiceResults })) {
+    Object.defineProperty(userData, name, {
+      enumerable: true,
+      get: createLazyGetter(() => JSON.parse(json ?? '{}')),
+    });
+  }
+  return userData;
 }
 
 /** Reads what it can of a damaged database. The disclaimer is not accepted in the result. */

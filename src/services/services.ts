@@ -38,8 +38,6 @@ export interface HapticsService {
 }
 
 export interface DisplayService {
-  /** Never rejects: without the fonts, text is drawn in the system typeface. */
-  loadFonts: () => Promise<void>;
   hideSplashScreen: () => void;
   /** Sets the colour behind the app, which shows during a rotation. */
   setWindowColor: (color: string) => void;

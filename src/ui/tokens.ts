@@ -50,14 +50,14 @@ const LIGHT_COLORS: Colors = {
 
 export const COLORS = { dark: DARK_COLORS, light: LIGHT_COLORS };
 
-/** The families that `DisplayService.loadFonts` registers. */
+/** The families that `plugins/withEmbeddedFonts.ts` embeds. */
 export const FONTS = {
-  regular: 'Inter_400Regular',
-  semibold: 'Inter_600SemiBold',
-  bold: 'Inter_700Bold',
-  mono: 'B612Mono_400Regular',
-  monoBold: 'B612Mono_700Bold',
-  icons: 'Lucide',
+  regular: 'Inter-Regular',
+  semibold: 'Inter-SemiBold',
+  bold: 'Inter-Bold',
+  mono: 'B612Mono-Regular',
+  monoBold: 'B612Mono-Bold',
+  icons: 'lucide',
 };
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
