@@ -1,11 +1,11 @@
-import codePoints from 'lucide-static/font/codepoints.json';
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
 
+import { ICON_CODE_POINTS } from './iconCodePoints';
 import { useTheme } from './theme';
 import { FONTS, type ColorToken } from './tokens';
 
-export type IconName = keyof typeof codePoints;
+export type IconName = keyof typeof ICON_CODE_POINTS;
 
 interface IconProps {
   name: IconName;
@@ -28,7 +28,7 @@ export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactEleme
         color: colors[color],
       }}
     >
-      {String.fromCodePoint(codePoints[name])}
+      {String.fromCodePoint(ICON_CODE_POINTS[name])}
     </Text>
   );
 }
