@@ -62,7 +62,7 @@ export function SavedEntryCard({ entry, isDraft, onDelete }: SavedEntryCardProps
               <Chip icon="archive" label="No longer in the guide" />
             </View>
           )}
-          {!note && isAvailable && (
+          {!itemTitle && isAvailable && (
             <View style={layout.row}>
               {summary?.type === 'abnormal' ? (
                 <SeverityChip tag={summary.tag} />
