@@ -103,7 +103,12 @@ module.exports = defineConfig([
         'error',
         { property: 'toSorted', message: HERMES_MESSAGE },
         { object: 'Array', property: 'fromAsync', message: HERMES_MESSAGE },
-        ...['fetch', 'sendBeacon', 'openURL', 'downloadFileAsync', 'prefetch'].map((property) => ({
+        ...['global', 'globalThis', 'window'].map((object) => ({
+          object,
+          property: 'fetch',
+          message: NETWORK_MESSAGE,
+        })),
+        ...['sendBeacon', 'openURL', 'downloadFileAsync', 'prefetch'].map((property) => ({
           property,
           message: NETWORK_MESSAGE,
         })),

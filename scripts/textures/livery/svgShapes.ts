@@ -3,7 +3,7 @@ import type { LiveryRegion } from '../../../src/scene/aircraft/liveryAtlas';
 
 export type Outline = [x: number, y: number][];
 
-export function formatPoints(outline: Outline): string {
+function formatPoints(outline: Outline): string {
   return outline.map(([x, y]) => `${x.toFixed(3)},${y.toFixed(3)}`).join(' ');
 }
 

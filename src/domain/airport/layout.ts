@@ -4,7 +4,7 @@ import { getOffsetPoint } from './pose';
 import type { Point, Rect } from '../geometry/rect';
 import { AIRCRAFT_GEOMETRY } from '../scene/sceneFrame';
 
-export const RUNWAY_NAME = '09/27';
+const RUNWAY_NAME = '09/27';
 export const RUNWAY_LENGTH_M = 3000;
 export const RUNWAY_WIDTH_M = 45;
 export const AIMING_POINT_DISTANCE_M = 400;

@@ -27,7 +27,3 @@ export function pressClear({ text, isClearArmed, message }: Scratchpad): Scratch
 export function clearScratchpad(state: McduState): McduState {
   return { ...state, scratchpad: EMPTY_SCRATCHPAD };
 }
-
-export function getScratchpadMessage(state: McduState): McduMessage | undefined {
-  return state.scratchpad.message;
-}

@@ -3,8 +3,8 @@ import type { StudyCatalog, StudyItem } from './studyItem';
 import { shuffle } from '../random/shuffle';
 import type { CalendarDay } from '../units/calendarDay';
 
-export const DEFAULT_NEW_ITEMS_PER_DAY = 20;
-export const ROUND_ITEM_COUNT = 20;
+const DEFAULT_NEW_ITEMS_PER_DAY = 20;
+const ROUND_ITEM_COUNT = 20;
 
 export interface ReviewQueue {
   /** The longest overdue first. */

@@ -7,7 +7,7 @@ import { AIRCRAFT_GEOMETRY } from '../scene/sceneFrame';
 export const STEP_S = 1 / 60;
 export const MPS_PER_KT = 1852 / 3600;
 export const MAX_SPEED_KT = 30;
-export const FULL_AUTHORITY_SPEED_KT = 20;
+const FULL_AUTHORITY_SPEED_KT = 20;
 export const MAX_NOSE_WHEEL_DEG = 75;
 export const NOSE_WHEEL_RATE_DEG_PER_S = 25;
 

@@ -11,8 +11,8 @@ import { WEIGHT_UNITS, type WeightUnit } from '../units/weight';
 
 export const SPEECH_RATES = [1, 1.25, 1.5, 1.75, 2] as const;
 export const TEXT_SCALES = [1, 1.15, 1.3, 1.5] as const;
-export const THEME_PREFERENCES = ['system', 'dark', 'light'] as const;
-export const READ_ALOUD_MODES = ['readThrough', 'challengeAndWait'] as const;
+const THEME_PREFERENCES = ['system', 'dark', 'light'] as const;
+const READ_ALOUD_MODES = ['readThrough', 'challengeAndWait'] as const;
 
 export type ReadAloudMode = (typeof READ_ALOUD_MODES)[number];
 

@@ -11,7 +11,7 @@ import { convertToRadians } from '../../domain/geometry/polar';
 import type { Point } from '../../domain/geometry/rect';
 import { createSeries } from '../../domain/geometry/series';
 
-export const TRIM_COLORS = {
+const TRIM_COLORS = {
   lining: '#AAB6BD',
   frame: '#6A7B85',
   structure: '#4B6370',

@@ -2,7 +2,7 @@ import { enterText, findRun, mcdu, pressKeys } from './mcduFixture';
 import type { McduScenario } from '../../../src/domain/mcdu/createMcdu';
 import { parseKeySequence, type KeyToken } from '../../../src/domain/mcdu/keySequence';
 import type { McduMessage } from '../../../src/domain/mcdu/messages';
-import { clearScratchpad, getScratchpadMessage } from '../../../src/domain/mcdu/scratchpad';
+import { clearScratchpad } from '../../../src/domain/mcdu/scratchpad';
 
 describe('parseKeySequence', () => {
   it('expands text to one key for each press', () => {
@@ -46,7 +46,7 @@ describe('the scratchpad', () => {
   });
 
   it('refuses to delete a mandatory field', () => {
-    expect(getScratchpadMessage(pressKeys('preflightComplete', 'INIT', 'CLR', 'L5'))).toBe('NOT ALLOWED');
+    expect(pressKeys('preflightComplete', 'INIT', 'CLR', 'L5').scratchpad.message).toBe('NOT ALLOWED');
   });
 
   it('brings the rejected text back on CLR', () => {
@@ -95,7 +95,7 @@ describe('messages', () => {
     ['TEMPORARY F-PLN EXISTS', 'cruise', ['CLR', 'L3', 'DIR']],
     ['NOT ALLOWED', 'cruise', ['ATC_COMM']],
   ])('shows %s', (message, scenario, keys) => {
-    expect(getScratchpadMessage(pressKeys(scenario, ...keys))).toBe(message);
+    expect(pressKeys(scenario, ...keys).scratchpad.message).toBe(message);
   });
 
   it('shows ENTER DEST DATA in amber on reaching the descent without it', () => {
@@ -109,6 +109,6 @@ describe('messages', () => {
       (previous, keys) => pressKeys(clearScratchpad(previous), ...keys),
       pressKeys('preflightRoute'),
     );
-    expect(getScratchpadMessage(state)).toBe('F-PLN FULL');
+    expect(state.scratchpad.message).toBe('F-PLN FULL');
   });
 });

@@ -37,7 +37,7 @@ function drawTickLabel({ angleDeg, text }: Tick, frame: Rect): TextShape[] {
 }
 
 /** A grey skirt under a grip whose black line points to `angleDeg`. */
-export function drawPointerKnob(frame: Rect, angleDeg: number): PanelShape[] {
+function drawPointerKnob(frame: Rect, angleDeg: number): PanelShape[] {
   const center = getCenter(frame);
   const radius = frame.width / 2;
   const createGripPath = (deltaX: number, deltaY: number, inset: number): string => {

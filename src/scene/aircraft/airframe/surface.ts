@@ -39,7 +39,7 @@ export function getFractions(segmentCount: number): number[] {
 }
 
 /** Returns the angles of a closed ring's vertices, in radians. */
-export function getRingAngles(segmentCount: number): number[] {
+function getRingAngles(segmentCount: number): number[] {
   return getFractions(segmentCount)
     .slice(1)
     .map((fraction) => fraction * 2 * Math.PI);
