@@ -2,19 +2,18 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { createLicenceCatalog } from './createLicenceCatalog';
-import { FONT_PATHS } from '../../plugins/withEmbeddedFonts';
 
 export const LICENCE_FILE_PATH = 'src/features/about/licences.generated.json';
 
 function formatLicenceFile(projectRoot: string, sourcePaths: string[]): string {
-  return `${JSON.stringify(createLicenceCatalog(projectRoot, [...sourcePaths, ...Object.values(FONT_PATHS)]))}\n`;
+  return `${JSON.stringify(createLicenceCatalog(projectRoot, sourcePaths))}\n`;
 }
 
 export function writeLicenceFile(projectRoot: string, sourcePaths: string[]): void {
   writeFileSync(path.join(projectRoot, LICENCE_FILE_PATH), formatLicenceFile(projectRoot, sourcePaths));
 }
 
-/** `sourcePaths` are those of both production bundles. */
+/** `sourcePaths` are the files that ship on either platform. */
 export function findLicenceErrors(projectRoot: string, sourcePaths: string[]): string[] {
   const committedText = readFileSync(path.join(projectRoot, LICENCE_FILE_PATH), 'utf8');
   return committedText === formatLicenceFile(projectRoot, sourcePaths)

@@ -6,14 +6,14 @@ import path from 'node:path';
 
 import { writeLicenceFile } from './licenceFile';
 import { PROJECT_ROOT } from '../native/expoCommand';
-import { exportBundle } from '../native/exportBundle';
+import { exportBundle, getShippedPaths } from '../native/exportBundle';
 
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'licences-'));
 try {
-  const sourcePaths = (['ios', 'android'] as const).flatMap(
-    (platform) => exportBundle(platform, path.join(outputDirectory, platform)).sourcePaths,
+  const bundles = (['ios', 'android'] as const).map((platform) =>
+    exportBundle(platform, path.join(outputDirectory, platform)),
   );
-  writeLicenceFile(PROJECT_ROOT, sourcePaths);
+  writeLicenceFile(PROJECT_ROOT, getShippedPaths(bundles));
 } finally {
   rmSync(outputDirectory, { recursive: true });
 }

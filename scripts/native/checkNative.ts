@@ -7,13 +7,13 @@ import { getLinkedAndroidModules, getLinkedAppleModules } from './autolinking';
 import { findAndroidBackupErrors } from './checks/findAndroidBackupErrors';
 import { findAndroidPermissionErrors } from './checks/findAndroidPermissionErrors';
 import { findAutolinkingErrors } from './checks/findAutolinkingErrors';
-import { findBundleErrors } from './checks/findBundleErrors';
+import { findBundleErrors, type Bundle } from './checks/findBundleErrors';
 import { findConfigChangeErrors } from './checks/findConfigChangeErrors';
 import { findIosPermissionErrors } from './checks/findIosPermissionErrors';
 import { findPrivacyManifestErrors } from './checks/findPrivacyManifestErrors';
 import { findSyntaxErrors } from './checks/findSyntaxErrors';
 import { PROJECT_ROOT } from './expoCommand';
-import { exportBundle } from './exportBundle';
+import { exportBundle, getShippedPaths } from './exportBundle';
 import { generateNativeProjects } from './generateNativeProjects';
 import { readAndroidProject } from './readAndroidProject';
 import { readIosProject } from './readIosProject';
@@ -23,11 +23,11 @@ import { findLicenceErrors } from '../licences/licenceFile';
 import { findFontErrors } from './checks/findFontErrors';
 
 async function checkBundles(outputDirectory: string): Promise<boolean[]> {
-  const sourcePaths: string[] = [];
+  const bundles: Bundle[] = [];
 
   function checkBundle(platform: 'ios' | 'android'): string[] {
     const bundle = exportBundle(platform, path.join(outputDirectory, platform));
-    sourcePaths.push(...bundle.sourcePaths);
+    bundles.push(bundle);
     return findBundleErrors(bundle);
   }
 
@@ -35,7 +35,7 @@ async function checkBundles(outputDirectory: string): Promise<boolean[]> {
     await runCheck('iOS Hermes bundle builds without development code', () => checkBundle('ios')),
     await runCheck('Android Hermes bundle builds without development code', () => checkBundle('android')),
     await runCheck('The About screen lists the licence of every bundled package', () =>
-      findLicenceErrors(PROJECT_ROOT, sourcePaths),
+      findLicenceErrors(PROJECT_ROOT, getShippedPaths(bundles)),
     ),
   ];
 }

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import type { Bundle } from './checks/findBundleErrors';
 import { runExpoCommand } from './expoCommand';
+import { FONT_PATHS } from '../../plugins/withEmbeddedFonts';
 
 type Platform = 'ios' | 'android';
 
@@ -32,6 +33,11 @@ function runExport(platform: Platform, outputDirectory: string, flags: string[] 
   const bundlePath = metadata.fileMetadata[platform]?.bundle;
   if (!bundlePath) throw new Error(`metadata.json lists no bundle for platform "${platform}"`);
   return path.join(outputDirectory, bundlePath);
+}
+
+/** Returns the files that ship in the app: those of `bundles`, and the embedded fonts. */
+export function getShippedPaths(bundles: Bundle[]): string[] {
+  return [...bundles.flatMap((bundle) => bundle.sourcePaths), ...Object.values(FONT_PATHS)];
 }
 
 /** Exports the production bundle for `platform` to `outputDirectory`, and reads it. */

@@ -1,5 +1,4 @@
 import type { CharacterKey } from './keys';
-import type { McduMessage } from './messages';
 import { SCREEN_SYMBOLS } from './screen';
 import type { McduState, Scratchpad } from './state';
 
