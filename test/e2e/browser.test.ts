@@ -39,6 +39,11 @@ async function waitUntilAboveFooter(label) {
   );
 }
 
+/** The Zoom out button is no sign of this: it can appear while the camera is still moving. */
+async function waitUntilZoomedIn() {
+  await page.waitForFunction(() => [...document.querySelectorAll('svg')].at(-1).viewBox.baseVal.width < 200);
+}
+
 describe('in Chromium', () => {
   it('acceptance check 2: three ticks and the Resume card survive a reload', async () => {
     await pressControls(page, 'Normal', /^Before start checklist/);
@@ -81,7 +86,7 @@ describe('in Chromium', () => {
       'APU FIRE',
       'Close',
     );
-    await getControl(page, 'Zoom out').waitFor();
+    await waitUntilZoomedIn();
     const { x, y, width, height } = await getControl(page, /^The flight deck, unfolded/).boundingBox();
     const center = { x: x + width / 2, y: y + height / 2 };
     const getViewBox = () => page.locator('svg').last().getAttribute('viewBox');

@@ -22,8 +22,12 @@ afterAll(async () => {
 
 const AXE_OPTIONS = {
   runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
-  // This experimental rule expects a label to contain icon glyphs, and the details that a phone reads as a hint.
-  rules: { 'label-content-name-mismatch': { enabled: false } },
+  rules: {
+    // This experimental rule expects a label to contain icon glyphs, and the details that a phone reads as a hint.
+    'label-content-name-mismatch': { enabled: false },
+    // It concerns a browser's tab order. A phone's screen reader scrolls any scroll view.
+    'scrollable-region-focusable': { enabled: false },
+  },
   // An article's frame runs no script.
   iframes: false,
 };
