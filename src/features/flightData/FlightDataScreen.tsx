@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { FormProvider, useForm, type Resolver } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -47,6 +47,9 @@ export function FlightDataScreen(): ReactElement {
   const { closeAfterWrite, discardDialog } = useDiscardGuard(form.formState.isDirty);
   const save = form.handleSubmit((flightData) => closeAfterWrite(actions.saveFlightData(flightData)));
 
+  // The lower fields follow in a second render, so that the screen opens within a frame.
+  const isFullyMounted = useDeferredValue(true, false);
+
   const footer = (
     <BottomBar>
       <Button label="Save" icon="check" onPress={() => void save()} />
@@ -78,21 +81,29 @@ export function FlightDataScreen(): ReactElement {
                 style={styles.cell}
               />
             </View>
-            <FlapsField />
-            <TrimField />
-            <View style={styles.row}>
-              <RunwayField name="departureRunway" label="Takeoff runway" style={styles.cell} />
-              <QnhField name="departureQnh" label="Departure QNH" style={styles.cell} />
-            </View>
+            {isFullyMounted && (
+              <>
+                <FlapsField />
+                <TrimField />
+                <View style={styles.row}>
+                  <RunwayField name="departureRunway" label="Takeoff runway" style={styles.cell} />
+                  <QnhField name="departureQnh" label="Departure QNH" style={styles.cell} />
+                </View>
+              </>
+            )}
           </Card>
-          <SectionTitle title="Landing" />
-          <Card>
-            <View style={styles.row}>
-              <RunwayField name="arrivalRunway" label="Landing runway" style={styles.cell} />
-              <QnhField name="arrivalQnh" label="Arrival QNH" style={styles.cell} />
-            </View>
-            <MinimumsField />
-          </Card>
+          {isFullyMounted && (
+            <>
+              <SectionTitle title="Landing" />
+              <Card>
+                <View style={styles.row}>
+                  <RunwayField name="arrivalRunway" label="Landing runway" style={styles.cell} />
+                  <QnhField name="arrivalQnh" label="Arrival QNH" style={styles.cell} />
+                </View>
+                <MinimumsField />
+              </Card>
+            </>
+          )}
         </ScreenScrollView>
         {discardDialog}
       </Screen>
