@@ -8,7 +8,6 @@ import { useNewFlight } from '../../components/useNewFlight';
 import { useOpenProcedure } from '../../components/useOpenProcedure';
 import { findPhaseIndex } from '../../domain/content/manifest';
 import { useAppContext } from '../../state/hooks';
-import { getRunSummary } from '../../state/selectors';
 import { useCardStyles } from '../../ui/Card';
 import { IconBadge } from '../../ui/IconBadge';
 import { Text } from '../../ui/Text';
@@ -24,9 +23,8 @@ export function ResumeCard(): ReactElement {
   const { requestNewFlight, newFlightDialog } = useNewFlight();
 
   const { eyebrow, title, detail, procedureId } = getResumeTarget(content, { runs, settings });
-  const completionFlags = content.phases.map(
-    ({ checklistId }) => getRunSummary(content, runs, checklistId).status === 'complete',
-  );
+  // The stored status, which loads no checklist at launch.
+  const completionFlags = content.phases.map(({ checklistId }) => runs[checklistId]?.status === 'complete');
   const color = procedureId ? 'accent' : 'success';
 
   return (
