@@ -88,7 +88,7 @@ export function AbnormalListScreen({ navigation, route }: ScreenProps<'AbnormalL
         stickySectionHeadersEnabled={false}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        initialNumToRender={12}
+        initialNumToRender={10}
         windowSize={3}
         contentContainerStyle={useScrollContentStyle()}
         ListHeaderComponent={controls}
