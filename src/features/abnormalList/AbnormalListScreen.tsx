@@ -88,8 +88,8 @@ export function AbnormalListScreen({ navigation, route }: ScreenProps<'AbnormalL
         stickySectionHeadersEnabled={false}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        initialNumToRender={10}
-        windowSize={3}
+        initialNumToRender={12}
+        windowSize={2}
         contentContainerStyle={useScrollContentStyle()}
         ListHeaderComponent={controls}
         ListEmptyComponent={
