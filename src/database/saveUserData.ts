@@ -62,14 +62,12 @@ function getStatements(database: Kysely<Schema>, previous: UserData, next: UserD
       previous.noteDrafts ?? {},
       next.noteDrafts ?? {},
       (drafts) =>
-        database
-          .replaceInto('noteDrafts')
-          .values(
-            drafts.map((draft) => ({
-              key: getContentRefKey(draft.contentRef),
-              value: JSON.stringify(draft),
-            })),
-          ),
+        database.replaceInto('noteDrafts').values(
+          drafts.map((draft) => ({
+            key: getContentRefKey(draft.contentRef),
+            value: JSON.stringify(draft),
+          })),
+        ),
       (draft) => database.deleteFrom('noteDrafts').where('key', '=', getContentRefKey(draft.contentRef)),
     ),
     ...getChangeStatements(

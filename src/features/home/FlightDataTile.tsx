@@ -10,7 +10,7 @@ export function FlightDataTile(): ReactElement {
   const navigation = useAppNavigation();
   const flightData = useUserData((data) => data.flightData);
   const speedsText = SPEED_FIELDS.filter((field) => flightData[field])
-    .map((field) => `${field.toUpperCase()} ${flightData[field]}`)
+    .map((field) => `${field.toUpperCase()}\u00A0${flightData[field]}`)
     .join(' · ');
   return (
     <CompactTile

@@ -3,13 +3,18 @@ import { Image, StyleSheet } from 'react-native';
 
 import runwayImage from '../../../assets/sight/home-runway.jpg';
 import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
 import { COLORS, RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 
 export function SceneTile({ onPress }: { onPress: () => void }): ReactElement {
   return (
     <Touchable aria-label="3D Cockpit" onPress={onPress} style={styles.tile}>
-      <Image source={runwayImage} aria-hidden style={styles.image} />
+      <Image
+        source={runwayImage}
+        aria-hidden
+        style={[styles.image, useTheme().isNarrow && styles.dimmedImage]}
+      />
       <Text variant="heading" style={styles.text}>
         3D Cockpit
       </Text>
@@ -32,5 +37,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   image: { position: 'absolute', inset: 0, width: 'auto', height: 'auto' },
+  // Large text reaches the runway's lights.
+  dimmedImage: { opacity: 0.4 },
   text: { paddingHorizontal: SPACING.lg, color: COLORS.dark.text },
 });
