@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -11,6 +11,7 @@ import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { createStylesHook } from '../ui/theme';
 import { RADIUS, SPACING } from '../ui/tokens';
+import { useAnnouncement } from '../ui/useAnnouncement';
 
 const NOTICE_TEXTS: Record<Notice, { title: string; message: string }> = {
   saveFailed: {
@@ -28,7 +29,7 @@ function Banner({ notice, onDismiss }: { notice: Notice; onDismiss: () => void }
   const insets = useSafeAreaInsets();
   const { title, message } = NOTICE_TEXTS[notice];
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(`${title}. ${message}`), [title, message]);
+  useAnnouncement(`${title}. ${message}`);
 
   return (
     <View style={[layout.column, styles.container, { top: insets.top + SPACING.sm }]}>

@@ -1,5 +1,5 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RecoverButton } from './RecoverButton';
@@ -13,6 +13,7 @@ import { Text } from '../ui/Text';
 import { useTheme } from '../ui/theme';
 import { TOUCH_TARGET_SIZE } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
+import { useAnnouncement } from '../ui/useAnnouncement';
 
 const LABEL = 'Changes are not saved';
 
@@ -23,7 +24,7 @@ export function StorageProblemBar({ problem }: { problem: StorageProblem }): Rea
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { title, message, remedy } = STORAGE_PROBLEM_TEXTS[problem];
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(`${title}. ${LABEL}.`), [title]);
+  useAnnouncement(`${title}. ${LABEL}.`);
 
   return (
     <View

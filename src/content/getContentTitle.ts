@@ -15,7 +15,7 @@ export function getContentTitle(content: ContentLibrary, { kind, id }: ContentRe
       return summary && getQualifiedTitle(summary);
     }
     case 'panel':
-      return findTitle(content.getFlightDeck().panels);
+      return findTitle(content.getPanels());
     case 'display':
       return findTitle(content.getDisplayGuides());
     case 'walkthrough':

@@ -1,24 +1,24 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { PASS_PERCENT } from '../../domain/quiz/quiz';
 import { Card } from '../../ui/Card';
 import { PercentRing } from '../../ui/PercentRing';
 import { Text } from '../../ui/Text';
 import { createStylesHook } from '../../ui/theme';
-import { SPACING, type ColorToken } from '../../ui/tokens';
+import { SPACING } from '../../ui/tokens';
 
 interface ScoreCardProps {
   percent: number;
-  color: ColorToken;
   title: string;
   detail: string;
 }
 
-export function ScoreCard({ percent, color, title, detail }: ScoreCardProps): ReactElement {
+export function ScoreCard({ percent, title, detail }: ScoreCardProps): ReactElement {
   const styles = useStyles();
   return (
     <Card accessible aria-label={`${percent}%, ${title}, ${detail}`} style={styles.card}>
-      <PercentRing percent={percent} color={color} />
+      <PercentRing percent={percent} color={percent >= PASS_PERCENT ? 'success' : 'accent'} />
       <View style={styles.texts}>
         <Text variant="title" style={styles.text}>
           {title}

@@ -1,5 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { BottomBar } from '../../ui/BottomBar';
@@ -7,6 +6,7 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import type { IconName } from '../../ui/Icon';
 import { Screen, ScreenScrollView } from '../../ui/Screen';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 
 interface BackupOutcomeProps {
   icon: IconName;
@@ -16,7 +16,7 @@ interface BackupOutcomeProps {
 }
 
 export function BackupOutcome({ icon, title, message, action }: BackupOutcomeProps): ReactElement {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(`${title}. ${message}`), [title, message]);
+  useAnnouncement(`${title}. ${message}`);
   const footer = (
     <BottomBar>
       <Button {...action} />

@@ -79,7 +79,6 @@ export function QuizResultScreen({ navigation, route: { params } }: ScreenProps<
           <View style={{ gap: SPACING.md }}>
             <ScoreCard
               percent={percent}
-              color={percent >= PASS_PERCENT ? 'success' : 'accent'}
               title={`${correct} of ${total} correct`}
               detail={getVerdict(attempt)}
             />

@@ -9,7 +9,7 @@ import { useOpenContent } from '../../components/useOpenContent';
 import { useToday } from '../../components/useToday';
 import { parseContentLink } from '../../domain/content/contentRef';
 import { QUIZ_CATEGORIES, type QuizCategory } from '../../domain/content/question';
-import { CATEGORY_TITLES, PASS_PERCENT } from '../../domain/quiz/quiz';
+import { CATEGORY_TITLES } from '../../domain/quiz/quiz';
 import {
   getReadinessPercent,
   getSeenRecallFraction,
@@ -50,7 +50,6 @@ export function ReadinessScreen(): ReactElement {
       <ScreenScrollView>
         <ScoreCard
           percent={percent}
-          color={percent >= PASS_PERCENT ? 'success' : 'accent'}
           title="Readiness"
           detail={
             total.seenCount === 0

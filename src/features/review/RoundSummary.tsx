@@ -5,7 +5,7 @@ import { MissedItems } from './MissedItems';
 import { useReviewQueue } from './useReviewQueue';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScoreCard } from '../../components/study/ScoreCard';
-import { calculateScorePercent, PASS_PERCENT } from '../../domain/quiz/quiz';
+import { calculateScorePercent } from '../../domain/quiz/quiz';
 import { isOralItem } from '../../domain/review/recallPrompt';
 import { getRoundScore, type ReviewRound } from '../../domain/review/reviewRound';
 import { formatCount } from '../../domain/units/formatNumber';
@@ -53,7 +53,6 @@ export function RoundSummary({ round, isOral, onContinue }: RoundSummaryProps): 
       <ScreenScrollView>
         <ScoreCard
           percent={percent}
-          color={percent >= PASS_PERCENT ? 'success' : 'accent'}
           title={`${score.correct} of ${score.total} known`}
           detail={describeRemaining(remainingItems.length, canContinue)}
         />
